@@ -1,0 +1,17 @@
+export const TICKET_STATUSES = [
+  'open',
+  'in_progress',
+  'waiting_customer',
+  'resolved',
+  'closed',
+] as const;
+export type TicketStatus = (typeof TICKET_STATUSES)[number];
+
+export const UNFINISHED_STATUSES: readonly TicketStatus[] = [
+  'open',
+  'in_progress',
+  'waiting_customer',
+];
+
+export const isFinished = (status: TicketStatus): boolean =>
+  !UNFINISHED_STATUSES.includes(status);

@@ -1,0 +1,48 @@
+import type { Interval } from '@models/sla/Interval';
+import type { ClockName, Deadline } from '@models/sla/SlaClock';
+import type { Priority, SlaTerms } from '@models/sla/SlaPolicy';
+
+/** What a ticket hands over to the one that it is merged into. */
+export interface MergedClocks {
+  startedAt: number;
+  /** The pauses of its resolve clock. */
+  pauses: Interval[];
+  /** Its unanswered response or next-reply deadline. */
+  reply: Deadline | null;
+  resolve: Deadline | null;
+  missed: ClockName | null;
+}
+
+export type TicketMove =
+  | { kind: 'assign' }
+  /** A public reply, or a call in which staff reached the customer. */
+  | { kind: 'staffReply' }
+  | { kind: 'customerReply' }
+  /** Comes with a public message, so it is a staff reply too. */
+  | { kind: 'wait' }
+  | { kind: 'resume' }
+  | { kind: 'resolve' }
+  | { kind: 'reopen' }
+  /** The customer confirms the resolution. */
+  | { kind: 'close' }
+  /** Also ends a ticket that is merged into another. */
+  | { kind: 'closeDuplicate' }
+  | { kind: 'priority'; to: Priority }
+  | { kind: 'terms'; terms: SlaTerms }
+  | { kind: 'merge'; from: MergedClocks };
+
+export type MoveKind = TicketMove['kind'];
+
+/** Customers can read steps, so notes, reasons and names are never among them. */
+export type TicketStep = (TicketMove | { kind: 'autoClose' }) & { at: number };
+
+/** All that a ticket's status and clocks follow from. */
+export interface TicketCourse {
+  createdAt: number;
+  /** As at creation; a later priority is a step. */
+  priority: Priority;
+  /** As at creation; later terms are a step. */
+  terms: SlaTerms;
+  /** Oldest first. */
+  steps: TicketStep[];
+}
