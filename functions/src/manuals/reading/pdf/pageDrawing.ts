@@ -1,0 +1,134 @@
+import { heightOf, widthOf, type Rect } from '../geometry';
+import { scratchFloat, type Engine } from './engine';
+import {
+  chain,
+  mapX,
+  mapY,
+  scratchMatrix,
+  scratchRect,
+  type Frame,
+  type Matrix,
+} from './matrix';
+
+const PATH = 2;
+const IMAGE = 3;
+const FORM = 5;
+const LINE_TO = 0;
+const CURVE_TO = 1;
+
+const MAX_RULE_THICKNESS = 3;
+const MIN_RULE_LENGTH = 4;
+const MAX_SEGMENTS = 2000;
+const MAX_FORM_DEPTH = 8;
+
+export interface PageDrawing {
+  rules: Rect[];
+  pictureShare: number;
+  shapeCount: number;
+}
+
+function boundsOf(engine: Engine, object: number, matrix: Matrix): Rect {
+  const { calls, scratch: at } = engine;
+  calls.FPDFPageObj_GetBounds(object, at, at + 4, at + 8, at + 12);
+  return scratchRect(engine, matrix);
+}
+
+/** Word processors put white boxes behind lines of text; their edges are no rules. */
+function isInvisible({ calls, memory, scratch: at }: Engine, path: number) {
+  calls.FPDFPath_GetDrawMode(path, at, at + 4);
+  if (memory.HEAP32[at / 4 + 1]) {
+    return false;
+  }
+  calls.FPDFPageObj_GetFillColor(path, at, at + 4, at + 8, at + 12);
+  return memory.HEAP32.subarray(at / 4, at / 4 + 3).every(part => part > 250);
+}
+
+/** The level and plumb edges of a path, or null if it is mostly curves and slants. */
+function straightEdges(
+  engine: Engine,
+  path: number,
+  outer: Matrix,
+): Rect[] | null {
+  const { calls, scratch } = engine;
+  const count = calls.FPDFPath_CountSegments(path);
+  if (count > MAX_SEGMENTS) {
+    return null;
+  }
+  calls.FPDFPageObj_GetMatrix(path, scratch);
+  const matrix = chain(scratchMatrix(engine), outer);
+  const edges: Rect[] = [];
+  let others = 0;
+  let fromX = 0;
+  let fromY = 0;
+  // A box with rounded corners has twelve curve points.
+  for (let index = 0; index < count && others <= 12; index++) {
+    const segment = calls.FPDFPath_GetPathSegment(path, index);
+    const type = calls.FPDFPathSegment_GetType(segment);
+    calls.FPDFPathSegment_GetPoint(segment, scratch, scratch + 4);
+    const x = mapX(matrix, scratchFloat(engine, 0), scratchFloat(engine, 1));
+    const y = mapY(matrix, scratchFloat(engine, 0), scratchFloat(engine, 1));
+    const across = Math.abs(x - fromX);
+    const down = Math.abs(y - fromY);
+    if (type === CURVE_TO || (type === LINE_TO && across > 1 && down > 1)) {
+      others += 1;
+    } else if (type === LINE_TO && across + down >= MIN_RULE_LENGTH) {
+      edges.push({
+        left: Math.min(x, fromX),
+        top: Math.min(y, fromY),
+        right: Math.max(x, fromX),
+        bottom: Math.max(y, fromY),
+      });
+    }
+    fromX = x;
+    fromY = y;
+  }
+  return others > 12 ? null : edges;
+}
+
+export function readDrawing(
+  engine: Engine,
+  page: number,
+  frame: Frame,
+): PageDrawing {
+  const { calls } = engine;
+  const drawing: PageDrawing = { rules: [], pictureShare: 0, shapeCount: 0 };
+
+  function addMark(object: number, type: number, matrix: Matrix): void {
+    const bounds = boundsOf(engine, object, matrix);
+    const width = widthOf(bounds);
+    const height = heightOf(bounds);
+    if (Math.max(width, height) < MIN_RULE_LENGTH) {
+      return;
+    }
+    if (Math.min(width, height) <= MAX_RULE_THICKNESS) {
+      drawing.rules.push(bounds);
+    } else if (type === IMAGE) {
+      const share = (width * height) / (frame.width * frame.height);
+      drawing.pictureShare = Math.min(1, drawing.pictureShare + share);
+    } else if (!isInvisible(engine, object)) {
+      const edges = straightEdges(engine, object, matrix);
+      drawing.rules.push(...(edges ?? []));
+      drawing.shapeCount += edges ? 0 : 1;
+    }
+  }
+
+  function visit(object: number, matrix: Matrix, depth: number): void {
+    const type = calls.FPDFPageObj_GetType(object);
+    if (type === PATH || type === IMAGE) {
+      addMark(object, type, matrix);
+    } else if (type === FORM && depth < MAX_FORM_DEPTH) {
+      calls.FPDFPageObj_GetMatrix(object, engine.scratch);
+      const inner = chain(scratchMatrix(engine), matrix);
+      const count = calls.FPDFFormObj_CountObjects(object);
+      for (let index = 0; index < count; index++) {
+        visit(calls.FPDFFormObj_GetObject(object, index), inner, depth + 1);
+      }
+    }
+  }
+
+  const count = calls.FPDFPage_CountObjects(page);
+  for (let index = 0; index < count; index++) {
+    visit(calls.FPDFPage_GetObject(page, index), frame.matrix, 0);
+  }
+  return drawing;
+}
