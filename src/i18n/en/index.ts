@@ -1,0 +1,31 @@
+import accounts from './accounts';
+import alerts from './alerts';
+import chat from './chat';
+import common from './common';
+import documents from './documents';
+import history from './history';
+import home from './home';
+import knowledge from './knowledge';
+import machines from './machines';
+import media from './media';
+import sla from './sla';
+import thread from './thread';
+import tickets from './tickets';
+import ui from './ui';
+
+export default {
+  accounts,
+  alerts,
+  chat,
+  common,
+  documents,
+  history,
+  home,
+  knowledge,
+  machines,
+  media,
+  sla,
+  thread,
+  tickets,
+  ui,
+};

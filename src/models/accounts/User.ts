@@ -1,0 +1,54 @@
+import { defineCollection } from '@models/common/Collection';
+
+export const ROLES = ['admin', 'agent', 'customer'] as const;
+export const STAFF_ROLES = ['admin', 'agent'] as const;
+export type Role = (typeof ROLES)[number];
+
+/** A `newcomer` is signed in but in no organisation; `system` is a timer or trigger. */
+export type CallerRole = Role | 'newcomer' | 'system';
+
+export interface User {
+  id: string;
+  email: string;
+  displayName: string;
+  /** BCP-47. */
+  language: string;
+  orgId: string | null;
+  role: Role | null;
+  customerId: string | null;
+  active: boolean;
+  phoneDialable: boolean;
+  deletionRequestedAt: number | null;
+  createdAt: number;
+}
+
+/** What others in the organisation may know of a user. Records refer to people by id alone. */
+export interface Profile {
+  id: string;
+  orgId: string;
+  role: Role;
+  customerId: string | null;
+  displayName: string;
+  active: boolean;
+}
+
+/** Whoever acts inside an organisation: all that access rules need to know. */
+export interface Member<R extends CallerRole = Role | 'system'> {
+  id: string;
+  orgId: string;
+  role: R;
+  customerId: string | null;
+}
+
+export const users = defineCollection<User>('users');
+export const profiles = defineCollection<Profile>('profiles');
+
+export function memberOf({
+  id,
+  orgId,
+  role,
+  customerId,
+  active,
+}: User): Member<Role> | null {
+  return active && orgId && role ? { id, orgId, role, customerId } : null;
+}

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+export const NAME_LENGTH = 120;
+
+/** Ids become parts of document paths; `_` is kept free to join them. */
+export const idSchema = z
+  .string()
+  .min(1)
+  .max(128)
+  .regex(/^[A-Za-z0-9-]+$/);
+
+export const lineSchema = (maxLength: number): z.ZodString =>
+  z
+    .string()
+    .trim()
+    .max(maxLength)
+    .regex(/^\P{Cc}*$/u);
+
+export const nameSchema = lineSchema(NAME_LENGTH).min(1);
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .min(1)
+  .max(254)
+  .pipe(z.email());

@@ -1,0 +1,81 @@
+import type { Collection, FieldOf, Stored } from './Collection';
+
+export type Scalar = string | number | boolean | null;
+
+export type Filter =
+  | [field: string, operator: '==' | 'array-contains', value: Scalar]
+  | [field: string, operator: '>=' | '<=', value: string | number]
+  | [field: string, operator: 'in', values: readonly Scalar[]];
+
+/** A query as plain data: Firestore, the offline cache and the server all run it. */
+export interface Query<T extends Stored = Stored> {
+  collection: string;
+  filters: Filter[];
+  /** Ties, and queries without an order, go by id. */
+  orderBy: string | null;
+  direction: 'asc' | 'desc';
+  pageSize: number;
+  /** Carries the record's type; never set. */
+  record?: T;
+}
+
+/** Every way a query may be filtered and sorted. firestore.indexes.json is derived from these. */
+export interface QueryShape<Equal = string, Field = string> {
+  where: readonly Equal[];
+  /** An array field that must hold the `containing` value. */
+  contains?: Field;
+  orderBy?: Field;
+  direction?: 'asc' | 'desc';
+  pageSize?: number;
+}
+
+/** A list matches any of its values; `undefined` leaves the filter out. */
+type EqualValues<T, Equal extends keyof T> = {
+  [Field in Equal]?: T[Field] | readonly T[Field][];
+};
+
+interface Narrowing {
+  /** Inclusive bounds on the `orderBy` field. */
+  from?: string | number;
+  to?: string | number;
+  containing?: Scalar;
+}
+
+export interface QueryBuilder<T extends Stored, Equal extends keyof T> {
+  (values: EqualValues<T, Equal>, narrowing?: Narrowing): Query<T>;
+  collection: string;
+  shape: QueryShape;
+}
+
+const DEFAULT_PAGE_SIZE = 25;
+
+export function defineQuery<T extends Stored, Equal extends FieldOf<T> = never>(
+  { name: collection }: Collection<T>,
+  shape: QueryShape<Equal, FieldOf<T>>,
+): QueryBuilder<T, Equal> {
+  const build = (
+    values: EqualValues<T, Equal>,
+    { from, to, containing }: Narrowing = {},
+  ): Query<T> => ({
+    collection,
+    filters: [
+      ...shape.where.map(field => [
+        field,
+        Array.isArray(values[field]) ? 'in' : '==',
+        values[field],
+      ]),
+      [shape.contains, 'array-contains', containing],
+      [shape.orderBy, '>=', from],
+      [shape.orderBy, '<=', to],
+    ].filter(([, , value]) => value !== undefined) as Filter[],
+    orderBy: shape.orderBy ?? null,
+    direction: shape.direction ?? 'asc',
+    pageSize: shape.pageSize ?? DEFAULT_PAGE_SIZE,
+  });
+  return Object.assign(build, { collection, shape });
+}
+
+/** Bounds that match every text beginning with `prefix`. */
+export function startingWith(prefix: string): Narrowing {
+  return prefix ? { from: prefix, to: `${prefix}\uffff` } : {};
+}

@@ -1,0 +1,54 @@
+import type { AccountRefusal } from '@models/accounts/AccountOperations';
+import type { MachineRefusal } from '@models/machines/MachineOperations';
+import type { MediaRefusal } from '@models/media/MediaOperations';
+
+/** Sending the same thing again later may succeed. */
+const PASSING_REFUSALS = [
+  'unreachable',
+  'unexpected',
+  'signedOut',
+  'rateLimited',
+  'busy',
+] as const;
+
+type CommonRefusal =
+  | (typeof PASSING_REFUSALS)[number]
+  | 'storageFailed'
+  | 'deactivated'
+  | 'forbidden'
+  | 'notFound'
+  | 'invalid'
+  | 'moduleOff'
+  | 'notInPlan'
+  | 'claimUnconfirmed';
+
+export type RefusalCode =
+  | CommonRefusal
+  | AccountRefusal
+  | MachineRefusal
+  | MediaRefusal;
+
+/** Why something was not done. The app translates `code`, filling in `values`. */
+export interface RefusalReason {
+  code: RefusalCode;
+  values: Record<string, string | number>;
+}
+
+export class Refusal extends Error {
+  readonly reason: RefusalReason;
+
+  constructor(code: RefusalCode, values: RefusalReason['values'] = {}) {
+    super(code);
+    this.reason = { code, values };
+  }
+}
+
+export function reasonOf(error: unknown): RefusalReason {
+  return error instanceof Refusal
+    ? error.reason
+    : { code: 'unexpected', values: {} };
+}
+
+export function isWorthRetrying({ code }: RefusalReason): boolean {
+  return PASSING_REFUSALS.some(passing => passing === code);
+}

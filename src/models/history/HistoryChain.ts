@@ -1,0 +1,57 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import canonicalize from 'canonicalize';
+import type { EventContent, HistoryHead } from './HistoryEvent';
+
+/** SHA-256 of a value's canonical JSON (RFC 8785). */
+const hashOf = (value: unknown[]): string =>
+  bytesToHex(sha256(utf8ToBytes(canonicalize(value) ?? '')));
+
+export const textDigest = (salt: string, value: string): string =>
+  hashOf(['text', salt, value]);
+
+export function contentDigest(salt: string, content: EventContent): string {
+  const {
+    machineId,
+    seq,
+    at,
+    kind,
+    refId,
+    actor,
+    channel,
+    changes,
+    facts,
+    erases,
+  } = content;
+  const texts = Object.fromEntries(
+    Object.entries(content.texts).map(([name, { digest }]) => [name, digest]),
+  );
+  return hashOf([
+    'event',
+    salt,
+    {
+      machineId,
+      seq,
+      at,
+      kind,
+      refId,
+      actor,
+      channel,
+      changes,
+      facts,
+      texts,
+      erases,
+    },
+  ]);
+}
+
+export const linkHash = (
+  previousHash: string,
+  seq: number,
+  digest: string,
+): string => hashOf(['link', previousHash, seq, digest]);
+
+/** Starting from the machine's id keeps one machine's log from passing as another's. */
+export function emptyHead(machineId: string): HistoryHead {
+  return { id: machineId, seq: 0, hash: hashOf(['machine', machineId]), at: 0 };
+}

@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { STAFF_ROLES } from '@models/accounts/User';
+import { idSchema, lineSchema, nameSchema } from '@models/common/Fields';
+import { defineCommand } from '@models/common/Operation';
+import { serialSchema } from './Machine';
+
+export type MachineRefusal =
+  | 'duplicateSerial'
+  | 'ownerIsFixed'
+  | 'machineArchived'
+  | 'claimDecided';
+
+export const machineFieldsSchema = z.object({
+  serial: serialSchema,
+  modelId: idSchema,
+  customerId: idSchema.nullable().default(null),
+  installDate: z.iso.date().nullable().default(null),
+  site: lineSchema(200).default(''),
+});
+export type MachineFields = z.output<typeof machineFieldsSchema>;
+
+const oneMachine = z.object({ machineId: idSchema });
+
+export const addMachine = defineCommand({
+  type: 'machine.add',
+  roles: ['admin'],
+  payload: machineFieldsSchema,
+  result: oneMachine,
+});
+
+/** A customer's registration. `machineId` is null where the serial is not theirs to claim. */
+export const claimMachine = defineCommand({
+  type: 'machine.claim',
+  roles: ['customer'],
+  perMinute: 20,
+  payload: machineFieldsSchema.omit({ customerId: true }),
+  result: z.object({ machineId: idSchema.nullable() }),
+});
+
+export const decideClaim = defineCommand({
+  type: 'machine.decideClaim',
+  roles: STAFF_ROLES,
+  payload: oneMachine.extend({ confirmed: z.boolean() }),
+  result: z.null(),
+});
+
+export const editMachine = defineCommand({
+  type: 'machine.edit',
+  roles: STAFF_ROLES,
+  payload: machineFieldsSchema.extend(oneMachine.shape),
+  result: z.null(),
+});
+
+export const deleteMachine = defineCommand({
+  type: 'machine.delete',
+  roles: ['admin'],
+  payload: oneMachine,
+  result: z.object({ archived: z.boolean() }),
+});
+
+export const restoreMachine = defineCommand({
+  type: 'machine.restore',
+  roles: ['admin'],
+  payload: oneMachine,
+  result: z.null(),
+});
+
+/** Adding a name that exists gives the existing record. */
+const addByName = {
+  roles: STAFF_ROLES,
+  payload: z.object({ name: nameSchema }),
+  result: z.object({ id: idSchema }),
+};
+
+export const addMachineModel = defineCommand({
+  type: 'model.add',
+  ...addByName,
+});
+export const addCustomer = defineCommand({
+  type: 'customer.add',
+  ...addByName,
+});
