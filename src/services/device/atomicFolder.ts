@@ -115,7 +115,7 @@ async function completeSwap(file: string): Promise<void> {
   }
 }
 
-async function deleteIfPresent(file: string): Promise<void> {
+export async function deleteIfPresent(file: string): Promise<void> {
   if (await exists(file)) {
     await unlink(file);
   }

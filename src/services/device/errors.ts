@@ -7,3 +7,13 @@ export class DownloadRefusedError extends Error {
     this.status = status;
   }
 }
+
+export class CameraAccessError extends Error {
+  override readonly name = 'CameraAccessError';
+  readonly reason: 'denied' | 'unavailable';
+
+  constructor(reason: CameraAccessError['reason']) {
+    super(`The camera is ${reason}.`);
+    this.reason = reason;
+  }
+}

@@ -1,25 +1,23 @@
 import {
+  appendFile,
   copyFile,
   downloadFile,
+  type DownloadResultT,
   read,
+  readFile,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { toByteArray } from 'base64-js';
-import { AtomicFolder } from './atomicFolder';
-import { DownloadRefusedError } from './errors';
+import { AtomicFolder, deleteIfPresent } from './atomicFolder';
+import { pathOf, uriFor } from './fileUri';
+import { downloadInPieces, type Piece } from './rangedDownload';
 import type { FileStorage } from './types';
 
-const PROGRESS_INTERVAL_MS = 200;
+// Small, because each piece passes through memory and is one step of progress.
+const PIECE_BYTES = 2_000_000;
 const SILENCE_LIMIT_MS = 60_000;
 
 const files = new AtomicFolder('files');
-
-// The library takes plain paths, and leaves a URI's percent-escapes as they are.
-const pathOf = (uri: string): string =>
-  decodeURIComponent(uri.replace(/^file:\/\//, ''));
-
-const uriFor = (file: string): string =>
-  `file://${file.split('/').map(encodeURIComponent).join('/')}`;
 
 async function readBase64(
   uri: string,
@@ -30,30 +28,53 @@ async function readBase64(
   return end > start ? read(pathOf(uri), end - start, start, 'base64') : '';
 }
 
-async function downloadTo(
-  toFile: string,
+function fetchToFile(
   fromUrl: string,
-  onProgress?: (fraction: number) => void,
-): Promise<void> {
-  const status = await new Promise<number>((resolve, reject) => {
+  headers: Record<string, string>,
+  toFile: string,
+): Promise<DownloadResultT> {
+  return new Promise((resolve, reject) => {
     downloadFile({
       fromUrl,
+      headers,
       toFile,
       cacheable: false,
       connectionTimeout: SILENCE_LIMIT_MS,
       readTimeout: SILENCE_LIMIT_MS,
-      progressInterval: PROGRESS_INTERVAL_MS,
-      progress: ({ bytesWritten, contentLength }) => {
-        if (contentLength > 0) {
-          onProgress?.(Math.min(1, bytesWritten / contentLength));
-        }
-      },
       // iOS reports a dropped connection only here, and never settles the promise.
       resumable: () => reject(new Error('The download was cut off.')),
-    }).promise.then(result => resolve(result.statusCode), reject);
+    }).promise.then(resolve, reject);
   });
-  if (status !== 200) {
-    throw new DownloadRefusedError(status);
+}
+
+// Header names keep whatever case the server gave them.
+const contentRangeOf = ({ headers = {} }: DownloadResultT): string | null =>
+  Object.entries(headers).find(([name]) =>
+    /^content-range$/i.test(name),
+  )?.[1] ?? null;
+
+async function downloadTo(
+  draft: string,
+  url: string,
+  onProgress?: (fraction: number) => void,
+): Promise<void> {
+  const pieceFile = `${draft}.piece`;
+  const request = async (headers: { Range: string }): Promise<Piece> => {
+    const result = await fetchToFile(url, headers, pieceFile);
+    return {
+      status: result.statusCode,
+      contentRange: contentRangeOf(result),
+      async append(onBytes) {
+        await appendFile(draft, await readFile(pieceFile, 'base64'), 'base64');
+        onBytes(result.bytesWritten);
+        return result.bytesWritten;
+      },
+    };
+  };
+  try {
+    await downloadInPieces(PIECE_BYTES, request, onProgress);
+  } finally {
+    await deleteIfPresent(pieceFile);
   }
 }
 

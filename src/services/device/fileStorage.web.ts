@@ -1,9 +1,11 @@
 import { fromByteArray, toByteArray } from 'base64-js';
-import { DownloadRefusedError } from './errors';
 import { blobAt, createUri, releaseUri } from './objectUrls.web';
 import { PathStore } from './pathStore.web';
+import { downloadInPieces, type Piece } from './rangedDownload';
 import { checkedPath } from './storagePath';
 import type { FileStorage } from './types';
+
+const PIECE_BYTES = 8_000_000;
 
 const files = new PathStore<Blob>('files');
 const urisByPath = new Map<string, string>();
@@ -23,28 +25,40 @@ async function store(path: string, blob: Blob): Promise<void> {
   releaseUris(path);
 }
 
+function readCounting(
+  { body, headers }: Response,
+  onBytes: (soFar: number) => void,
+): Promise<Blob> {
+  let received = 0;
+  const counter = new TransformStream<Uint8Array, Uint8Array>({
+    transform(chunk, output) {
+      received += chunk.length;
+      onBytes(received);
+      output.enqueue(chunk);
+    },
+  });
+  return new Response(body?.pipeThrough(counter), { headers }).blob();
+}
+
 async function fetchBlob(
   url: string,
   onProgress?: (fraction: number) => void,
 ): Promise<Blob> {
-  const { status, headers, body } = await fetch(url, { cache: 'no-store' });
-  if (status !== 200) {
-    throw new DownloadRefusedError(status);
-  }
-  const size = Number(headers.get('Content-Length'));
-  let received = 0;
-  const counted = body?.pipeThrough(
-    new TransformStream<Uint8Array, Uint8Array>({
-      transform(chunk, output) {
-        received += chunk.length;
-        if (size > 0) {
-          onProgress?.(Math.min(1, received / size));
-        }
-        output.enqueue(chunk);
+  const pieces: Blob[] = [];
+  const request = async (headers: { Range: string }): Promise<Piece> => {
+    const response = await fetch(url, { headers, cache: 'no-store' });
+    return {
+      status: response.status,
+      contentRange: response.headers.get('Content-Range'),
+      async append(onBytes) {
+        const piece = await readCounting(response, onBytes);
+        pieces.push(piece);
+        return piece.size;
       },
-    }),
-  );
-  return new Response(counted, { headers }).blob();
+    };
+  };
+  await downloadInPieces(PIECE_BYTES, request, onProgress);
+  return new Blob(pieces, { type: pieces[0]?.type });
 }
 
 const readPart: FileStorage['readPart'] = async (uri, start, end) =>

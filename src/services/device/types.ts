@@ -46,3 +46,42 @@ export interface Connectivity {
 
 /** Starts Firebase Auth with a sign-in that outlasts a restart. */
 export type OpenAuth = (app: FirebaseApp) => Auth;
+
+/**
+ * Photos come back scaled down and as JPEG, though a PNG stays one. Cancelling
+ * gives an empty list. The camera's calls can throw `CameraAccessError`.
+ */
+export interface MediaPicker {
+  takePhoto(): Promise<LocalFile[]>;
+  recordVideo(): Promise<LocalFile[]>;
+  pickPhotosAndVideos(): Promise<LocalFile[]>;
+}
+
+export interface FilePicker {
+  /** The files exactly as they are. Cancelling gives an empty list. */
+  pickFiles(options: {
+    pdfOnly: boolean;
+    multiple: boolean;
+  }): Promise<LocalFile[]>;
+}
+
+export interface FileSharing {
+  /** Opens the share sheet on a phone, and downloads the file in a browser. */
+  shareFile(file: LocalFile): Promise<void>;
+}
+
+export type TextSharingOutcome = 'shared' | 'copied' | 'dismissed';
+
+export interface TextSharing {
+  /** Opens the share sheet on a phone, and copies the text in a browser. */
+  shareText(text: string): Promise<TextSharingOutcome>;
+}
+
+export interface AppInfo {
+  version: string;
+}
+
+export interface SystemSettings {
+  /** Opens this app's permissions. Null in a browser, which has no such link. */
+  open: (() => Promise<void>) | null;
+}

@@ -1,0 +1,6 @@
+import { Linking } from 'react-native';
+import type { SystemSettings } from './types';
+
+export const systemSettings: SystemSettings = {
+  open: () => Linking.openSettings(),
+};

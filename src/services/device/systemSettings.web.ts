@@ -1,0 +1,3 @@
+import type { SystemSettings } from './types';
+
+export const systemSettings: SystemSettings = { open: null };
