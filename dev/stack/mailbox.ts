@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import path from 'node:path';
+import { Worker } from 'node:worker_threads';
+import type { PartialMailDevConfig } from 'maildev';
+import { LOOPBACK, loopbackUrl } from './addresses';
+
+export interface Mailbox {
+  smtpUrl: string;
+  url: string;
+  stop: () => Promise<unknown>;
+}
+
+/** An SMTP server that keeps every mail in `folder` and sends none on. */
+export async function startMailbox(folder: string): Promise<Mailbox> {
+  const config: PartialMailDevConfig = {
+    ip: LOOPBACK,
+    smtp: 0,
+    webIp: LOOPBACK,
+    web: 0,
+    mailDirectory: folder,
+    hideExtensions: ['STARTTLS'],
+    silent: true,
+  };
+  // MailDev prints even when silent; a thread has a standard output of its own.
+  const thread = new Worker(path.join(__dirname, 'mailboxThread.mjs'), {
+    workerData: config,
+    execArgv: [],
+    stdout: true,
+  });
+  const [{ smtpPort, webPort }] = await once(thread, 'message');
+
+  return {
+    smtpUrl: `smtp://${LOOPBACK}:${smtpPort}`,
+    url: loopbackUrl(webPort),
+    stop: () => thread.terminate(),
+  };
+}

@@ -1,0 +1,150 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { openFunctionsBundle } from '../../scripts/functionsBundle';
+import { projectPath } from '../../scripts/projectPath';
+import {
+  LOOPBACK,
+  loopbackUrl,
+  PROJECT_ID,
+  type StackAddresses,
+} from './addresses';
+import { withCleanup, type OnStop, type Stop } from './cleanup';
+import { configureEmulators } from './emulatorConfig';
+import { launchEmulators, PortTakenError } from './emulators';
+import { layOutFunctions } from './functionsFolder';
+import { isolate } from './isolation';
+import { startMailbox } from './mailbox';
+import { findFirebaseCli, requireJava } from './prerequisites';
+import { listFunctions, requireSecrets, warmUp } from './warmUp';
+
+export interface StackOptions {
+  /** Where the links in mails lead. */
+  appUrl?: string;
+  /** The module that exports the Functions, in place of functions/src/index.ts. */
+  entry?: string;
+  /** Further server settings. */
+  settings?: Record<string, string>;
+  signingSecret?: string;
+  mailFolder?: string;
+  /** An emulator export to start from. */
+  importFrom?: string;
+  logFile?: string;
+  /** Take the ports in firebase.json where they are free. */
+  preferUsualPorts?: boolean;
+  /** Rebuild the Functions when their sources change. */
+  watch?: boolean;
+}
+
+export interface Stack {
+  addresses: StackAddresses;
+  hubUrl: string;
+  /** Settles when the emulators have gone, for whatever reason. */
+  ended: Promise<unknown>;
+  stop: Stop;
+}
+
+const REGION = 'europe-west1';
+
+/** Starts Auth, Firestore, Functions and a mailbox, all on loopback. */
+export async function startStack(options: StackOptions = {}): Promise<Stack> {
+  requireJava();
+  try {
+    return await withCleanup(onStop => startParts(options, onStop));
+  } catch (error) {
+    if (!(error instanceof PortTakenError)) {
+      throw error;
+    }
+    // A port can be taken between being found free and the emulator opening it.
+    const onOtherPorts = { ...options, preferUsualPorts: false };
+    return withCleanup(onStop => startParts(onOtherPorts, onStop));
+  }
+}
+
+async function startParts(
+  options: StackOptions,
+  onStop: OnStop,
+): Promise<Omit<Stack, 'stop'>> {
+  const firebaseCli = findFirebaseCli();
+  const folder = await mkdtemp(path.join(tmpdir(), 'serialwright-'));
+  onStop(() => rm(folder, { recursive: true, force: true }));
+  const {
+    appUrl = 'http://localhost:8080',
+    signingSecret = randomBytes(32).toString('hex'),
+    mailFolder = path.join(folder, 'mail'),
+    logFile = projectPath('.cache/emulators.log'),
+    preferUsualPorts = false,
+    importFrom,
+  } = options;
+
+  await bundleFunctions(folder, options, onStop);
+  const mailbox = await startMailbox(mailFolder);
+  onStop(mailbox.stop);
+  const isolation = await isolate(folder);
+  onStop(isolation.stop);
+
+  const settings = {
+    APP_URL: appUrl,
+    MAIL_FROM: 'Serialwright <no-reply@serialwright.example>',
+    ...options.settings,
+  };
+  const secrets = { SMTP_URL: mailbox.smtpUrl, SIGNING_SECRET: signingSecret };
+  await layOutFunctions(folder, settings, secrets);
+
+  const ports = await configureEmulators(folder, preferUsualPorts);
+  const emulators = launchEmulators({
+    firebaseCli,
+    folder,
+    env: isolation.cliEnv,
+    logFile,
+    importFrom,
+  });
+  onStop(emulators.stop);
+  await emulators.ready;
+
+  const functions = await listFunctions(loopbackUrl(ports.functions));
+  if (functions.length === 0) {
+    throw new Error(`The Functions did not load. See ${logFile}.`);
+  }
+  requireSecrets(functions, secrets);
+  const functionsUrl = [loopbackUrl(ports.functions), PROJECT_ID, REGION].join(
+    '/',
+  );
+  await warmUp(functions, functionsUrl);
+
+  return {
+    ended: emulators.ended,
+    hubUrl: loopbackUrl(ports.hub),
+    addresses: {
+      projectId: PROJECT_ID,
+      appUrl,
+      authUrl: loopbackUrl(ports.auth),
+      firestore: { host: LOOPBACK, port: ports.firestore },
+      functionsUrl,
+      mailboxUrl: mailbox.url,
+      env: {
+        ...settings,
+        ...secrets,
+        ...isolation.clientEnv,
+        GCLOUD_PROJECT: PROJECT_ID,
+        FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${ports.auth}`,
+        FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${ports.firestore}`,
+      },
+    },
+  };
+}
+
+async function bundleFunctions(
+  folder: string,
+  { entry, watch }: StackOptions,
+  onStop: OnStop,
+): Promise<void> {
+  const outdir = path.join(folder, 'functions/lib');
+  const bundle = await openFunctionsBundle(outdir, entry);
+  onStop(bundle.dispose);
+  await bundle.rebuild();
+  if (watch) {
+    await bundle.watch();
+  }
+}
