@@ -10,4 +10,10 @@ const program = new Command('serialwright').description(
 
 // Each command imports its code when it runs, so that the others start quickly.
 
+program
+  .command('sla')
+  .description('try an SLA policy on a JSON file of cases')
+  .argument('<file>', 'due, elapsed and ticket cases; see docs/clocks.md')
+  .action(async (file: string) => (await import('./sla')).sla(file));
+
 program.parseAsync().catch(printFailure);

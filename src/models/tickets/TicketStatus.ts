@@ -1,3 +1,5 @@
+import type { TicketStep } from './TicketStep';
+
 export const TICKET_STATUSES = [
   'open',
   'in_progress',
@@ -15,3 +17,11 @@ export const UNFINISHED_STATUSES: readonly TicketStatus[] = [
 
 export const isFinished = (status: TicketStatus): boolean =>
   !UNFINISHED_STATUSES.includes(status);
+
+export interface StatusChange {
+  at: number;
+  from: TicketStatus;
+  to: TicketStatus;
+  /** `autoClose` is the system's doing, whoever's command noticed it. */
+  cause: TicketStep['kind'];
+}

@@ -8,8 +8,10 @@ export interface MergedClocks {
   /** The pauses of its resolve clock. */
   pauses: Interval[];
   /** Its unanswered response or next-reply deadline. */
-  reply: Deadline | null;
+  reply: (Deadline & { startedAt: number }) | null;
   resolve: Deadline | null;
+  /** Whether its resolve clock was running. */
+  running: boolean;
   missed: ClockName | null;
 }
 
