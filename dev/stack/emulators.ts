@@ -15,6 +15,7 @@ export interface EmulatorOptions {
 }
 
 export interface Emulators {
+  ready: Promise<void>;
   /** Settles when the emulators have gone, for whatever reason. */
   ended: Promise<unknown>;
   stop: () => Promise<unknown>;
@@ -30,9 +31,7 @@ const LIMITS = {
 };
 
 /** Returns at once; `ready` settles when the emulators answer or have failed. */
-export function launchEmulators(
-  options: EmulatorOptions,
-): Emulators & { ready: Promise<void> } {
+export function launchEmulators(options: EmulatorOptions): Emulators {
   const { firebaseCli, folder, env, logFile, importFrom } = options;
   const supervisor = spawn(
     process.execPath,
@@ -81,4 +80,18 @@ export function launchEmulators(
       return ended;
     },
   };
+}
+
+export async function exportData(
+  hubUrl: string,
+  folder: string,
+): Promise<void> {
+  const response = await fetch(`${hubUrl}/_admin/export`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ path: folder }),
+  });
+  if (!response.ok) {
+    throw new Error(`The data could not be saved: ${await response.text()}`);
+  }
 }

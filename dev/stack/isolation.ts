@@ -1,9 +1,8 @@
-import { once } from 'node:events';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import { LOOPBACK } from './addresses';
+import { close, listen } from './listen';
 
 export interface Isolation {
   /** For any process that uses Google's client libraries. */
@@ -26,8 +25,7 @@ export async function isolate(folder: string): Promise<Isolation> {
   );
 
   const deadEnd = createServer((_, response) => response.writeHead(404).end());
-  await once(deadEnd.listen(0, LOOPBACK), 'listening');
-  const { port } = deadEnd.address() as AddressInfo;
+  const port = await listen(deadEnd, 0);
 
   const clientEnv = {
     METADATA_SERVER_DETECTION: 'none',
@@ -45,6 +43,6 @@ export async function isolate(folder: string): Promise<Isolation> {
       // Otherwise the list of Functions is served on a port open to the network.
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
     },
-    stop: () => deadEnd.close().closeAllConnections(),
+    stop: () => close(deadEnd),
   };
 }

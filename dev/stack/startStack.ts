@@ -12,7 +12,7 @@ import {
 } from './addresses';
 import { withCleanup, type OnStop, type Stop } from './cleanup';
 import { configureEmulators } from './emulatorConfig';
-import { launchEmulators, PortTakenError } from './emulators';
+import { exportData, launchEmulators, PortTakenError } from './emulators';
 import { layOutFunctions } from './functionsFolder';
 import { isolate } from './isolation';
 import { startMailbox } from './mailbox';
@@ -39,7 +39,8 @@ export interface StackOptions {
 
 export interface Stack {
   addresses: StackAddresses;
-  hubUrl: string;
+  /** Writes all accounts and documents to a folder, for `importFrom`. */
+  exportTo: (folder: string) => Promise<void>;
   /** Settles when the emulators have gone, for whatever reason. */
   ended: Promise<unknown>;
   stop: Stop;
@@ -115,7 +116,7 @@ async function startParts(
 
   return {
     ended: emulators.ended,
-    hubUrl: loopbackUrl(ports.hub),
+    exportTo: target => exportData(loopbackUrl(ports.hub), target),
     addresses: {
       projectId: PROJECT_ID,
       appUrl,

@@ -1,0 +1,79 @@
+import { execFile } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { projectPath } from '../../scripts/projectPath';
+import { PHONE_SETTINGS_FILE } from './appSettings';
+
+export const VITE_CONFIG = path.join(__dirname, 'vite.config.mts');
+
+const BUILDS = projectPath('.cache/web');
+const SOURCES = [
+  'App.tsx',
+  'aliases.js',
+  'package-lock.json',
+  'tsconfig.json',
+  'dev/app',
+  'dev/web',
+  'src',
+  'viewers',
+  'web',
+];
+// A stack that is still running may be serving an earlier build.
+const BUILDS_KEPT = 10;
+
+/** The folder with a build of today's sources, which is made if it is missing. */
+export async function buildWebApp(): Promise<string> {
+  const build = path.join(BUILDS, fingerprintSources());
+  if (existsSync(build)) {
+    return build;
+  }
+
+  await mkdir(BUILDS, { recursive: true });
+  const draft = await mkdtemp(`${build}-`);
+  await promisify(execFile)(
+    projectPath('node_modules/.bin/vite'),
+    [
+      'build',
+      '--config',
+      VITE_CONFIG,
+      '--outDir',
+      draft,
+      '--logLevel',
+      'error',
+    ],
+    { cwd: projectPath(), env: { ...process.env, NODE_ENV: 'production' } },
+  );
+  // Another stack may have finished the same build meanwhile.
+  if (!existsSync(build)) {
+    await rename(draft, build);
+  }
+  await removeOldBuilds();
+  return build;
+}
+
+function fingerprintSources(): string {
+  const hash = createHash('sha256');
+  SOURCES.flatMap(source => filesUnder(projectPath(source)))
+    .filter(file => file !== PHONE_SETTINGS_FILE)
+    .forEach(file => hash.update(file).update(readFileSync(file)));
+  return hash.digest('hex').slice(0, 16);
+}
+
+function filesUnder(source: string): string[] {
+  return statSync(source).isDirectory()
+    ? readdirSync(source).flatMap(name => filesUnder(path.join(source, name)))
+    : [source];
+}
+
+async function removeOldBuilds(): Promise<void> {
+  const old = readdirSync(BUILDS)
+    .map(name => path.join(BUILDS, name))
+    .sort((a, b) => statSync(b).mtimeMs - statSync(a).mtimeMs)
+    .slice(BUILDS_KEPT);
+  await Promise.all(
+    old.map(each => rm(each, { recursive: true, force: true })),
+  );
+}
