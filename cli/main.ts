@@ -11,6 +11,14 @@ const program = new Command('serialwright').description(
 // Each command imports its code when it runs, so that the others start quickly.
 
 program
+  .command('start')
+  .description(
+    'Run Serialwright on this computer, for trials. PORT sets the port and SERIALWRIGHT_DATA the data folder.',
+  )
+  .option('--watch', 'pick up changes to the sources')
+  .action(async options => (await import('./start')).start(options));
+
+program
   .command('sla')
   .description('try an SLA policy on a JSON file of cases')
   .argument('<file>', 'due, elapsed and ticket cases; see docs/clocks.md')

@@ -1,0 +1,53 @@
+import path from 'node:path';
+import { z } from 'zod';
+import { startTrial } from '../dev/trial/startTrial';
+import { projectPath } from '../scripts/projectPath';
+import { printProgress } from './output';
+
+const Port = z.coerce.number().int().min(0).max(65535);
+
+export async function start({
+  watch = false,
+}: {
+  watch?: boolean;
+}): Promise<void> {
+  const port = Port.safeParse(process.env.PORT || 8080);
+  if (!port.success) {
+    throw new Error('PORT must be a whole number up to 65535.');
+  }
+  const dataFolder = path.resolve(
+    process.env.SERIALWRIGHT_DATA || projectPath('.data'),
+  );
+
+  printProgress('Starting Serialwright…');
+  const trial = await startTrial({ port: port.data, dataFolder, watch });
+  const { appUrl } = trial.addresses;
+  const outcome = Promise.race([
+    stopRequest().then(() => 'asked'),
+    trial.ended.then(() => 'crashed'),
+  ]);
+  process.stdout.write(
+    `Serialwright is ready at ${appUrl}\n` +
+      `Sign-in codes and all other mail arrive at ${appUrl}/mailbox\n` +
+      'This is for trials: the emulators trust unsigned tokens, so only this computer can connect.\n' +
+      `Data is kept in ${dataFolder}. Press Ctrl-C to stop.\n`,
+  );
+
+  if ((await outcome) === 'crashed') {
+    await trial.stop();
+    throw new Error(
+      `The emulators stopped. See emulators.log in ${dataFolder}.`,
+    );
+  }
+  printProgress('Saving and stopping…');
+  await trial.stop();
+}
+
+// The listeners stay, because npm passes on a Ctrl-C that has arrived already.
+function stopRequest(): Promise<unknown> {
+  return new Promise(resolve => {
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+      process.on(signal, resolve);
+    }
+  });
+}

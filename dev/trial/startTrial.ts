@@ -1,0 +1,48 @@
+import { rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { withCleanup } from '../stack/cleanup';
+import type { Stack } from '../stack/startStack';
+import { writePhoneSettings } from '../web/appSettings';
+import { startStackWithApp } from '../web/startStackWithApp';
+import { claimDataFolder, signingSecretOf } from './dataFolder';
+import { repeat } from './repeat';
+import { newestSnapshot, saveSnapshot } from './snapshots';
+
+export interface TrialOptions {
+  port: number;
+  dataFolder: string;
+  watch: boolean;
+}
+
+const SAVE_EVERY_MS = 30_000;
+
+/** The whole product on this computer, with data that outlives it. */
+export function startTrial({
+  port,
+  dataFolder,
+  watch,
+}: TrialOptions): Promise<Stack> {
+  return withCleanup(async onStop => {
+    onStop(await claimDataFolder(dataFolder));
+    const stack = await startStackWithApp(port, {
+      watch,
+      preferUsualPorts: true,
+      importFrom: newestSnapshot(dataFolder),
+      signingSecret: await signingSecretOf(dataFolder),
+      mailFolder: path.join(dataFolder, 'mail'),
+      logFile: path.join(dataFolder, 'emulators.log'),
+    });
+    onStop(stack.stop);
+
+    const addressFile = path.join(dataFolder, 'stack.json');
+    await writeFile(addressFile, JSON.stringify(stack.addresses, null, 2));
+    onStop(() => rm(addressFile, { force: true }));
+    await writePhoneSettings(stack.addresses);
+
+    const save = () => saveSnapshot(dataFolder, stack.exportTo);
+    // Emulators that have gone leave nothing to save.
+    onStop(() => Promise.race([stack.ended, save()]));
+    onStop(repeat(SAVE_EVERY_MS, save));
+    return stack;
+  });
+}
