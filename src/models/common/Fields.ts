@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { Refusal } from './Refusal';
 
 export const NAME_LENGTH = 120;
 
@@ -25,3 +26,16 @@ export const emailSchema = z
   .min(1)
   .max(254)
   .pipe(z.email());
+
+export function parseOrRefuse<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
+  const parsed = schema.safeParse(input);
+  if (!parsed.success) {
+    throw new Refusal('invalid', {
+      field: parsed.error.issues[0]?.path.join('.') ?? '',
+    });
+  }
+  return parsed.data;
+}

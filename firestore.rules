@@ -1,0 +1,225 @@
+rules_version = '2';
+
+// Every document has one owner: a user, or the server. Whatever is not allowed
+// here is denied, so a collection with no entry belongs to the server alone.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function stored(collection, id) {
+      return get(/databases/$(database)/documents/$(collection)/$(id)).data;
+    }
+
+    // Read from the user's document and not the token, so that a change holds at once.
+    function me() {
+      return stored('users', request.auth.uid);
+    }
+
+    function isMe(userId) {
+      return request.auth != null && request.auth.uid == userId;
+    }
+
+    function isActive() {
+      return request.auth != null && me().active == true;
+    }
+
+    function memberFor(record) {
+      return isActive() && me().orgId != null && me().orgId == record.orgId;
+    }
+
+    function staffFor(record) {
+      return memberFor(record) && me().role in ['admin', 'agent'];
+    }
+
+    function adminFor(record) {
+      return memberFor(record) && me().role == 'admin';
+    }
+
+    function customerFor(record) {
+      return memberFor(record) && me().role == 'customer'
+        && me().customerId != null && me().customerId == record.customerId;
+    }
+
+    function staffOrCustomerFor(record) {
+      return staffFor(record) || customerFor(record);
+    }
+
+    function inAudienceOf(record) {
+      return staffFor(record) || (customerFor(record) && record.audience == 'everyone');
+    }
+
+    function myOrganization() {
+      return stored('organizations', me().orgId);
+    }
+
+    function isOn(module) {
+      return module in myOrganization().enabledModules;
+    }
+
+    // The entitlement exists only while the customer has a confirmed machine of the model.
+    function entitledTo(module, modelId) {
+      let plans = stored('entitlements', me().customerId + '_' + modelId).machinesByPlan.keys();
+      return isOn(module) && plans.size() > 0
+        && (module in myOrganization().freeModules
+          || plans.hasAny(myOrganization().plansByModule.get(module, [])));
+    }
+
+    function incoming() {
+      return request.resource.data;
+    }
+
+    function changesOnly(fields) {
+      return incoming().diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    function hasExactly(fields) {
+      return incoming().keys().hasOnly(fields) && incoming().keys().hasAll(fields);
+    }
+
+    function isText(value, longest) {
+      return value is string && value.trim().size() > 0 && value.size() <= longest;
+    }
+
+    // A user's own note on a ticket that they can see, under the id USER_TICKET.
+    function isMyMarkOnTicket(id) {
+      return isMe(incoming().userId) && memberFor(incoming())
+        && id == incoming().id && id == incoming().userId + '_' + incoming().ticketId
+        && staffOrCustomerFor(stored('tickets', incoming().ticketId));
+    }
+
+    // Owned by a user
+
+    match /users/{id} {
+      allow get: if isMe(id);
+      allow read: if staffFor(resource.data);
+      allow update: if isMe(id) && isActive() && changesOnly(['displayName', 'language'])
+        && isText(incoming().displayName, 120) && isText(incoming().language, 35);
+    }
+
+    match /profiles/{id} {
+      allow read: if staffOrCustomerFor(resource.data);
+      allow get: if memberFor(resource.data) && resource.data.role != 'customer';
+      allow update: if isMe(id) && isActive() && changesOnly(['displayName'])
+        && isText(incoming().displayName, 120);
+    }
+
+    match /alerts/{id} {
+      allow read: if isMe(resource.data.userId) && memberFor(resource.data);
+      allow update: if isMe(resource.data.userId) && memberFor(resource.data)
+        && changesOnly(['read']) && incoming().read is bool;
+    }
+
+    match /readMarks/{id} {
+      allow get: if isActive() && isMe(id.split('_')[0]);
+      allow list: if isMe(resource.data.userId) && memberFor(resource.data);
+      allow create, update: if isMyMarkOnTicket(id)
+        && hasExactly(['id', 'orgId', 'userId', 'ticketId', 'readThrough'])
+        && incoming().readThrough is int;
+    }
+
+    match /presence/{id} {
+      allow read: if staffFor(resource.data);
+      allow create, update: if isMyMarkOnTicket(id)
+        && hasExactly(['id', 'orgId', 'userId', 'ticketId', 'typing', 'seenAt'])
+        && incoming().typing is bool && incoming().seenAt is int
+        && incoming().seenAt <= request.time.toMillis() + 60000;
+      allow delete: if isActive() && isMe(id.split('_')[0]);
+    }
+
+    // Owned by the server: organisation and machines
+
+    match /organizations/{id} {
+      allow get: if memberFor({ 'orgId': id });
+    }
+
+    match /invites/{id} {
+      allow read: if adminFor(resource.data);
+    }
+
+    match /customers/{id} {
+      allow read: if staffOrCustomerFor(resource.data);
+    }
+
+    match /machineModels/{id} {
+      allow read: if memberFor(resource.data);
+    }
+
+    match /machines/{id} {
+      allow read: if staffOrCustomerFor(resource.data);
+    }
+
+    match /historyEvents/{id} {
+      allow read: if inAudienceOf(resource.data);
+    }
+
+    match /slaPolicies/{id} {
+      allow read: if staffFor(resource.data);
+    }
+
+    match /subscriptions/{id} {
+      allow read: if staffFor(resource.data);
+    }
+
+    // Owned by the server: tickets
+
+    match /tickets/{id} {
+      allow read: if staffOrCustomerFor(resource.data);
+    }
+
+    match /ticketMessages/{id} {
+      allow read: if inAudienceOf(resource.data);
+    }
+
+    match /ticketInternals/{id} {
+      allow read: if staffFor(resource.data);
+    }
+
+    match /savedReplies/{id} {
+      allow read: if staffFor(resource.data);
+    }
+
+    // Owned by the server: manuals and knowledge base
+
+    match /documents/{id} {
+      allow read: if staffFor(resource.data) && isOn('manuals');
+    }
+
+    match /kbArticles/{id} {
+      allow read: if staffFor(resource.data) && isOn('knowledge');
+    }
+
+    // How customers find documents and articles: one listing per model and circle of readers.
+    match /listings/{id} {
+      function isListedForMe(listing) {
+        return memberFor(listing) && me().role == 'customer'
+          && entitledTo(listing.module, listing.modelId)
+          && (listing.reader in ['everyone', me().customerId] || isMyMachine(listing.reader));
+      }
+
+      function isMyMachine(machineId) {
+        let machine = stored('machines', machineId);
+        return customerFor(machine) && machine.state == 'active';
+      }
+
+      allow read: if isListedForMe(resource.data);
+    }
+
+    match /conversations/{id} {
+      allow read: if isMe(resource.data.userId) && memberFor(resource.data) && isOn('manuals');
+    }
+
+    match /chatTurns/{id} {
+      allow read: if isMe(resource.data.userId) && memberFor(resource.data) && isOn('manuals');
+    }
+
+    match /questionGroups/{id} {
+      allow read: if staffFor(resource.data) && isOn('manuals');
+    }
+
+    match /pins/{id} {
+      allow read: if staffFor(resource.data) && isOn('manuals');
+    }
+
+    match /glossaryTerms/{id} {
+      allow read: if staffFor(resource.data) && isOn('manuals');
+    }
+  }
+}

@@ -1,0 +1,8 @@
+import type { Subject } from '@server/pipeline/subject';
+import { inviteHandlers } from './invites';
+import { organizationHandlers } from './organizations';
+import { signInHandlers } from './signIn';
+
+export const accounts: Subject = {
+  handlers: [...signInHandlers, ...organizationHandlers, ...inviteHandlers],
+};

@@ -1,0 +1,109 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { SIGN_IN_CODE } from '@models/accounts/AccountOperations';
+import { defineCollection } from '@models/common/Collection';
+import type { Language } from '@models/common/Language';
+import { Refusal } from '@models/common/Refusal';
+import { DAY, HOUR, MINUTE } from '@models/common/Time';
+import { atomically } from '@server/pipeline/atomically';
+import { tryToSpend } from '@server/pipeline/rateLimit';
+import type { Server } from '@server/server';
+import { isSigned, sign } from '@server/signature';
+
+export interface Applicant {
+  email: string;
+  language: Language;
+}
+
+interface Challenge extends Applicant {
+  id: string;
+  /** Keyed, as a plain hash of six digits could be reversed by trying them all. */
+  codeHash: string;
+  triesLeft: number;
+  validUntil: number;
+  expireAt: Date;
+}
+
+export const signInChallenges = defineCollection<Challenge>(
+  'signInChallenges',
+  { expires: true },
+);
+
+export const CODE_LIMITS = {
+  perMailboxHour: 6,
+  perMailboxDay: 20,
+  perNetworkHour: 600,
+};
+
+export function issueCode(
+  server: Server,
+  applicant: Applicant,
+  networkAddress: string,
+): Promise<{ challengeId: string; code: string }> {
+  const mailbox = sign(server, ['mailbox', applicant.email]);
+  const limits = [
+    {
+      key: mailbox,
+      most: CODE_LIMITS.perMailboxHour,
+      perMs: HOUR,
+      exact: true,
+    },
+    { key: mailbox, most: CODE_LIMITS.perMailboxDay, perMs: DAY, exact: true },
+    {
+      key: sign(server, ['network', networkAddress]),
+      most: CODE_LIMITS.perNetworkHour,
+      perMs: HOUR,
+    },
+  ];
+  return atomically(server.db, async work => {
+    const now = server.now();
+    const allowed = await Promise.all(
+      limits.map(limit => tryToSpend({ server, work, now }, limit)),
+    );
+    if (allowed.includes(false)) {
+      throw new Refusal('tooManySignInCodes');
+    }
+    const id = randomUUID();
+    const code = String(randomInt(10 ** SIGN_IN_CODE.digits)).padStart(
+      SIGN_IN_CODE.digits,
+      '0',
+    );
+    const validUntil = now + SIGN_IN_CODE.minutes * MINUTE;
+    work.put(signInChallenges, {
+      ...applicant,
+      id,
+      codeHash: sign(server, ['signInCode', id, code]),
+      triesLeft: SIGN_IN_CODE.tries,
+      validUntil,
+      expireAt: new Date(validUntil),
+    });
+    return { challengeId: id, code };
+  });
+}
+
+/** Spends a try, or the whole code if it is right. Either is committed before the answer is given. */
+export function redeemCode(
+  server: Server,
+  challengeId: string,
+  code: string,
+): Promise<Applicant | null> {
+  return atomically(server.db, async work => {
+    const challenge = await work.get(signInChallenges, challengeId);
+    if (!challenge || challenge.validUntil <= server.now()) {
+      return null;
+    }
+    const isRight = isSigned(
+      server,
+      ['signInCode', challengeId, code],
+      challenge.codeHash,
+    );
+    if (isRight || challenge.triesLeft <= 1) {
+      work.remove(signInChallenges, challengeId);
+    } else {
+      work.put(signInChallenges, {
+        ...challenge,
+        triesLeft: challenge.triesLeft - 1,
+      });
+    }
+    return isRight ? challenge : null;
+  });
+}

@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { defineCollection } from '@models/common/Collection';
+import { defineQuery } from '@models/common/Query';
+import { DAY } from '@models/common/Time';
+import type { Mail } from '@server/mail/mailer';
+import type { Context } from '@server/pipeline/context';
+
+export type EffectTask = { kind: 'mail'; mail: Mail };
+
+/** Something that leaves the system. It is deleted once delivered. */
+export interface Effect {
+  id: string;
+  orgId: string;
+  task: EffectTask;
+  attempts: number;
+  /** Null once delivery has been given up. */
+  dueAt: number | null;
+  expireAt: Date;
+}
+
+export const pendingEffects = defineCollection<Effect>('effects', {
+  unindexed: ['task'],
+  expires: true,
+});
+
+export const effectsByDueTime = defineQuery(pendingEffects, {
+  where: [],
+  orderBy: 'dueAt',
+  pageSize: 100,
+});
+
+/** Records the effect in the same commit as its cause. */
+export function addEffect(
+  { work, caller, now }: Context,
+  task: EffectTask,
+): void {
+  work.put(pendingEffects, {
+    id: randomUUID(),
+    orgId: caller.orgId,
+    task,
+    attempts: 0,
+    dueAt: now,
+    expireAt: new Date(now + 30 * DAY),
+  });
+}

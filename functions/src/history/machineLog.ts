@@ -1,0 +1,108 @@
+import { randomBytes } from 'node:crypto';
+import {
+  contentDigest,
+  emptyHead,
+  linkHash,
+  textDigest,
+} from '@models/history/HistoryChain';
+import {
+  type EventContent,
+  eventId,
+  type EventTopic,
+  type HistoryEvent,
+  historyEvents,
+  type HistoryHead,
+  historyHeads,
+  type SealedText,
+} from '@models/history/HistoryEvent';
+import type { Context } from '@server/pipeline/context';
+
+export interface EventDraft
+  extends Pick<HistoryEvent, 'kind' | 'refId' | 'customerId'>,
+    Partial<Pick<HistoryEvent, 'audience' | 'changes' | 'facts' | 'erases'>> {
+  /** Free text, contact details and files go here, never in `changes` or `facts`. */
+  texts?: Record<string, string>;
+  /** The system rule that acted, where it was not the caller. */
+  rule?: string;
+}
+
+export interface MachineLog {
+  head(): HistoryHead;
+  append(draft: EventDraft): HistoryEvent;
+}
+
+const newSalt = (): string => randomBytes(16).toString('hex');
+
+function seal(value: string): SealedText {
+  const salt = newSalt();
+  return { value, salt, digest: textDigest(salt, value) };
+}
+
+/** Commands that append to one machine's log take effect one after another. */
+export async function openLog(
+  context: Context,
+  machineId: string,
+): Promise<MachineLog> {
+  await context.work.get(historyHeads, machineId);
+  return newLog(context, machineId);
+}
+
+/** For a machine that this command creates, which has no head to read. */
+export function newLog(
+  { work, caller, channel, now }: Context,
+  machineId: string,
+): MachineLog {
+  const head = (): HistoryHead =>
+    work.current(historyHeads, machineId) ?? emptyHead(machineId);
+
+  function append({
+    customerId,
+    audience = 'everyone',
+    texts = {},
+    rule,
+    ...draft
+  }: EventDraft): HistoryEvent {
+    const previous = head();
+    const content: EventContent = {
+      machineId,
+      seq: previous.seq + 1,
+      at: Math.max(now, previous.at),
+      kind: draft.kind,
+      refId: draft.refId,
+      actor: {
+        type: rule || caller.role === 'system' ? 'system' : 'user',
+        id: rule ?? caller.id,
+      },
+      channel: rule ? 'system' : channel,
+      changes: draft.changes ?? {},
+      facts: draft.facts ?? {},
+      texts: Object.fromEntries(
+        Object.entries(texts).map(([name, text]) => [name, seal(text)]),
+      ),
+      erases: draft.erases ?? [],
+    };
+    const salt = newSalt();
+    const digest = contentDigest(salt, content);
+    const event: HistoryEvent = {
+      ...content,
+      id: eventId(machineId, content.seq),
+      topic: draft.kind.split('.')[0] as EventTopic,
+      salt,
+      digest,
+      hash: linkHash(previous.hash, content.seq, digest),
+      orgId: caller.orgId,
+      customerId,
+      audience,
+    };
+    work.put(historyEvents, event);
+    work.put(historyHeads, {
+      id: machineId,
+      seq: event.seq,
+      hash: event.hash,
+      at: event.at,
+    });
+    return event;
+  }
+
+  return { head, append };
+}

@@ -1,0 +1,76 @@
+import { Refusal } from '@models/common/Refusal';
+import { type Machine, machines } from '@models/machines/Machine';
+import {
+  entitlementId,
+  entitlements,
+  NO_PLAN,
+} from '@models/plans/Entitlement';
+import { uniqueKeyId, uniqueKeys } from '@server/pipeline/uniqueKeys';
+import type { UnitOfWork } from '@server/pipeline/unitOfWork';
+
+const serialKeyOf = (machine: Machine | null): string | null =>
+  machine && machine.state !== 'rejected'
+    ? uniqueKeyId(machine.orgId, machines, machine.serial)
+    : null;
+
+async function moveSerial(
+  work: UnitOfWork,
+  before: Machine | null,
+  after: Machine | null,
+): Promise<void> {
+  const [released, taken] = [serialKeyOf(before), serialKeyOf(after)];
+  if (released === taken) {
+    return;
+  }
+  if (after && taken) {
+    if (await work.get(uniqueKeys, taken)) {
+      throw new Refusal('duplicateSerial', { serial: after.serial });
+    }
+    work.put(uniqueKeys, { id: taken, orgId: after.orgId, recordId: after.id });
+  }
+  if (released) {
+    work.remove(uniqueKeys, released);
+  }
+}
+
+async function countEntitled(
+  work: UnitOfWork,
+  machine: Machine | null,
+  step: 1 | -1,
+): Promise<void> {
+  if (machine?.state !== 'active' || !machine.customerId) {
+    return;
+  }
+  const { orgId, customerId, modelId, subscriptionId } = machine;
+  const id = entitlementId(customerId, modelId);
+  await work.get(entitlements, id);
+
+  const plan = subscriptionId ?? NO_PLAN;
+  const { [plan]: count = 0, ...others } =
+    work.current(entitlements, id)?.machinesByPlan ?? {};
+  const machinesByPlan =
+    count + step > 0 ? { ...others, [plan]: count + step } : others;
+  if (Object.keys(machinesByPlan).length > 0) {
+    work.put(entitlements, { id, orgId, customerId, modelId, machinesByPlan });
+  } else {
+    work.remove(entitlements, id);
+  }
+}
+
+/** The one way to add, change or remove a machine: its serial and entitlement follow. */
+export async function saveMachine(
+  work: UnitOfWork,
+  before: Machine | null,
+  after: Machine | null,
+): Promise<void> {
+  await Promise.all([
+    moveSerial(work, before, after),
+    countEntitled(work, after, 1),
+    countEntitled(work, before, -1),
+  ]);
+  if (after) {
+    work.put(machines, after);
+  } else if (before) {
+    work.remove(machines, before.id);
+  }
+}

@@ -1,0 +1,20 @@
+import { getApps, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { smtpMailer } from './mail/smtpMailer';
+import type { Server } from './server';
+import { readSettings } from './settings';
+
+/** The server's composition root: real adapters, unless others are handed in. */
+export function openServer(adapters: Partial<Server> = {}): Server {
+  const app = getApps()[0] ?? initializeApp();
+  const settings = adapters.settings ?? readSettings(process.env);
+  return {
+    db: getFirestore(app),
+    auth: getAuth(app),
+    mailer: smtpMailer(settings),
+    now: Date.now,
+    settings,
+    ...adapters,
+  };
+}

@@ -1,0 +1,99 @@
+import { users } from '@models/accounts/User';
+import { parseOrRefuse } from '@models/common/Fields';
+import {
+  COMMANDS_PER_MINUTE,
+  type InputOf,
+  type Operation,
+  type PayloadOf,
+  type ResultOf,
+} from '@models/common/Operation';
+import { Refusal } from '@models/common/Refusal';
+import { MINUTE } from '@models/common/Time';
+import type { Server } from '@server/server';
+import { atomically } from './atomically';
+import type { Handler, Read, Sender } from './handler';
+import { type RateLimit, rateWindowOf, tryToSpend } from './rateLimit';
+import { receiptId, receipts } from './receipts';
+import { UnitOfWork } from './unitOfWork';
+
+function rateLimitOf(
+  { type, endpoint, perMinute }: Operation,
+  sender: Sender,
+): RateLimit | null {
+  if (sender.type !== 'user' || (!perMinute && endpoint !== 'command')) {
+    return null;
+  }
+  return {
+    key: `${sender.id}_${perMinute ? type : endpoint}`,
+    most: perMinute ?? COMMANDS_PER_MINUTE,
+    perMs: MINUTE,
+  };
+}
+
+/**
+ * The pipeline: parse, admit the sender, apply the rule, and commit its writes with the receipt.
+ * `id` is null only for system rules that change nothing when run twice.
+ */
+export async function perform<O extends Operation>(
+  server: Server,
+  handler: Handler<O>,
+  sender: Sender,
+  { id, payload: input }: { id: string | null; payload: InputOf<O> },
+): Promise<ResultOf<O>> {
+  const { operation } = handler;
+  const payload = parseOrRefuse(operation.payload, input) as PayloadOf<O>;
+  const receipt =
+    id && operation.endpoint === 'command' ? receiptId(sender.id, id) : null;
+  const limit = rateLimitOf(operation, sender);
+
+  const applyOnce = async (work: UnitOfWork): Promise<unknown> => {
+    const reads: (Read | null)[] = [
+      sender.type === 'user' ? [users, sender.id] : null,
+      receipt ? [receipts, receipt] : null,
+      limit && rateWindowOf(limit, server.now()),
+      ...handler.reads(payload),
+    ];
+    await Promise.all(reads.map(read => read && work.get(...read)));
+    // Taken after the reads, so that it is never earlier than a change they show.
+    const attempt = { server, work, now: server.now() };
+
+    if (work.current(users, sender.id)?.active === false) {
+      throw new Refusal('deactivated');
+    }
+    const earlier = receipt && work.current(receipts, receipt);
+    if (earlier) {
+      return earlier.result;
+    }
+    if (limit && !(await tryToSpend(attempt, limit))) {
+      throw new Refusal('rateLimited');
+    }
+    const result = await handler.run(attempt, sender, payload);
+    if (receipt) {
+      work.put(receipts, {
+        id: receipt,
+        type: operation.type,
+        result,
+        at: attempt.now,
+      });
+    }
+    return result;
+  };
+
+  // A twin of this command may have committed between two rounds of reads, and so caused the refusal.
+  const unlessTwinSucceeded = async (error: unknown): Promise<unknown> => {
+    const mayBeTwin =
+      receipt &&
+      error instanceof Refusal &&
+      error.reason.code !== 'deactivated';
+    const twin =
+      mayBeTwin && (await new UnitOfWork(server.db).get(receipts, receipt));
+    if (!twin) {
+      throw error;
+    }
+    return twin.result;
+  };
+
+  return (await atomically(server.db, applyOnce).catch(
+    unlessTwinSucceeded,
+  )) as ResultOf<O>;
+}
