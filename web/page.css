@@ -55,8 +55,18 @@ textarea:focus-visible {
   outline: none;
 }
 
+input[role='switch'] {
+  min-height: 44px;
+  margin-block: auto;
+}
+
 /* A covered screen must keep its size, or FlashList mounts every row. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
+}
+
+/* Grows with its text, as a multi-line input does on a phone. */
+textarea {
+  field-sizing: content;
 }

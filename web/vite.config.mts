@@ -4,9 +4,9 @@ import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
 
-const aliases: Record<string, string> = createRequire(import.meta.url)(
-  '../aliases.js',
-);
+const load = createRequire(import.meta.url);
+const aliases: Record<string, string> = load('../aliases.js');
+const { version }: { version: string } = load('../package.json');
 const fromHere = (path: string): string =>
   fileURLToPath(new URL(path, import.meta.url));
 
@@ -49,7 +49,10 @@ export default defineConfig(({ mode }) => {
     root: fromHere('.'),
     cacheDir: fromHere('../.cache/vite'),
     plugins: [react(), worklets],
-    define,
+    define: {
+      ...define,
+      'import.meta.env.VITE_APP_VERSION': JSON.stringify(version),
+    },
     resolve: {
       alias: { ...aliases, 'react-native': 'react-native-web' },
       extensions,

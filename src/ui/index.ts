@@ -26,3 +26,53 @@ export { RowCard } from './cards/RowCard';
 export { StripCard } from './cards/StripCard';
 export { TileGrid, type Tile } from './cards/TileGrid';
 export { ValueRows, type ValueRow } from './cards/ValueRows';
+
+export { FormCard } from './frames/FormCard';
+export { FormFrame } from './frames/FormFrame';
+export {
+  BarFrame,
+  DetailFrame,
+  ListFrame,
+  type FrameProps,
+} from './frames/Frame';
+export { LaunchView } from './frames/LaunchView';
+export { RecordCard } from './frames/RecordCard';
+export { SignInFrame } from './frames/SignInFrame';
+export { SplitView } from './frames/SplitView';
+export { SummaryCard, type Figure } from './frames/SummaryCard';
+
+export {
+  PagedList,
+  type PagedItems,
+  type PagedListRef,
+} from './states/PagedList';
+export {
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  OfflineState,
+  type EmptyStateProps,
+} from './states/PageStates';
+export { ReconnectingBanner } from './states/ReconnectingBanner';
+
+export { ChoiceDialog, MultiChoiceDialog } from './dialogs/ChoiceDialog';
+export { ChoiceRow } from './dialogs/ChoiceRow';
+export { Dialog } from './dialogs/Dialog';
+export {
+  ConfirmDialog,
+  ErrorDialog,
+  SuccessDialog,
+} from './dialogs/MessageDialogs';
+export { PromptDialog } from './dialogs/PromptDialog';
+
+export { ChipsField, MultiChipsField } from './fields/ChipsField';
+export { Field, FieldError } from './fields/Field';
+export { FieldRow } from './fields/FieldRow';
+export * from './fields/FormFields';
+export { DateField, TimeField } from './fields/MomentFields';
+export { PickerButton } from './fields/PickerButton';
+export { SearchField } from './fields/SearchField';
+export { MultiSelectField, SelectField } from './fields/SelectField';
+export { TextBox } from './fields/TextBox';
+export { TextField } from './fields/TextField';
+export { Checkbox, SwitchRow } from './fields/Toggles';

@@ -149,6 +149,7 @@ export const lifts = {
   summary: '0 4px 12px rgba(59, 130, 246, 0.15)',
   button: '0 4px 8px rgba(59, 130, 246, 0.3)',
   dialog: '0 10px 20px rgba(0, 0, 0, 0.22)',
+  focus: '0 0 0 3px rgba(59, 130, 246, 0.35)',
   glow: '0 0 64px rgba(59, 130, 246, 0.6)',
 } as const;
 

@@ -8,7 +8,7 @@ import type { GradientProps } from './GradientProps';
 // and a plain view lays out the children.
 export function Gradient({
   blend,
-  vertical,
+  towards = 'bottom right',
   style,
   children,
   ...rest
@@ -18,7 +18,10 @@ export function Gradient({
       <LinearGradient
         colors={blends[blend]}
         start={{ x: 0, y: 0 }}
-        end={{ x: vertical ? 0 : 1, y: 1 }}
+        end={{
+          x: towards === 'bottom' ? 0 : 1,
+          y: towards === 'right' ? 0 : 1,
+        }}
         pointerEvents="none"
         style={StyleSheet.absoluteFill}
       />

@@ -5,14 +5,13 @@ import type { GradientProps } from './GradientProps';
 
 export function Gradient({
   blend,
-  vertical,
+  towards = 'bottom right',
   style,
   ...rest
 }: GradientProps): ReactElement {
-  const direction = vertical ? 'to bottom' : 'to bottom right';
   const paint = {
     overflow: 'hidden',
-    backgroundImage: `linear-gradient(${direction}, ${blends[blend].join()})`,
+    backgroundImage: `linear-gradient(to ${towards}, ${blends[blend].join()})`,
   } as const;
   return <View {...rest} style={[paint, style]} />;
 }

@@ -3,6 +3,5 @@ import type { Blend } from '../tokens';
 
 export interface GradientProps extends ViewProps {
   blend: Blend;
-  /** Runs top to bottom instead of corner to corner. */
-  vertical?: boolean;
+  towards?: 'right' | 'bottom' | 'bottom right';
 }

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../layout';
+import type { Choice } from '../primitives/Choice';
+import { Icon } from '../primitives/Icon';
+import { IconWell } from '../primitives/IconWell';
+import { Text } from '../primitives/Text';
+import { TickBox } from '../primitives/TickBox';
+import { Touchable } from '../primitives/Touchable';
+import {
+  corners,
+  faces,
+  glyphs,
+  palette,
+  sizes,
+  space,
+  tones,
+} from '../tokens';
+
+interface Props extends Omit<Choice, 'value' | 'count'> {
+  role?: 'button' | 'radio' | 'checkbox';
+  selected?: boolean;
+  onPress: () => void;
+}
+
+export function ChoiceRow({
+  label,
+  detail,
+  icon,
+  tone,
+  disabled,
+  role = 'button',
+  selected = false,
+  onPress,
+}: Props): ReactElement {
+  const ticked = selected && role === 'radio';
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[layout.row, styles.row, ticked && styles.ticked]}
+    >
+      {role === 'checkbox' && <TickBox checked={selected} />}
+      {icon && <IconWell icon={icon} tone={tone} size={34} />}
+      <View style={layout.fill}>
+        <Text color={palette.ink} style={styles.label}>
+          {label}
+        </Text>
+        {!!detail && <Text variant="caption">{detail}</Text>}
+      </View>
+      {ticked && <Icon name={glyphs.check} size={22} color={palette.success} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.button,
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: corners.control,
+    borderWidth: 1,
+    borderColor: palette.border,
+  },
+  ticked: {
+    borderColor: tones.success.border,
+    backgroundColor: tones.success.wash,
+  },
+  label: { fontFamily: faces.semiBold },
+});

@@ -1,0 +1,146 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { layout } from '../layout';
+import { Button, type Action } from '../primitives/Button';
+import { IconButton } from '../primitives/IconButton';
+import { IconWell } from '../primitives/IconWell';
+import { Notice } from '../primitives/Notice';
+import { Text } from '../primitives/Text';
+import { glyphs, space, type IconName, type Tone } from '../tokens';
+import { DialogShell } from './DialogShell';
+
+export interface DialogProps {
+  visible: boolean;
+  title: string;
+  message?: string | null;
+  onClose: () => void;
+  /** Centres the title and message under a disc. */
+  icon?: IconName;
+  tone?: Tone;
+  /** The main button. Without one, the dialog has a close button in its corner. */
+  action?: Action;
+  destructive?: boolean;
+  /** The quiet button beside the action; null leaves it out. */
+  cancelLabel?: string | null;
+  error?: string | null;
+  /** Stays in view above the scrolling content. */
+  header?: ReactNode;
+  /** Stays in view below the scrolling content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Dialog(props: DialogProps): ReactElement | null {
+  const {
+    visible,
+    title,
+    message,
+    onClose,
+    icon,
+    tone,
+    action,
+    error,
+    header,
+    footer,
+    children,
+  } = props;
+  const { t } = useTranslation();
+  if (!visible) {
+    return null;
+  }
+  const close = (): void => {
+    if (!action?.busy) {
+      onClose();
+    }
+  };
+  const heading = (
+    <Text role="heading" aria-level={2} variant="section" centered={!!icon}>
+      {title}
+    </Text>
+  );
+  return (
+    // A stray tap outside must not discard an entry or answer a question.
+    <DialogShell
+      label={title}
+      onRequestClose={close}
+      onPressOutside={action ? Keyboard.dismiss : close}
+    >
+      {!icon && (
+        <View style={[styles.inset, !action && styles.besideClose]}>
+          {heading}
+        </View>
+      )}
+      {!action && (
+        <IconButton
+          icon={glyphs.close}
+          label={t('close')}
+          onPress={close}
+          style={styles.close}
+        />
+      )}
+      {!!header && <View style={styles.inset}>{header}</View>}
+      <ScrollView
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={[styles.inset, styles.content]}
+      >
+        {icon && (
+          <View style={layout.centered}>
+            <IconWell round icon={icon} tone={tone} size={72} />
+          </View>
+        )}
+        {icon && heading}
+        {!!message && <Text centered={!!icon}>{message}</Text>}
+        {children}
+      </ScrollView>
+      {!!(error || footer || action) && (
+        <View style={styles.inset}>
+          {!!error && <Notice tone="danger" message={error} />}
+          {footer}
+          {action && <Buttons {...props} action={action} />}
+        </View>
+      )}
+    </DialogShell>
+  );
+}
+
+function Buttons({
+  action,
+  destructive,
+  cancelLabel,
+  onClose,
+}: DialogProps & { action: Action }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.buttons}>
+      {cancelLabel !== null && (
+        <Button
+          variant="quiet"
+          label={cancelLabel ?? t('cancel')}
+          disabled={action.busy}
+          onPress={onClose}
+          style={styles.button}
+        />
+      )}
+      <Button
+        {...action}
+        variant={destructive ? 'danger' : 'primary'}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { gap: space.md, paddingHorizontal: space.gutter },
+  besideClose: { paddingRight: 60 },
+  close: { position: 'absolute', top: 11, right: 10, zIndex: 1 },
+  scroller: { flexGrow: 0 },
+  content: { paddingVertical: space.xxs },
+  // Labels too long to sit abreast stack, with the action on top.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: 10 },
+  button: { flexGrow: 1, minWidth: '45%' },
+});

@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout, useIsWide } from '../layout';
+import { palette } from '../tokens';
+
+interface Props {
+  list: ReactNode;
+  /** Shown only on a wide screen. */
+  detail: ReactNode;
+}
+
+export function SplitView({ list, detail }: Props): ReactElement {
+  const wide = useIsWide();
+  return (
+    <View style={styles.panes}>
+      <View style={wide ? styles.listPane : layout.fill}>{list}</View>
+      {wide && <View style={layout.fill}>{detail}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row', backgroundColor: palette.page },
+  listPane: {
+    width: 420,
+    borderRightWidth: 1,
+    borderRightColor: palette.border,
+  },
+});

@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { layout } from '../layout';
+import { BrandMark } from '../primitives/BrandMark';
+import { IconButton } from '../primitives/IconButton';
+import { Text } from '../primitives/Text';
+import { glyphs, palette, sizes, space } from '../tokens';
+
+export interface TopBarProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Icon buttons of the `onHeader` variant. */
+  actions?: ReactNode;
+}
+
+// The bar never scrolls, so its text must leave room for the content.
+const LARGEST_TEXT_SCALE = 1.3;
+
+export function TopBar({
+  title,
+  subtitle,
+  onBack,
+  actions,
+  dark,
+}: TopBarProps & { dark: boolean }): ReactElement {
+  const { t } = useTranslation('ui');
+  return (
+    <View style={[layout.row, styles.bar]}>
+      {onBack && (
+        <IconButton
+          variant="onHeader"
+          icon={glyphs.back}
+          label={t('back')}
+          onPress={onBack}
+        />
+      )}
+      {!onBack && dark && <BrandMark size={sizes.target} />}
+      <View style={layout.fill}>
+        <Text
+          role="heading"
+          variant="bar"
+          color={palette.white}
+          numberOfLines={2}
+          maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+        >
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text
+            variant="caption"
+            color={dark ? palette.onNavy : palette.onBlue}
+            numberOfLines={1}
+            maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+          >
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {!!actions && <View style={layout.row}>{actions}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: sizes.target, gap: space.md },
+});
