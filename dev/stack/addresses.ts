@@ -2,6 +2,7 @@ export const LOOPBACK = '127.0.0.1';
 
 // With a project that starts with demo-, Firebase's tools reach no real service.
 export const PROJECT_ID = 'demo-serialwright';
+export const REGION = 'europe-west1';
 
 export interface StackAddresses {
   projectId: string;

@@ -8,6 +8,7 @@ import {
   LOOPBACK,
   loopbackUrl,
   PROJECT_ID,
+  REGION,
   type StackAddresses,
 } from './addresses';
 import { withCleanup, type OnStop, type Stop } from './cleanup';
@@ -45,8 +46,6 @@ export interface Stack {
   ended: Promise<unknown>;
   stop: Stop;
 }
-
-const REGION = 'europe-west1';
 
 /** Starts Auth, Firestore, Functions and a mailbox, all on loopback. */
 export async function startStack(options: StackOptions = {}): Promise<Stack> {
