@@ -1,10 +1,12 @@
 import { businessCalendarSchema, WEEKDAYS } from '@models/sla/BusinessCalendar';
+import { MINUTE_MS } from '@models/sla/Interval';
 import {
   MAX_TARGET_MINUTES,
   PRIORITIES,
   reachableMinutes,
   slaRulesSchema,
 } from '@models/sla/SlaPolicy';
+import { DateTime } from 'luxon';
 import { z } from 'zod';
 
 const MAX_MINUTES_AFTER_START = 100 * 365 * 24 * 60;
@@ -25,12 +27,14 @@ const MESSAGES: Record<string, string> = {
   targetOutOfReach: 'this would take more than ten years on this calendar',
 };
 
-const instant = z.iso
-  .datetime({
-    offset: true,
-    error: 'expected an instant such as 2027-03-01T09:00:00Z',
-  })
-  .transform(text => Date.parse(text));
+const NOT_AN_INSTANT =
+  'expected an instant with its offset, such as 2027-03-01T09:00:00Z';
+
+const instant = z
+  .string(NOT_AN_INSTANT)
+  .regex(/:.*(Z|[+-][\d:]+)$/, NOT_AN_INSTANT)
+  .transform(text => DateTime.fromISO(text.replace(' ', 'T')).toMillis())
+  .pipe(z.number(NOT_AN_INSTANT));
 
 const pauses = z
   .array(
@@ -62,8 +66,7 @@ const calendar = z
     holidayCountry: null,
   }))
   .pipe(businessCalendarSchema)
-  .nullable()
-  .default(null);
+  .nullable();
 
 const minutesAfterStart = z.number().min(0).max(MAX_MINUTES_AFTER_START);
 const priority = z.enum(PRIORITIES);
@@ -141,7 +144,10 @@ function contradictions(given: SlaCase): string[] {
         ? [`minutes: ${MESSAGES.targetOutOfReach}`]
         : [];
     case 'elapsed':
-      return given.end < given.start ? ['end: it is before start'] : [];
+      return minutesAfterStart.safeParse((given.end - given.start) / MINUTE_MS)
+        .success
+        ? []
+        : ['end: expected an instant within 100 years after start'];
     case 'ticket':
       return describeIssues(slaRulesSchema.safeParse(given).error);
   }

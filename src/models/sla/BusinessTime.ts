@@ -63,12 +63,10 @@ function openTimeOf(calendar: BusinessCalendar): OpenTime {
     openIntervals: window =>
       joinIntervals(
         inWallTime(window).flatMap(piece =>
-          wall
-            .openIntervals(piece)
-            .map(({ from, to }) => ({
-              from: from - piece.offsetMs,
-              to: to - piece.offsetMs,
-            })),
+          wall.openIntervals(piece).map(({ from, to }) => ({
+            from: from - piece.offsetMs,
+            to: to - piece.offsetMs,
+          })),
         ),
       ),
   };

@@ -95,7 +95,7 @@ export class TicketReplay {
         this.closedAt = step.at;
         return this.finish('closed', step);
       case 'priority':
-        return this.recount({ ...this.basis, priority: step.to });
+        return this.reprioritise(step.to);
       case 'terms':
         return this.recount(basisOf(step.terms, this.basis.priority));
       case 'merge':
@@ -147,6 +147,12 @@ export class TicketReplay {
   private finish(status: 'resolved' | 'closed', step: TicketStep): void {
     this.runs.forEach(run => run.stop(step.at));
     this.moveTo(status, step);
+  }
+
+  private reprioritise(priority: Priority): void {
+    if (priority !== this.basis.priority) {
+      this.recount({ ...this.basis, priority });
+    }
   }
 
   private recount(basis: Basis): void {
