@@ -4,6 +4,7 @@ import { startTrial } from '../dev/trial/startTrial';
 import { projectPath } from '../scripts/projectPath';
 import { printProgress } from './output';
 
+const NPM_PID = process.ppid;
 const Port = z.coerce.number().int().min(0).max(65535);
 
 export async function start({
@@ -43,11 +44,13 @@ export async function start({
   await trial.stop();
 }
 
-// The listeners stay, because npm passes on a Ctrl-C that has arrived already.
-function stopRequest(): Promise<unknown> {
+function stopRequest(): Promise<void> {
   return new Promise(resolve => {
+    // The listeners stay, because npm passes on a Ctrl-C that has arrived already.
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-      process.on(signal, resolve);
+      process.on(signal, () => resolve());
     }
+    // An npm that is killed passes nothing on, and would leave us holding the port.
+    setInterval(() => process.ppid !== NPM_PID && resolve(), 250).unref();
   });
 }

@@ -1,5 +1,7 @@
 import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { openServer } from '@server/openServer';
+import { runSweep } from '@server/sweep/runSweep';
 import { withCleanup } from '../stack/cleanup';
 import type { Stack } from '../stack/startStack';
 import { writePhoneSettings } from '../web/appSettings';
@@ -15,6 +17,7 @@ export interface TrialOptions {
 }
 
 const SAVE_EVERY_MS = 30_000;
+const SWEEP_EVERY_MS = 15_000;
 
 /** The whole product on this computer, with data that outlives it. */
 export function startTrial({
@@ -39,10 +42,23 @@ export function startTrial({
     onStop(() => rm(addressFile, { force: true }));
     await writePhoneSettings(stack.addresses);
 
-    const save = () => saveSnapshot(dataFolder, stack.exportTo);
-    // Emulators that have gone leave nothing to save.
-    onStop(() => Promise.race([stack.ended, save()]));
+    // Work on emulators that have gone would wait for them in vain.
+    const whileRunning = (work: () => Promise<unknown>) => () =>
+      Promise.race([stack.ended, work()]);
+
+    const save = whileRunning(() => saveSnapshot(dataFolder, stack.exportTo));
+    onStop(save);
     onStop(repeat(SAVE_EVERY_MS, save));
+
+    // The emulators never fire a scheduled Function.
+    Object.assign(process.env, stack.addresses.env);
+    const server = openServer();
+    onStop(
+      repeat(
+        SWEEP_EVERY_MS,
+        whileRunning(() => runSweep(server)),
+      ),
+    );
     return stack;
   });
 }
