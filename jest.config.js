@@ -8,7 +8,6 @@ const NEED_BABEL = [
   '@noble',
   '@reduxjs',
   '@shopify',
-  'canonicalize',
   'immer',
   'react-redux',
   'uuid',
@@ -22,10 +21,6 @@ const projectFor = platform => ({
   testMatch: ['<rootDir>/test/app/**/*.test.{ts,tsx}'],
   cacheDirectory: '<rootDir>/.cache/jest',
   resolver: 'react-native-reanimated/jest/resolver',
-  // It exports nothing under the conditions that Jest resolves with.
-  moduleNameMapper: {
-    '^canonicalize$': '<rootDir>/node_modules/canonicalize/lib/canonicalize.js',
-  },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${NEED_BABEL.join('|')})/)`],
   setupFiles: [

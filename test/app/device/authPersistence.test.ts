@@ -11,11 +11,11 @@ const SIGNED_IN = {
   users: [{ localId: 'ada' }],
 };
 
-async function whileAppRuns(use) {
+async function whileAppRuns(work) {
   const app = initializeApp({ apiKey: 'key', projectId: 'demo-keychain' });
   const auth = openAuth(app);
   await auth.authStateReady();
-  await use(auth);
+  await work(auth);
   await deleteApp(app);
 }
 
