@@ -1,9 +1,9 @@
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import {
-  clipIntervals,
   DAY_MS,
   type Interval,
+  joinIntervals,
   MINUTE_MS,
   WEEK_MS,
 } from './Interval';
@@ -65,8 +65,14 @@ export const businessCalendarSchema = z.object({
 
 export type BusinessCalendar = z.infer<typeof businessCalendarSchema>;
 
+const ZERO = '0'.charCodeAt(0);
+
+// Every due time reads a whole week of these, so no substrings are made.
+const twoDigits = (text: string, at: number): number =>
+  (text.charCodeAt(at) - ZERO) * 10 + (text.charCodeAt(at + 1) - ZERO);
+
 const sinceMidnight = (time: string): number =>
-  (Number(time.slice(0, 2)) * 60 + Number(time.slice(3))) * MINUTE_MS;
+  (twoDigits(time, 0) * 60 + twoDigits(time, 3)) * MINUTE_MS;
 
 /** The open time of an ordinary week, measured from Monday 00:00. */
 export function weeklyOpenings(week: BusinessCalendar['week']): Interval[] {
@@ -75,11 +81,14 @@ export function weeklyOpenings(week: BusinessCalendar['week']): Interval[] {
     for (const span of week[weekday]) {
       const lastDay = span.to < span.from ? day + 1 : day;
       const to = lastDay * DAY_MS + sinceMidnight(span.to);
-      openings.push({ from: day * DAY_MS + sinceMidnight(span.from), to });
+      openings.push({
+        from: day * DAY_MS + sinceMidnight(span.from),
+        to: Math.min(to, WEEK_MS),
+      });
       if (to > WEEK_MS) {
         openings.push({ from: 0, to: to - WEEK_MS });
       }
     }
   });
-  return clipIntervals(openings, { from: 0, to: WEEK_MS });
+  return joinIntervals(openings);
 }

@@ -8,17 +8,22 @@ export interface Interval {
   to: number;
 }
 
+// They nearly always are already, and checking is much cheaper than sorting.
+const inOrder = (intervals: readonly Interval[]): readonly Interval[] =>
+  intervals.every(
+    ({ from }, index) => from <= (intervals[index + 1]?.from ?? from),
+  )
+    ? intervals
+    : [...intervals].sort((a, b) => a.from - b.from);
+
 /** The same time, in order, with no two intervals overlapping or touching. */
 export function joinIntervals(intervals: readonly Interval[]): Interval[] {
   const joined: Interval[] = [];
-  const ordered = intervals
-    .filter(({ from, to }) => from < to)
-    .sort((a, b) => a.from - b.from);
-  for (const { from, to } of ordered) {
+  for (const { from, to } of inOrder(intervals)) {
     const last = joined[joined.length - 1];
     if (last && from <= last.to) {
       last.to = Math.max(last.to, to);
-    } else {
+    } else if (from < to) {
       joined.push({ from, to });
     }
   }
