@@ -1,11 +1,6 @@
 export { openManual, readManual } from './openManual';
-export type {
-  ManualRead,
-  OpenManual,
-  PagesRead,
-  ReadingCarry,
-  ReadOptions,
-} from './openManual';
+export type { ManualRead, OpenManual } from './openManual';
+export type { PagesRead, ReadingCarry, ReadOptions } from './readPages';
 export {
   MAX_MANUAL_BYTES,
   MAX_MANUAL_PAGES,

@@ -5,6 +5,7 @@ export interface Word extends Rect {
   /** Type size in points. */
   size: number;
   bold: boolean;
+  font: string;
   /** A space precedes it, as opposed to a mere change of font or position. */
   spaced: boolean;
 }

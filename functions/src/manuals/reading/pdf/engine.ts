@@ -40,3 +40,6 @@ export const scratchFloat = (engine: Engine, index: number): number =>
 
 export const scratchDouble = (engine: Engine, index: number): number =>
   engine.memory.HEAPF64[engine.scratch / 8 + index] ?? 0;
+
+export const scratchInteger = (engine: Engine, index: number): number =>
+  engine.memory.HEAP32[engine.scratch / 4 + index] ?? 0;

@@ -1,5 +1,12 @@
-import { heightOf, widthOf, type Rect } from '../geometry';
-import { scratchFloat, type Engine } from './engine';
+import {
+  around,
+  heightOf,
+  overlapX,
+  overlapY,
+  widthOf,
+  type Rect,
+} from '../geometry';
+import { scratchFloat, scratchInteger, type Engine } from './engine';
 import {
   chain,
   mapX,
@@ -20,6 +27,13 @@ const MAX_RULE_THICKNESS = 3;
 const MIN_RULE_LENGTH = 4;
 const MAX_SEGMENTS = 2000;
 const MAX_FORM_DEPTH = 8;
+const RECENT_SHADES = 12;
+const WHITE = 0xffffff;
+
+interface Shade {
+  area: Rect;
+  colour: number;
+}
 
 export interface PageDrawing {
   rules: Rect[];
@@ -33,14 +47,36 @@ function boundsOf(engine: Engine, object: number, matrix: Matrix): Rect {
   return scratchRect(engine, matrix);
 }
 
-/** Word processors put white boxes behind lines of text; their edges are no rules. */
-function isInvisible({ calls, memory, scratch: at }: Engine, path: number) {
+/** The colour of a path that is only filled; null if it is stroked. */
+function shadeColour(engine: Engine, path: number): number | null {
+  const { calls, scratch: at } = engine;
   calls.FPDFPath_GetDrawMode(path, at, at + 4);
-  if (memory.HEAP32[at / 4 + 1]) {
-    return false;
+  if (scratchInteger(engine, 1)) {
+    return null;
   }
   calls.FPDFPageObj_GetFillColor(path, at, at + 4, at + 8, at + 12);
-  return memory.HEAP32.subarray(at / 4, at / 4 + 3).every(part => part > 250);
+  return [0, 1, 2].reduce(
+    (colour, part) => colour * 256 + scratchInteger(engine, part),
+    0,
+  );
+}
+
+/** Word processors shade a cell line by line, so touching patches of one colour are one area. */
+function addShade(shades: Shade[], patch: Rect, colour: number): void {
+  let area = patch;
+  const oldest = Math.max(0, shades.length - RECENT_SHADES);
+  for (let index = shades.length - 1; index >= oldest; index--) {
+    const shade = shades[index];
+    if (
+      shade?.colour === colour &&
+      overlapX(shade.area, area) > -0.3 &&
+      overlapY(shade.area, area) > -0.3
+    ) {
+      area = around([area, shade.area]);
+      shades.splice(index, 1);
+    }
+  }
+  shades.push({ area, colour });
 }
 
 /** The level and plumb edges of a path, or null if it is mostly curves and slants. */
@@ -92,6 +128,7 @@ export function readDrawing(
 ): PageDrawing {
   const { calls } = engine;
   const drawing: PageDrawing = { rules: [], pictureShare: 0, shapeCount: 0 };
+  const shades: Shade[] = [];
 
   function addMark(object: number, type: number, matrix: Matrix): void {
     const bounds = boundsOf(engine, object, matrix);
@@ -105,10 +142,22 @@ export function readDrawing(
     } else if (type === IMAGE) {
       const share = (width * height) / (frame.width * frame.height);
       drawing.pictureShare = Math.min(1, drawing.pictureShare + share);
-    } else if (!isInvisible(engine, object)) {
-      const edges = straightEdges(engine, object, matrix);
-      drawing.rules.push(...(edges ?? []));
-      drawing.shapeCount += edges ? 0 : 1;
+    } else {
+      addShape(object, bounds, matrix);
+    }
+  }
+
+  function addShape(path: number, bounds: Rect, matrix: Matrix): void {
+    const edges = straightEdges(engine, path, matrix);
+    if (!edges?.length) {
+      drawing.shapeCount += 1;
+      return;
+    }
+    const colour = shadeColour(engine, path);
+    if (colour === null || edges.length > 4) {
+      drawing.rules.push(...edges);
+    } else if (colour !== WHITE && edges.length > 2) {
+      addShade(shades, bounds, colour);
     }
   }
 
@@ -129,6 +178,12 @@ export function readDrawing(
   const count = calls.FPDFPage_CountObjects(page);
   for (let index = 0; index < count; index++) {
     visit(calls.FPDFPage_GetObject(page, index), frame.matrix, 0);
+  }
+  for (const { area } of shades) {
+    drawing.rules.push(
+      { ...area, bottom: area.top },
+      { ...area, top: area.bottom },
+    );
   }
   return drawing;
 }

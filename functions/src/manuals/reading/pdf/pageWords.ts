@@ -17,9 +17,11 @@ import {
 } from './matrix';
 
 const ASCENT = 0.8;
+const FILLED_AND_STROKED = 2;
 const DIRECTION_SAMPLES = 40;
 
 interface Font {
+  name: string;
   bold: boolean;
   alphabet: Alphabet;
 }
@@ -58,6 +60,7 @@ function describeFont({ calls, memory, scratch }: Engine, font: number): Font {
   const name =
     length > 0 && length <= SCRATCH_BYTES ? memory.UTF8ToString(scratch) : '';
   return {
+    name: name.replace(/^[A-Z]{6}\+/, ''),
     bold: /bold|black|heavy|demi|simhei|[-,](bd|blk|hv|b$|w[6-9])/i.test(name),
     alphabet: alphabetOf(name),
   };
@@ -79,7 +82,10 @@ function styleReader(engine: Engine, textPage: number, frame: Frame) {
     // Bitmap fonts scale their glyphs themselves and state a size near zero.
     const size = Math.abs(stated) * scale;
     return {
-      bold: font.bold,
+      name: font.name,
+      bold:
+        font.bold ||
+        calls.FPDFTextObj_GetTextRenderMode(object) === FILLED_AND_STROKED,
       alphabet: font.alphabet,
       size: size > 1.5 ? size : Math.max(size, box.bottom - box.top),
       upright: a * Math.sign(stated) > Math.abs(b) * 8,
@@ -146,7 +152,7 @@ export function readWords(
       continue;
     }
 
-    const { size, bold, upright } = style;
+    const { size, bold, upright, name: font } = style;
     if (upright) {
       // Fonts overstate their height, so the box is hung on the baseline.
       calls.FPDFText_GetCharOrigin(textPage, index, scratch, scratch + 8);
@@ -166,7 +172,7 @@ export function readWords(
       last.bottom = Math.max(last.bottom, box.bottom);
     } else {
       const { left, top, right, bottom } = box;
-      list.push({ left, top, right, bottom, text, size, bold, spaced });
+      list.push({ left, top, right, bottom, text, size, bold, font, spaced });
     }
     spaced = false;
   }

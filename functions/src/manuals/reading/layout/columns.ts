@@ -1,0 +1,166 @@
+import { around, heightOf, middleY, overlapY, widthOf } from '../geometry';
+import { bestOf, countOf, quantile, runsOf, shareOf, sumOf } from '../lists';
+import { isTable, type Table } from '../tables/table';
+import { CJK, isListMarker } from '../vocabulary';
+import { linesOf, writtenTogether, type Phrase } from './phrases';
+
+export type Item = Phrase | Table;
+
+/** In multiples of the type size. */
+const NARROWEST_COLUMN = 9;
+const MAX_DEPTH = 8;
+const MAX_GUTTERS = 24;
+
+interface Sides {
+  left: Item[];
+  right: Item[];
+}
+
+export const phrasesAmong = (items: Item[]): Phrase[] =>
+  items.filter((item): item is Phrase => !isTable(item));
+
+const sidesOf = (items: Item[], gutter: number): Sides => ({
+  left: items.filter(item => item.left < gutter),
+  right: items.filter(item => item.left >= gutter),
+});
+
+const hasBothSides = ({ left, right }: Sides): boolean =>
+  left.length > 0 && right.length > 0;
+
+const lineCount = (items: Item[], size: number): number =>
+  linesOf(phrasesAmong(items)).length +
+  sumOf(items.filter(isTable), table => heightOf(table) / (1.5 * size));
+
+const isMarker = (item: Item): boolean =>
+  !isTable(item) && isListMarker(item.text);
+
+const usualWidth = (items: Item[]): number =>
+  quantile(items.filter(item => !isMarker(item)).map(widthOf), 0.8);
+
+/** Lines that fill their column and go on in mid-sentence. */
+function isProse(items: Item[], size: number): boolean {
+  const width = usualWidth(items);
+  const phrases = phrasesAmong(items).filter(phrase => !isMarker(phrase));
+  return (
+    phrases.length >= 5 &&
+    width > 13 * size &&
+    shareOf(phrases, phrase => widthOf(phrase) > 0.8 * width) > 0.55 &&
+    shareOf(phrases, ({ text }) => /^\p{Ll}/u.test(text) || CJK.test(text)) >
+      0.35
+  );
+}
+
+/** Labels of a drawing do not sit on the baselines of the text beside them; the cells of a row do. */
+function areLevel({ left, right }: Sides): boolean {
+  const [fewer, more] =
+    left.length < right.length ? [left, right] : [right, left];
+  return (
+    shareOf(fewer, item =>
+      more.some(other => Math.abs(other.bottom - item.bottom) < 1.5),
+    ) > 0.6
+  );
+}
+
+function areColumns(sides: Sides, amongRows: boolean, size: number): boolean {
+  const { left, right } = sides;
+  if (left.some(isTable) || right.some(isTable)) {
+    return overlapY(around(left), around(right)) > 0;
+  }
+  if (left.length + right.length < 5 || left.every(isMarker)) {
+    return false;
+  }
+  const lines = [lineCount(left, size), lineCount(right, size)];
+  const widths = [usualWidth(left), usualWidth(right)];
+  const alike =
+    Math.min(...widths) >
+    Math.max(NARROWEST_COLUMN * size, 0.55 * Math.max(...widths));
+  if (amongRows) {
+    return alike && Math.min(...lines) >= 10;
+  }
+  const beside = overlapY(around(left), around(right)) > 0;
+  const twinLists =
+    Math.min(left.length / (lines[0] ?? 1), right.length / (lines[1] ?? 1)) >
+      1.6 && Math.min(...lines) > 3;
+  return (
+    beside &&
+    (alike || twinLists || (Math.min(...lines) > 1 && !areLevel(sides)))
+  );
+}
+
+/** The parts of a stretch of the page, free of anything that crosses the gutter, that stand in columns. */
+function columnsIn(stretch: Item[], gutter: number, size: number): Sides[] {
+  const whole = sidesOf(stretch, gutter);
+  if (!hasBothSides(whole)) {
+    return [];
+  }
+  const levels = runsOf(
+    stretch,
+    (item, [first]) => item.top > first.top + 0.5 * size,
+  );
+  const parts = writtenTogether(levels, level => level.map(item => item.order))
+    .map(part => sidesOf(part.flat(), gutter))
+    .filter(hasBothSides);
+  const writtenAcross =
+    countOf(parts, part => part.left.length + part.right.length < 4) >
+    0.5 * levels.length;
+  if (
+    writtenAcross &&
+    isProse(whole.left, size) &&
+    isProse(whole.right, size)
+  ) {
+    return [whole];
+  }
+  const isTextBesideText = ({ left, right }: Sides) =>
+    isProse(left, size) && isProse(right, size);
+  const amongRows = parts.length > 2 && shareOf(parts, isTextBesideText) < 0.6;
+  return parts.filter(part => areColumns(part, amongRows, size));
+}
+
+/** Just left of each edge that several lines start on, and right of the widest lines. */
+function guttersAmong(items: Item[], size: number): number[] {
+  const { left } = around(items);
+  const edges = runsOf(
+    items
+      .filter(item => item.left > left + 4 * size)
+      .sort((a, b) => a.left - b.left),
+    (item, [first]) => item.left - first.left > 2 * size,
+  );
+  return edges
+    .sort((a, b) => b.length - a.length)
+    .slice(0, MAX_GUTTERS)
+    .map(([first]) => first.left - 0.3 * size);
+}
+
+function columnsAt(downwards: Item[], gutter: number, size: number): Sides[] {
+  const crosses = (item: Item) => item.left < gutter && item.right > gutter;
+  return runsOf(downwards, (item, [first]) => crosses(item) !== crosses(first))
+    .filter(stretch => stretch.length > 1 && !crosses(stretch[0]))
+    .flatMap(stretch => columnsIn(stretch, gutter, size));
+}
+
+/** Divides a page into regions in reading order, each of which is read from top to bottom. */
+export function regionsOf(items: Item[], size: number, depth = 0): Item[][] {
+  const downwards = items.toSorted((a, b) => a.top - b.top);
+  const candidates =
+    depth < MAX_DEPTH
+      ? guttersAmong(items, size).flatMap(gutter =>
+          columnsAt(downwards, gutter, size),
+        )
+      : [];
+  const columns = bestOf(
+    candidates,
+    ({ left, right }) => sumOf(left, heightOf) * sumOf(right, heightOf),
+  );
+  if (!columns) {
+    return items.length ? [downwards] : [];
+  }
+  const inColumns = new Set([...columns.left, ...columns.right]);
+  const middle = middleY(around([...inColumns]));
+  const rest = downwards.filter(item => !inColumns.has(item));
+  return [
+    rest.filter(item => middleY(item) < middle),
+    columns.left,
+    columns.right,
+    rest.filter(item => middleY(item) >= middle),
+  ].flatMap(part => regionsOf(part, size, depth + 1));
+}

@@ -1,0 +1,186 @@
+import { middleX, middleY, type Rect } from '../geometry';
+import { countOf, pairsOf } from '../lists';
+import type { PageContent } from '../pageContent';
+import { afterSignalWord, COLUMN_TITLE, SENTENCE_END } from '../vocabulary';
+import type { Line, Phrase } from './phrases';
+import { ruleBetween, type Rules } from './rules';
+
+/** Shares of the page's height: nothing but running heads stands in the first, and none beyond the second. */
+const OUTER_MARGIN = 0.075;
+const INNER_MARGIN = 0.15;
+const MAX_LINES = 3;
+const MAX_MARKS = 16;
+
+/** A phrase near the top or the foot of a page. */
+export interface MarginMark {
+  text: string;
+  y: number;
+}
+
+export interface PageMargins {
+  page: number;
+  marks: MarginMark[];
+}
+
+export interface Sheet {
+  page: number;
+  content: PageContent;
+  rules: Rules;
+  phrases: Phrase[];
+  lines: Line[];
+}
+
+const depthOf = (rect: Rect, { height }: PageContent): number =>
+  Math.min(middleY(rect), height - middleY(rect)) / height;
+
+const sideDepthOf = (rect: Rect, { width }: PageContent): number =>
+  Math.min(middleX(rect), width - middleX(rect)) / width;
+
+export const isInSideMargin = (rect: Rect, content: PageContent): boolean =>
+  sideDepthOf(rect, content) < 0.085;
+
+/** The lines from the top downwards and from the foot upwards, each as far as the middle. */
+function fromEdges({ lines, content }: Sheet): Line[][] {
+  const isUpper = (line: Line) => line.top < content.height / 2;
+  return [
+    lines.filter(isUpper),
+    lines.filter(line => !isUpper(line)).reverse(),
+  ];
+}
+
+const marginLines = (inwards: Line[], content: PageContent): Line[] =>
+  inwards
+    .slice(0, MAX_LINES)
+    .filter(line => depthOf(line, content) < INNER_MARGIN);
+
+export function marginsOf(sheet: Sheet): PageMargins {
+  const { page, content } = sheet;
+  const upright = fromEdges(sheet).flatMap(inwards =>
+    marginLines(inwards, content)
+      .flatMap(line => line.phrases)
+      .slice(0, MAX_MARKS),
+  );
+  upright.sort((a, b) => depthOf(a, content) - depthOf(b, content));
+  const turned = content.sideways
+    .filter(word => isInSideMargin(word, content))
+    .slice(0, MAX_MARKS);
+  const marks = [...upright, ...turned].map(mark => ({
+    text: mark.text.slice(0, 200),
+    y: Math.round(middleY(mark)),
+  }));
+  return { page, marks };
+}
+
+const lettersOf = (text: string): string =>
+  text.replace(/^[ivx]+$|\P{L}/gu, '').toLowerCase();
+const numbersOf = (text: string): number[] =>
+  (text.match(/\d+/g) ?? []).map(Number);
+
+/** The same words at the same height, with numbers that stay or count the pages. */
+function recursOn(
+  other: PageMargins,
+  phrase: Phrase,
+  { page, content }: Sheet,
+): boolean {
+  const outer = depthOf(phrase, content) < OUTER_MARGIN;
+  return other.marks.some(mark => {
+    if (Math.abs(mark.y - middleY(phrase)) > (content.ocr ? 16 : 4)) {
+      return false;
+    }
+    if (mark.text === phrase.text) {
+      return outer || phrase.text.length > 3;
+    }
+    if (lettersOf(mark.text) !== lettersOf(phrase.text)) {
+      return false;
+    }
+    const theirs = numbersOf(mark.text);
+    const steps = numbersOf(phrase.text).map(
+      (number, index) => number - (theirs[index] ?? NaN),
+    );
+    return (
+      outer ||
+      (steps.includes(page - other.page) &&
+        countOf(steps, step => step !== 0) === 1)
+    );
+  });
+}
+
+/** A table's header recurs on each of its pages too. */
+function belongsToTable(
+  line: Line,
+  inner: Line[],
+  { rules, content }: Sheet,
+): boolean {
+  const alignsWith = ({ phrases }: Line) =>
+    countOf(line.phrases, phrase =>
+      phrases.some(other => Math.abs(other.left - phrase.left) < 2),
+    ) > 1;
+  const walled = pairsOf(line.phrases).some(([before, after]) => {
+    const wall = ruleBetween(
+      rules.vertical,
+      before.right,
+      after.left,
+      middleY(line),
+    );
+    return wall && wall.to - wall.from > 0.12 * content.height;
+  });
+  const titled =
+    countOf(line.phrases, phrase => COLUMN_TITLE.test(phrase.text)) > 1;
+  const aligned =
+    depthOf(line, content) > OUTER_MARGIN &&
+    inner.length > 0 &&
+    inner.every(alignsWith);
+  return walled || titled || aligned;
+}
+
+function isRunningLine(
+  line: Line,
+  sheet: Sheet,
+  nearby: PageMargins[],
+  bodySize: number,
+): boolean {
+  const outer = depthOf(line, sheet.content) < OUTER_MARGIN;
+  const couldBeBody = ({ text, size, top }: Phrase) =>
+    afterSignalWord(text) !== null ||
+    (top < sheet.content.height / 2 &&
+      (size > 1.25 * bodySize || SENTENCE_END.test(text)));
+  const needed = outer || nearby.length < 4 ? 1 : 2;
+  return line.phrases.some(
+    phrase =>
+      (outer || !couldBeBody(phrase)) &&
+      countOf(nearby, other => recursOn(other, phrase, sheet)) >= needed,
+  );
+}
+
+/** The page without its running heads, footers, page number and thumb tabs. */
+export function bodyPhrases(
+  sheet: Sheet,
+  nearby: PageMargins[],
+  bodySize: number,
+): Phrase[] {
+  const { content } = sheet;
+  const running = fromEdges(sheet).flatMap(inwards => {
+    const candidates = marginLines(inwards, content);
+    const table = candidates.findIndex((line, index) =>
+      belongsToTable(line, inwards.slice(index + 1, index + 3), sheet),
+    );
+    const innermost = candidates
+      .slice(0, table < 0 ? undefined : table)
+      .findLastIndex((line, index) => {
+        const next = inwards[index + 1];
+        const standsApart =
+          !next ||
+          depthOf(line, content) < OUTER_MARGIN ||
+          Math.abs(middleY(next) - middleY(line)) > 1.7 * line.size;
+        return standsApart && isRunningLine(line, sheet, nearby, bodySize);
+      });
+    return candidates.slice(0, innermost + 1).flatMap(line => line.phrases);
+  });
+  const isThumbTab = (phrase: Phrase) =>
+    /^\w{1,2}$/.test(phrase.text) &&
+    phrase.size > 1.15 * bodySize &&
+    sideDepthOf(phrase, content) < 0.06;
+  return sheet.phrases.filter(
+    phrase => !running.includes(phrase) && !isThumbTab(phrase),
+  );
+}

@@ -1,0 +1,240 @@
+import {
+  around,
+  middleY,
+  overlapX,
+  overlapY,
+  widthOf,
+  type Rect,
+} from '../geometry';
+import { bestOf, lastOf, pairsOf, runsOf, sumOf, type Run } from '../lists';
+import type { Word } from '../pageContent';
+import { CJK } from '../vocabulary';
+import { ruleBetween, type Rules } from './rules';
+
+/** Words that follow each other on one baseline without a tab-sized gap or a rule between them. */
+export interface Phrase extends Rect {
+  words: Run<Word>;
+  text: string;
+  size: number;
+  bold: boolean;
+  font: string;
+  /** Its place in the file, which tends to follow the author's order. */
+  order: number;
+  /** A row of dots leads from it to the next phrase. */
+  leader: boolean;
+}
+
+/** The phrases that share a baseline, left to right. */
+export interface Line extends Rect {
+  phrases: Run<Phrase>;
+  size: number;
+}
+
+const TAB_GAP = 0.95;
+const LEADER = /[.·…_‥・．]{5,}|…{2,}/;
+const DOTS = /^[.·…・．]+$/;
+
+function textOf(words: Run<Word>): string {
+  let text = words[0].text;
+  for (let index = 1; index < words.length; index++) {
+    const before = words[index - 1] as Word;
+    const word = words[index] as Word;
+    const gap = (word.left - before.right) / word.size;
+    const unspacedScript =
+      CJK.test(word.text.charAt(0)) && CJK.test(before.text.slice(-1));
+    const apart = unspacedScript
+      ? gap > 0.45
+      : gap > 0.15 || (word.spaced && gap > -0.5);
+    text += apart ? ` ${word.text}` : word.text;
+  }
+  return text;
+}
+
+export function phraseOf(
+  words: Run<Word>,
+  order: number,
+  leader = false,
+): Phrase {
+  const { left, right } = around(words);
+  const { top, bottom, size, font } = bestOf(
+    words,
+    word => Math.min(word.text.length, 4) * word.size,
+  );
+  const bold =
+    sumOf(words, word => word.text.length * (word.bold ? 1 : -5)) > 0;
+  return {
+    left,
+    top,
+    right,
+    bottom,
+    words,
+    text: textOf(words),
+    size,
+    bold,
+    font,
+    order,
+    leader,
+  };
+}
+
+export const joinPhrases = (phrases: Run<Phrase>): Phrase =>
+  phrases.length === 1
+    ? phrases[0]
+    : phraseOf(
+        phrases.flatMap(phrase => phrase.words) as Run<Word>,
+        bestOf(phrases, widthOf).order,
+        lastOf(phrases).leader,
+      );
+
+const sharesBaseline = (a: Word | Phrase, b: Word | Phrase): boolean =>
+  overlapY(a, b) > 0.5 * Math.min(a.size, b.size);
+
+const isWalledOff = (before: Rect, after: Rect, rules: Rules): boolean =>
+  ruleBetween(
+    rules.vertical,
+    before.right - 1.5,
+    after.left + 1.5,
+    middleY(after),
+  ) !== undefined;
+
+export function lineOf(phrases: Run<Phrase>): Line {
+  const { left, right } = around(phrases);
+  const { top, bottom, size } = bestOf(phrases, widthOf);
+  return { left, top, right, bottom, size, phrases };
+}
+
+export function linesOf(phrases: readonly Phrase[]): Line[] {
+  const downwards = phrases.toSorted((a, b) => middleY(a) - middleY(b));
+  return runsOf(
+    downwards,
+    (phrase, open) => !sharesBaseline(phrase, bestOf(open, widthOf)),
+  ).map(line => lineOf(line.sort((a, b) => a.left - b.left)));
+}
+
+/** Parts "Weight.......88" into its two words and the dots. */
+function withLeaderApart(word: Word): Word[] {
+  const match = LEADER.exec(word.text);
+  if (!match) {
+    return [word];
+  }
+  const before = word.text.slice(0, match.index);
+  const after = word.text.slice(match.index + match[0].length);
+  const letter =
+    widthOf(word) / (before.length + after.length + match[0].length / 2);
+  const left = word.left + before.length * letter;
+  const right = word.right - after.length * letter;
+  return [
+    { ...word, text: before, right: left },
+    { ...word, text: '.....', left, right },
+    { ...word, text: after, left: right },
+  ].filter(part => part.text);
+}
+
+/** Justified text has wide gaps too, but all of one width and between ordinary words. */
+function isJustified(words: Run<Word>): boolean {
+  const gaps = pairsOf(words).map(
+    ([before, word]) => (word.left - before.right) / word.size,
+  );
+  const widest = Math.max(...gaps);
+  return (
+    gaps.length > 1 &&
+    widest < 3.5 &&
+    widest - Math.min(...gaps) < 0.12 &&
+    words.some(word => /^\p{Ll}{2}/u.test(word.text))
+  );
+}
+
+function splitAtTabs(words: Run<Word>): Run<Word>[] {
+  const parts = runsOf(words, (word, open) => {
+    const before = lastOf(open);
+    return (
+      word.left - before.right > TAB_GAP * Math.max(word.size, before.size)
+    );
+  });
+  return parts.length > 2 && isJustified(words) ? [words] : parts;
+}
+
+function addPhrases(phrases: Phrase[], stretch: Run<Word>): void {
+  const words = stretch.some(word => LEADER.test(word.text))
+    ? stretch.flatMap(withLeaderApart)
+    : stretch;
+  let open: Word[] = [];
+  const flush = () => {
+    for (const part of open.length ? splitAtTabs(open as Run<Word>) : []) {
+      phrases.push(phraseOf(part, phrases.length));
+    }
+    open = [];
+  };
+  for (const run of runsOf(
+    words,
+    (word, [first]) => DOTS.test(word.text) !== DOTS.test(first.text),
+  )) {
+    if (DOTS.test(run[0].text) && sumOf(run, word => word.text.length) >= 5) {
+      flush();
+      const led = phrases.at(-1);
+      if (led) {
+        led.leader = true;
+      }
+    } else {
+      open = open.concat(run);
+    }
+  }
+  flush();
+}
+
+/** Shadows and imitation bold print the same words twice. */
+const repeats = (phrase: Phrase, before: Phrase | undefined): boolean =>
+  phrase.text === before?.text &&
+  overlapX(phrase, before) > 0.7 * widthOf(phrase);
+
+export function phrasesOf(words: Word[], rules: Rules): Phrase[] {
+  const pieces: Phrase[] = [];
+  const stretches = runsOf(words, (word, open) => {
+    const before = lastOf(open);
+    return (
+      !sharesBaseline(before, word) ||
+      word.left < before.left ||
+      isWalledOff(before, word, rules)
+    );
+  });
+  stretches.forEach(stretch => addPhrases(pieces, stretch));
+
+  // Some files draw a line's bold words or symbols long after the rest of it.
+  return linesOf(pieces).flatMap(({ phrases }) =>
+    runsOf(
+      phrases.filter((phrase, index) => !repeats(phrase, phrases[index - 1])),
+      (phrase, open) => {
+        const before = lastOf(open);
+        const gap = Math.abs(phrase.left - before.right);
+        return (
+          before.leader ||
+          gap > 0.45 * Math.min(phrase.size, before.size) ||
+          isWalledOff(before, phrase, rules)
+        );
+      },
+    ).map(joinPhrases),
+  );
+}
+
+/**
+ * Cuts lines wherever the file has finished all that is above before it begins what is below.
+ * A table is written row by row, so it falls into its rows; columns of text stay in one piece.
+ */
+export function writtenTogether<T>(
+  items: readonly T[],
+  ordersOf: (item: T) => number[],
+): Run<T>[] {
+  const orders = items.map(ordersOf);
+  const earliestFrom = orders.map(list => Math.min(...list));
+  for (let index = items.length - 2; index >= 0; index--) {
+    earliestFrom[index] = Math.min(
+      earliestFrom[index] ?? 0,
+      earliestFrom[index + 1] ?? 0,
+    );
+  }
+  let latest = -Infinity;
+  return runsOf(items, (_item, _open, index) => {
+    latest = Math.max(latest, ...(orders[index - 1] ?? []));
+    return latest < (earliestFrom[index] ?? 0);
+  });
+}

@@ -1,0 +1,145 @@
+import { setImmediate as otherWork } from 'node:timers/promises';
+import type { Passage } from '@models/manuals/Passage';
+import type { Sheet } from './layout/margins';
+import type { OcrLanguage } from './ocr/recogniser';
+import {
+  createScanner,
+  hasOwnText,
+  isMostlyPicture,
+  type Scanner,
+} from './ocr/scannedPages';
+import type { PdfFile } from './pdf/pdfFile';
+import {
+  FRESH_MEMORY,
+  NEARBY_PAGES,
+  readSheet,
+  sheetOf,
+  type LayoutMemory,
+} from './readSheet';
+
+/** What one step hands to the next. Plain JSON; store it as a string. */
+export interface ReadingCarry {
+  layout: LayoutMemory;
+  ocrLanguage: OcrLanguage;
+}
+
+export interface ReadOptions {
+  /** From the step that ended just before `first`. */
+  carry?: ReadingCarry | null;
+  /** Epoch milliseconds after which no further page is begun. One page is always read. */
+  until?: number;
+}
+
+export interface PagesRead {
+  passages: Passage[];
+  /** Pages that show something but gave no text. Blank pages are not among them. */
+  unsearchablePages: number[];
+  ocrPages: number[];
+  /** The first page not yet read, or null after the manual's last page. */
+  nextPage: number | null;
+  carry: ReadingCarry;
+}
+
+interface Step {
+  file: PdfFile;
+  scanner: Scanner;
+  /** Pages already loaded to look ahead. */
+  sheets: Map<number, Sheet | null>;
+  read: PagesRead;
+}
+
+/** Less than this is a logo on an otherwise empty page. */
+const ILLUSTRATED = 0.1;
+
+function sheetAt({ file, sheets }: Step, page: number): Sheet | null {
+  if (!sheets.has(page) && page <= file.pageCount) {
+    const content = file.content(page);
+    sheets.set(page, content && sheetOf(page, content));
+  }
+  return sheets.get(page) ?? null;
+}
+
+/** The page with the words recognised in its picture, where it has none of its own. */
+async function withWords(
+  sheet: Sheet,
+  { scanner, read }: Step,
+): Promise<Sheet> {
+  const { page, content } = sheet;
+  if (hasOwnText(content)) {
+    return sheet;
+  }
+  const scan = isMostlyPicture(content)
+    ? await scanner.scan(page, content, read.carry.ocrLanguage)
+    : null;
+  if (scan?.outcome === 'read') {
+    read.ocrPages.push(page);
+    read.carry.ocrLanguage = scan.language;
+    return sheetOf(page, scan.content);
+  }
+  if (
+    scan ? scan.outcome === 'unreadable' : content.pictureShare > ILLUSTRATED
+  ) {
+    read.unsearchablePages.push(page);
+  }
+  return sheet;
+}
+
+async function addPage(step: Step, page: number): Promise<void> {
+  const { file, sheets, read } = step;
+  const printed = sheetAt(step, page);
+  sheets.delete(page);
+  if (!printed) {
+    read.unsearchablePages.push(page);
+    return;
+  }
+  const sheet = await withWords(printed, step);
+  const ahead = Array.from(
+    { length: NEARBY_PAGES },
+    (_, index) => sheetAt(step, page + index + 1) ?? [],
+  ).flat();
+  const { passages, memory } = readSheet(
+    sheet,
+    file.label(page),
+    ahead,
+    read.carry.layout,
+  );
+  read.passages.push(...passages);
+  read.carry.layout = memory;
+}
+
+export async function readPages(
+  file: PdfFile,
+  first: number,
+  last: number,
+  { carry, until = Infinity }: ReadOptions = {},
+): Promise<PagesRead> {
+  const end = Math.min(last, file.pageCount);
+  if (!(Number.isInteger(first) && first >= 1 && first <= end)) {
+    throw new RangeError(
+      `Pages ${first} to ${last} are not in a manual of ${file.pageCount}.`,
+    );
+  }
+  const read: PagesRead = {
+    passages: [],
+    unsearchablePages: [],
+    ocrPages: [],
+    nextPage: null,
+    carry: { layout: FRESH_MEMORY, ocrLanguage: 'eng', ...carry },
+  };
+  const step: Step = {
+    file,
+    scanner: createScanner(file),
+    sheets: new Map(),
+    read,
+  };
+  let page = first;
+  try {
+    do {
+      await addPage(step, page++);
+      await otherWork();
+    } while (page <= end && Date.now() < until);
+  } finally {
+    await step.scanner.stop();
+  }
+  return { ...read, nextPage: page <= file.pageCount ? page : null };
+}

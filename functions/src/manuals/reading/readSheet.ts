@@ -1,0 +1,104 @@
+import type { Passage } from '@models/manuals/Passage';
+import { blocksOf } from './layout/blocks';
+import { bodyTypeOf, withPageCounted, type TypeUse } from './layout/bodyType';
+import { listingPhrases } from './layout/contents';
+import { lineJoiner } from './layout/lineJoining';
+import {
+  bodyPhrases,
+  isInSideMargin,
+  marginsOf,
+  type PageMargins,
+  type Sheet,
+} from './layout/margins';
+import { linesOf, phraseOf, phrasesOf } from './layout/phrases';
+import { printedPageOf } from './layout/printedPage';
+import { rulesOf } from './layout/rules';
+import { pageBox } from './pageBox';
+import type { PageContent } from './pageContent';
+import { headingsAmong } from './passages/headings';
+import {
+  passagesOf,
+  sectionUnder,
+  type OpenSection,
+} from './passages/pagePassages';
+import { partsOf } from './passages/parts';
+
+/** How many pages on either side are compared to find running heads and page numbers. */
+export const NEARBY_PAGES = 2;
+
+/** What the pages read so far tell about the next one. */
+export interface LayoutMemory {
+  section: OpenSection;
+  margins: PageMargins[];
+  types: TypeUse[];
+  /** The last page held a table of contents or an index. */
+  inListing: boolean;
+}
+
+export const FRESH_MEMORY: LayoutMemory = {
+  section: sectionUnder([]),
+  margins: [],
+  types: [],
+  inListing: false,
+};
+
+export function sheetOf(page: number, content: PageContent): Sheet {
+  const rules = rulesOf(content.words.length ? content.rules : []);
+  const phrases = phrasesOf(content.words, rules);
+  return { page, content, rules, phrases, lines: linesOf(phrases) };
+}
+
+export function readSheet(
+  sheet: Sheet,
+  label: string | null,
+  ahead: Sheet[],
+  memory: LayoutMemory,
+): { passages: Passage[]; memory: LayoutMemory } {
+  const { page, content, rules } = sheet;
+  const types = withPageCounted(memory.types, sheet.phrases);
+  const bodyType = bodyTypeOf(types);
+  const margins = marginsOf(sheet);
+  const nearby = [...memory.margins, ...ahead.map(marginsOf)].filter(
+    other => other.marks.length > 0,
+  );
+  const printedPage = printedPageOf(margins, nearby, label);
+
+  const body = bodyPhrases(sheet, nearby, bodyType.size);
+  const listing = new Set(
+    listingPhrases(body, sheet.phrases, memory.inListing),
+  );
+  const sideways = content.sideways
+    .filter(word => !isInSideMargin(word, content))
+    .map((word, index) => phraseOf([word], content.words.length + index));
+  const typesetting = { rules, joinLines: lineJoiner(content.words) };
+  const blocks = blocksOf(
+    body.filter(phrase => !listing.has(phrase)),
+    sideways,
+    bodyType.size,
+    typesetting,
+  );
+  const parts = partsOf(blocks, headingsAmong(blocks, bodyType));
+  const { passages, section } = passagesOf(parts, memory.section, typesetting);
+
+  return {
+    passages: passages.map(
+      ({ kind, headings, text, cells, warnings, areas }) => ({
+        kind,
+        page,
+        printedPage,
+        headings,
+        text,
+        cells,
+        warnings,
+        boxes: areas.map(area => pageBox(area, content)),
+        ocr: content.ocr,
+      }),
+    ),
+    memory: {
+      section,
+      margins: [...memory.margins, margins].slice(-NEARBY_PAGES),
+      types,
+      inListing: listing.size > 0,
+    },
+  };
+}

@@ -1,0 +1,166 @@
+import { countOf, shareOf } from '../lists';
+import { COLUMN_TITLE, SENTENCE_END } from '../vocabulary';
+import { phrasesIn, type Cell, type Row } from './table';
+
+const MAX_HEADER_ROWS = 3;
+
+export type TextOf = (cell: Cell) => string;
+
+const isQuantity = (text: string): boolean =>
+  /^[-+±<>≤≥~]?\s?\d[\d\s.,/–-]*(?:\S{1,4})?$/.test(text);
+const isBold = (row: Row): boolean =>
+  shareOf(phrasesIn(row), phrase => phrase.bold) > 0.6;
+
+/** Set in bold or in a font of its own, unlike the values below. */
+function standsOut(row: Row, body: Row[]): boolean {
+  const values = body.slice(-8).flatMap(cells => phrasesIn(cells.slice(1)));
+  if (isBold(row) && isBold(row.slice(1))) {
+    return shareOf(values, phrase => phrase.bold) < 0.7;
+  }
+  const fonts = new Set(phrasesIn(row).map(phrase => phrase.font));
+  return (
+    fonts.size === 1 &&
+    values.length > 1 &&
+    !values.some(phrase => fonts.has(phrase.font))
+  );
+}
+
+/** Whether the row is a header beyond doubt, by its type or its words. */
+export function isEvidentHeader(
+  row: Row,
+  body: Row[],
+  textOf: TextOf,
+): boolean {
+  const texts = row.map(textOf);
+  if (row.length < 2 || texts.some(text => text.length > 70)) {
+    return false;
+  }
+  const titles = countOf(texts, text => COLUMN_TITLE.test(text));
+  const keyAndValue =
+    row.length === 2 &&
+    row[0]?.first === 0 &&
+    /^[-+±<>≤≥]?\s?\d/.test(texts[1] ?? '');
+  const hasCode = /\d/.test(texts[0] ?? '');
+  return (
+    (titles > 1 && titles >= 0.4 * row.length && !hasCode) ||
+    (!keyAndValue && standsOut(row, body))
+  );
+}
+
+/** A plain first row of short names over three or more columns, or with an empty corner. */
+function isLikelyHeader(
+  row: Row,
+  body: Row[],
+  textOf: TextOf,
+  ruled: boolean,
+): boolean {
+  const texts = row.map(textOf);
+  const [corner = ''] = texts;
+  const emptyCorner =
+    row[0]?.first !== 0 && body.some(cells => cells[0]?.first === 0);
+  const named = texts.every(
+    text =>
+      text.length < 40 &&
+      !isQuantity(text) &&
+      !(text.length > 12 && SENTENCE_END.test(text)),
+  );
+  if (body.length === 0 || row.length < 2) {
+    return false;
+  }
+  if (emptyCorner || (row.length > 2 && COLUMN_TITLE.test(corner))) {
+    return named || (ruled && row.length > 2);
+  }
+  return named && row.length > 2 && !/\d/.test(ruled ? corner : texts.join(''));
+}
+
+/** A header goes on where the next row divides its cells or is as bold. */
+function extendsHeader(
+  above: Row,
+  row: Row,
+  body: Row[],
+  textOf: TextOf,
+): boolean {
+  const own = row.filter(cell => !above.includes(cell));
+  const divides = above.some(
+    wide =>
+      countOf(own, cell => cell.first >= wide.first && cell.last <= wide.last) >
+      1,
+  );
+  const sharesCorner = own.length < row.length || row[0]?.first !== 0;
+  const texts = own.map(textOf);
+  if (
+    body.length === 0 ||
+    row.length < 2 ||
+    texts.some(text => text.length > 45)
+  ) {
+    return false;
+  }
+  const units = texts.every(
+    text => /^[[(].*[\])]$/.test(text) && !/^.\d+.$/.test(text),
+  );
+  return (
+    units ||
+    (divides &&
+      (sharesCorner ||
+        (!/\d/.test(texts[0] ?? '') && !texts.some(isQuantity)))) ||
+    (isBold(row) && standsOut(row, body))
+  );
+}
+
+/** The rows at the top of a table that name its columns. */
+export function headerRowsOf(
+  rows: Row[],
+  textOf: TextOf,
+  ruled: boolean,
+): Row[] {
+  const [first, ...body] = rows;
+  if (
+    !first ||
+    !(
+      isEvidentHeader(first, body, textOf) ||
+      isLikelyHeader(first, body, textOf, ruled)
+    )
+  ) {
+    return [];
+  }
+  const end = rows.findIndex(
+    (row, index) =>
+      index > 0 &&
+      (index === MAX_HEADER_ROWS ||
+        !extendsHeader(
+          rows[index - 1] ?? [],
+          row,
+          rows.slice(index + 1),
+          textOf,
+        )),
+  );
+  return rows.slice(0, end < 0 ? 1 : end);
+}
+
+/** For each column, the header cells above it from the top down. */
+export function titlesOf(
+  headerRows: Row[],
+  columnCount: number,
+  textOf: TextOf,
+): string[][] {
+  const cells = [...new Set(headerRows.flat())];
+  return Array.from({ length: columnCount }, (_, column) =>
+    cells
+      .filter(cell => cell.first <= column && column <= cell.last)
+      .map(cell =>
+        textOf(cell)
+          .replaceAll('\n', ' ')
+          .replace(/\s*[:：]$/, ''),
+      ),
+  );
+}
+
+/** A cell merged across columns stands under all their headers: "Torque M1 / M2". */
+export function headerOf(cell: Cell, titles: string[][]): string {
+  const covered = titles.slice(cell.first, cell.last + 1);
+  return Array.from({ length: MAX_HEADER_ROWS }, (_, level) =>
+    [...new Set(covered.flatMap(column => column[level] ?? []))].join(' / '),
+  )
+    .join(' ')
+    .trim();
+}
