@@ -19,6 +19,16 @@ program
   .action(async options => (await import('./start')).start(options));
 
 program
+  .command('ask')
+  .description('try manuals on questions before publishing them')
+  .requiredOption('--manuals <folder>', 'the PDF files')
+  .requiredOption(
+    '--questions <folder>',
+    'JSON question files; see docs/manual-answers.md',
+  )
+  .action(async folders => (await import('./ask')).ask(folders));
+
+program
   .command('sla')
   .description('try an SLA policy on a JSON file of cases')
   .argument('<file>', 'due, elapsed and ticket cases; see docs/clocks.md')

@@ -1,0 +1,38 @@
+import { maxBy } from 'es-toolkit';
+import type { Question } from '@server/manuals/engine/question/Question';
+import {
+  keyOf,
+  keySimilarity,
+  questionKey,
+  SAME_QUESTION,
+} from '@server/manuals/engine/question/similarity';
+import type { Source } from '@server/manuals/engine/segment/Library';
+import type { Lead } from './excerpt';
+
+/** Staff's choice of the passage that answers a question. */
+export interface Pin {
+  question: string;
+  sourceId: string;
+  passageNumber: number;
+}
+
+/** The passage pinned to the most similar question, among the sources that the asker may see. */
+export function pinnedLead(
+  question: Question,
+  pins: Pin[],
+  sources: Source[],
+): Lead | undefined {
+  const key = keyOf(question);
+  const leads = pins.flatMap(({ passageNumber, ...pin }) => {
+    const source = sources.find(({ id }) => id === pin.sourceId);
+    const span = source?.segment.spans[passageNumber];
+    const similarity = keySimilarity(
+      key,
+      questionKey(pin.question, question.language),
+    );
+    return source && span && similarity >= SAME_QUESTION
+      ? { source, span, passageNumber, similarity }
+      : [];
+  });
+  return maxBy(leads, lead => lead.similarity);
+}

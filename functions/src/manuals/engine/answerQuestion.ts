@@ -1,0 +1,84 @@
+import type { Answer, AnswerSubject, Citation } from '@models/manuals/Answer';
+import type { Passage } from '@models/manuals/Passage';
+import { citationOf } from './answer/citations';
+import { composeAnswer, composeRefusal } from './answer/compose';
+import { type Pin, pinnedLead } from './answer/pins';
+import { type SynonymGroup, withCompanyWords } from './question/companyWords';
+import { readingsOf } from './question/followUp';
+import { parseQuestion, type Question } from './question/Question';
+import { FITTED_WEIGHTS, rank, type Search, search } from './ranking/rank';
+import { Library, type Source } from './segment/Library';
+
+export interface Enquiry {
+  question: string;
+  /** The asker's app language. The question's own words overrule it. */
+  language: string;
+  /** Only what the asker may see: spelling, statistics and closest pages all come from these. */
+  sources: Source[];
+  /** Picks the column where a table has one per model. */
+  modelName?: string;
+  /** The `subject` of the conversation's last answer. */
+  previous?: AnswerSubject | null;
+  glossary?: SynonymGroup[];
+  pins?: Pin[];
+}
+
+export interface RankedPassage {
+  passage: Passage;
+  citation: Citation;
+  /** The estimated chance that its page answers; 0 where the question names a code that the sources lack. */
+  confidence: number;
+}
+
+function readings({
+  question,
+  language,
+  previous = null,
+}: Enquiry): [Question, ...Question[]] {
+  return readingsOf(parseQuestion(question, language), previous);
+}
+
+function searchFor(
+  question: Question,
+  { sources, glossary = [], modelName = '' }: Enquiry,
+): Search {
+  return search(
+    withCompanyWords(question, glossary),
+    new Library(sources),
+    modelName,
+  );
+}
+
+function answerReading(question: Question, enquiry: Enquiry): Answer {
+  const { sources, pins = [], modelName = '' } = enquiry;
+  const found = searchFor(question, enquiry);
+  const ranked = rank(found, FITTED_WEIGHTS);
+  const [best] = ranked;
+  const trusted =
+    best && best.confidence >= FITTED_WEIGHTS.threshold ? best : undefined;
+  const lead = pinnedLead(question, pins, sources) ?? trusted;
+  return lead
+    ? composeAnswer(lead, found, ranked, modelName)
+    : composeRefusal(ranked);
+}
+
+/** The passage that answers, in the manual's own words, or a refusal with the closest pages. */
+export function answerQuestion(enquiry: Enquiry): Answer {
+  const [likeliest, fallback] = readings(enquiry);
+  const answer = answerReading(likeliest, enquiry);
+  return answer.answered || !fallback
+    ? answer
+    : answerReading(fallback, enquiry);
+}
+
+/** The passages that best fit a question or a ticket's text, whether or not they answer it. Ignores pins. */
+export function rankPassages(enquiry: Enquiry, limit: number): RankedPassage[] {
+  const [question] = readings(enquiry);
+  return rank(searchFor(question, enquiry), FITTED_WEIGHTS)
+    .slice(0, limit)
+    .map(({ source, passageNumber, confidence }) => ({
+      passage: source.segment.passage(passageNumber),
+      citation: citationOf(source, passageNumber),
+      confidence,
+    }));
+}

@@ -1,0 +1,131 @@
+import type { Passage } from '@models/manuals/Passage';
+import type { Language } from '@server/manuals/engine/text/languages';
+import {
+  PASSAGES_PER_BUNDLE,
+  type PassageSpan,
+  type SegmentIndex,
+  unpackBundle,
+  unpackSegment,
+} from './format';
+import { Lexicon } from './Lexicon';
+import { Postings } from './Postings';
+
+function noSuchPassage(number: number): never {
+  throw new RangeError(`The source has no passage ${number}.`);
+}
+
+/** The opened index of one source. Its passages stay compressed until they are quoted. */
+export class Segment {
+  readonly terms: string[];
+  readonly stream: Uint32Array;
+  readonly spans: PassageSpan[];
+  readonly languages: Language[];
+  readonly pageCount: number;
+  readonly lexicon: Lexicon;
+  private readonly ids: Map<string, number>;
+  private readonly postings: Postings;
+  private readonly passageNumbers: Uint32Array;
+  private unpacked = { number: -1, passages: [] as Passage[] };
+
+  constructor(index: SegmentIndex, private readonly bundles: Uint8Array[]) {
+    this.terms = index.terms;
+    this.stream = new Uint32Array(index.stream);
+    this.spans = index.spans;
+    this.languages = [...new Set(this.spans.map(span => span.language))];
+    this.pageCount = new Set(this.spans.map(span => span.page)).size;
+    this.lexicon = new Lexicon(index.terms, index.spellings);
+    this.ids = new Map(this.terms.map((term, id) => [term, id]));
+    this.postings = new Postings(this.stream, this.terms.length);
+    this.passageNumbers = new Uint32Array(this.stream.length);
+    this.spans.forEach((span, number) =>
+      this.passageNumbers.fill(number, span.start, span.end),
+    );
+  }
+
+  get passageCount(): number {
+    return this.spans.length;
+  }
+
+  /** Throws a RangeError where the source has no such passage. */
+  passage(number: number): Passage {
+    const bundleNumber = Math.floor(number / PASSAGES_PER_BUNDLE);
+    const bundle = this.bundles[bundleNumber];
+    if (bundle && this.unpacked.number !== bundleNumber) {
+      this.unpacked = { number: bundleNumber, passages: unpackBundle(bundle) };
+    }
+    const passage =
+      bundle && this.unpacked.passages[number % PASSAGES_PER_BUNDLE];
+    return passage ?? noSuchPassage(number);
+  }
+
+  span(number: number): PassageSpan {
+    return this.spans[number] ?? noSuchPassage(number);
+  }
+
+  /** The numbers of the passages that share a page with this one, in reading order. */
+  pageOf(number: number): number[] {
+    const { page } = this.span(number);
+    let first = number;
+    while (this.spans[first - 1]?.page === page) {
+      first--;
+    }
+    const numbers: number[] = [];
+    while (this.spans[first + numbers.length]?.page === page) {
+      numbers.push(first + numbers.length);
+    }
+    return numbers;
+  }
+
+  termsBetween(start: number, end: number): string[] {
+    const terms: string[] = [];
+    this.stream
+      .subarray(start, end)
+      .forEach(id => terms.push(this.terms[id] ?? ''));
+    return terms;
+  }
+
+  passageNumberAt(position: number): number {
+    return this.passageNumbers[position] ?? 0;
+  }
+
+  count(term: string): number {
+    const id = this.ids.get(term);
+    return id === undefined ? 0 : this.postings.of(id).length;
+  }
+
+  /** The stream positions at which these terms follow one another, in rising order. */
+  find(terms: string[]): Uint32Array | number[] {
+    const ids: number[] = [];
+    for (const term of terms) {
+      const id = this.ids.get(term);
+      if (id === undefined) {
+        return [];
+      }
+      ids.push(id);
+    }
+    const lists = ids.map(id => this.postings.of(id));
+    if (lists.length < 2) {
+      return lists[0] ?? [];
+    }
+
+    const rarest = lists.reduce((a, b) => (b.length < a.length ? b : a));
+    const offset = lists.indexOf(rarest);
+    const starts: number[] = [];
+    for (const position of rarest) {
+      if (this.holdsAt(ids, position - offset)) {
+        starts.push(position - offset);
+      }
+    }
+    return starts;
+  }
+
+  private holdsAt(ids: number[], start: number): boolean {
+    return ids.every((id, offset) => this.stream[start + offset] === id);
+  }
+}
+
+/** Throws a SegmentVersionError for bytes that another release built. */
+export function openSegment(bytes: Uint8Array): Segment {
+  const { index, bundles } = unpackSegment(bytes);
+  return new Segment(index, bundles);
+}

@@ -1,0 +1,150 @@
+import type { Passage } from '@models/manuals/Passage';
+import {
+  type CodeFamily,
+  familyOfWord,
+} from '@server/manuals/engine/text/codes';
+import type { Language } from '@server/manuals/engine/text/languages';
+import { markTerm, SENTENCE_BREAK } from '@server/manuals/engine/text/terms';
+import {
+  quantitiesLabelled,
+  quantitiesStated,
+} from '@server/manuals/engine/text/units';
+import {
+  plainForm,
+  sentencesOf,
+  withoutContractions,
+  wordsOf,
+} from '@server/manuals/engine/text/words';
+import { cues } from '@server/manuals/engine/vocabulary/cues';
+import { codeTerms } from './codeTerms';
+import type { PassageSpan } from './format';
+import type { TermTable } from './TermTable';
+
+const IDENTIFIER = /\b[A-Za-z][a-z]+(?:[A-Z]+[a-z]+)+\b/g;
+
+function familiesNamed(labels: string[]): CodeFamily[] {
+  const words = wordsOf(labels.join(' '));
+  return [...new Set(words.flatMap(word => familyOfWord(word) ?? []))];
+}
+
+/** "MaxFanSpeed" is also found by "fan speed". */
+function identifierParts(sentence: string): string[] {
+  const identifiers = sentence.match(IDENTIFIER) ?? [];
+  return identifiers.flatMap(name =>
+    wordsOf(name.replace(/(?<=[a-z])(?=[A-Z])/g, ' ')),
+  );
+}
+
+/** Turns passages into one stream of term numbers. */
+export class StreamWriter {
+  readonly stream: number[] = [];
+  /** Headings and column headers repeat from passage to passage. */
+  private readonly labels = new Map<string, number[]>();
+
+  constructor(private readonly table: TermTable) {}
+
+  write(passage: Passage, language: Language): PassageSpan {
+    const { page, kind, headings, cells } = passage;
+    const writeLabels = (labels: Iterable<string>): number =>
+      this.append([...labels].map(label => this.labelIds(label, language)));
+
+    const start = this.stream.length;
+    const headingStart = writeLabels(headings.slice(0, -1));
+    const headersStart = writeLabels(headings.slice(-1));
+    const bodyStart = writeLabels(
+      new Set(cells.map(cell => cell.header).filter(Boolean)),
+    );
+    const end = this.append(
+      cells.length > 0
+        ? this.rowIds(passage, language)
+        : this.proseIds(passage, language),
+    );
+    return {
+      page,
+      kind,
+      language,
+      start,
+      headingStart,
+      headersStart,
+      bodyStart,
+      end,
+    };
+  }
+
+  private append(sentences: number[][]): number {
+    sentences.forEach(ids => ids.forEach(id => this.stream.push(id)));
+    return this.stream.length;
+  }
+
+  private labelIds(label: string, language: Language): number[] {
+    const key = `${language}:${label}`;
+    let ids = this.labels.get(key);
+    if (!ids) {
+      const text = plainForm(label);
+      const marks = quantitiesLabelled(text);
+      if (
+        cues
+          .find(wordsOf(text), language)
+          .some(cue => cue.meaning === 'troubleshooting')
+      ) {
+        marks.push('troubleshooting');
+      }
+      ids = this.sentenceIds(text, language, [], marks);
+      this.labels.set(key, ids);
+    }
+    return ids;
+  }
+
+  private rowIds({ cells, headings }: Passage, language: Language): number[][] {
+    const tableLabels = [
+      ...headings.slice(-2),
+      ...cells.map(cell => cell.header),
+    ];
+    return cells.flatMap((cell, column) => {
+      const listedAs = familiesNamed(
+        column === 0 ? tableLabels : [cell.header],
+      );
+      return sentencesOf(plainForm(cell.text)).map(sentence =>
+        this.sentenceIds(
+          sentence,
+          language,
+          listedAs,
+          quantitiesLabelled(sentence),
+        ),
+      );
+    });
+  }
+
+  private proseIds(
+    { kind, text, headings }: Passage,
+    language: Language,
+  ): number[][] {
+    const listedAs = kind === 'steps' ? [] : familiesNamed(headings.slice(-2));
+    return sentencesOf(plainForm(text)).map(sentence =>
+      this.sentenceIds(sentence, language, listedAs, []),
+    );
+  }
+
+  private sentenceIds(
+    sentence: string,
+    language: Language,
+    listedAs: CodeFamily[],
+    marks: string[],
+  ): number[] {
+    const ids: number[] = [];
+    for (const word of wordsOf(withoutContractions(sentence)).concat(
+      identifierParts(sentence),
+    )) {
+      ids.push(this.table.idOfWord(word, language));
+      if (language === 'de') {
+        ids.push(...this.table.idsOfGermanParts(word));
+      }
+    }
+    const extras = [
+      ...(/[\d_]/.test(sentence) ? codeTerms(sentence, listedAs) : []),
+      ...new Set([...marks, ...quantitiesStated(sentence)].map(markTerm)),
+      SENTENCE_BREAK,
+    ];
+    return ids.concat(extras.map(term => this.table.idOfTerm(term)));
+  }
+}

@@ -1,0 +1,77 @@
+import {
+  type CodeFamily,
+  codeKey,
+  type CodeMention,
+  codeMentions,
+  familyKey,
+  familyOfPrefix,
+  familyOfWord,
+  prefixedFamilyKey,
+  splitKey,
+  unseparatedKey,
+} from '@server/manuals/engine/text/codes';
+import { codeTerm, entryTerm } from '@server/manuals/engine/text/terms';
+import { leadingUnit } from '@server/manuals/engine/text/units';
+
+/** "E 01" and "Err 3" are one code each; "of 3" is not. */
+const DETACHED_PREFIX = /^(?:[A-Z]{1,5}|[A-Za-z][a-z]?[A-Z]|[A-Z][a-z]{1,2})$/;
+const SHORT_NUMBER = /^\d{1,2}$|^\d+,\d+$/;
+const DECIMAL = /^\d+[.,]\d+$/;
+
+/** Every key under which the mention may be asked for. */
+function keysOf(
+  { text, label }: CodeMention,
+  listedAs: CodeFamily[],
+): string[] {
+  const written = [text];
+  if (DETACHED_PREFIX.test(label) && /^\d/.test(text)) {
+    written.unshift(label + text);
+  }
+  const keys = written.flatMap(code =>
+    DECIMAL.test(code)
+      ? [codeKey(code)]
+      : [codeKey(code), unseparatedKey(code)],
+  );
+
+  const { prefix, number } = splitKey(keys[0] ?? '');
+  const isPrefixed = prefix !== '' && !familyOfWord(prefix);
+  const named =
+    familyOfWord(label) ?? familyOfWord(prefix) ?? familyOfPrefix(prefix);
+  for (const family of named ? [named, ...listedAs] : listedAs) {
+    keys.push((isPrefixed ? prefixedFamilyKey : familyKey)(family, number));
+  }
+  return [...new Set(keys)];
+}
+
+function opensEntry(sentence: string, mention: CodeMention): boolean {
+  const isIntroduced =
+    DETACHED_PREFIX.test(mention.label) || familyOfWord(mention.label);
+  const before = sentence.slice(
+    0,
+    isIntroduced ? mention.labelStart : mention.start,
+  );
+  const after = sentence.slice(mention.end);
+  const isStepOrValue =
+    !isIntroduced &&
+    /^[\d.,]+$/.test(mention.text) &&
+    (/^[.)]/.test(after) || leadingUnit(after) !== '');
+  return !/[\p{L}\d]/u.test(before) && !isStepOrValue;
+}
+
+/**
+ * The code terms of a sentence or cell. `listedAs` is what the table or section
+ * lists, which makes the "14" that opens a row of alarms "alarm 14".
+ */
+export function codeTerms(sentence: string, listedAs: CodeFamily[]): string[] {
+  return codeMentions(sentence).flatMap(mention => {
+    if (opensEntry(sentence, mention)) {
+      return keysOf(mention, listedAs).flatMap(key => [
+        codeTerm(key),
+        entryTerm(key),
+      ]);
+    }
+    const isPlainNumber =
+      mention.label === '' && SHORT_NUMBER.test(mention.text);
+    return isPlainNumber ? [] : keysOf(mention, []).map(codeTerm);
+  });
+}

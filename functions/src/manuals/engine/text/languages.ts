@@ -1,0 +1,42 @@
+import { stemmer as english } from '@orama/stemmers/english';
+import { stemmer as french } from '@orama/stemmers/french';
+import { stemmer as german } from '@orama/stemmers/german';
+import { stemmer as italian } from '@orama/stemmers/italian';
+import { stemmer as spanish } from '@orama/stemmers/spanish';
+
+/** In the order of the vocabulary files' columns. */
+export const LANGUAGES = ['en', 'de', 'es', 'fr', 'it'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+const STEMMERS: Record<Language, (word: string) => string> = {
+  en: english,
+  // People without the keys type "ue" for "ü".
+  de: word => german(word.replace(/([aou])e/g, '$1')),
+  es: spanish,
+  fr: french,
+  it: italian,
+};
+
+export function withoutAccents(word: string): string {
+  return word
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replaceAll('ß', 'ss');
+}
+
+export function stem(word: string, language: Language): string {
+  return withoutAccents(STEMMERS[language](word));
+}
+
+/** "de-CH" is German; a language that the engine does not know counts as English. */
+export function languageOfTag(tag: string): Language {
+  return LANGUAGES.find(known => tag.toLowerCase().startsWith(known)) ?? 'en';
+}
+
+/** A value per language, made when it is first needed. */
+export function perLanguage<Value>(
+  make: (language: Language) => Value,
+): (language: Language) => Value {
+  const made: Partial<Record<Language, Value>> = {};
+  return language => (made[language] ??= make(language));
+}
