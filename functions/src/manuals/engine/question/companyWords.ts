@@ -29,20 +29,18 @@ function matchesOf(
   terms: string[],
 ): PhraseMatch<Concept>[] {
   const meaning = conceptOf(group);
-  return meaning
-    .phrases(language)
-    .flatMap(phrase =>
-      [...terms.keys()]
-        .filter(start =>
-          phrase.terms.every((term, offset) => term === terms[start + offset]),
-        )
-        .map(start => ({
-          meaning,
-          phrase,
-          start,
-          end: start + phrase.terms.length,
-        })),
-    );
+  return meaning.phrases(language).flatMap(phrase =>
+    [...terms.keys()]
+      .filter(start =>
+        phrase.terms.every((term, offset) => term === terms[start + offset]),
+      )
+      .map(start => ({
+        meaning,
+        phrase,
+        start,
+        end: start + phrase.terms.length,
+      })),
+  );
 }
 
 /** Adds the company's own synonyms to what the general glossary knows of each word. */
