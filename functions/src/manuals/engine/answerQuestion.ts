@@ -1,7 +1,7 @@
 import type { Answer, AnswerSubject, Citation } from '@models/manuals/Answer';
 import type { Passage } from '@models/manuals/Passage';
 import { citationOf } from './answer/citations';
-import { composeAnswer, composeRefusal } from './answer/compose';
+import { answerFrom } from './answer/compose';
 import { type Pin, pinnedLead } from './answer/pins';
 import { type SynonymGroup, withCompanyWords } from './question/companyWords';
 import { readingsOf } from './question/followUp';
@@ -50,16 +50,13 @@ function searchFor(
 }
 
 function answerReading(question: Question, enquiry: Enquiry): Answer {
-  const { sources, pins = [], modelName = '' } = enquiry;
+  const { sources, pins = [] } = enquiry;
   const found = searchFor(question, enquiry);
-  const ranked = rank(found, FITTED_WEIGHTS);
-  const [best] = ranked;
-  const trusted =
-    best && best.confidence >= FITTED_WEIGHTS.threshold ? best : undefined;
-  const lead = pinnedLead(question, pins, sources) ?? trusted;
-  return lead
-    ? composeAnswer(lead, found, ranked, modelName)
-    : composeRefusal(ranked);
+  return answerFrom(
+    found,
+    rank(found, FITTED_WEIGHTS),
+    pinnedLead(question, pins, sources),
+  );
 }
 
 /** The passage that answers, in the manual's own words, or a refusal with the closest pages. */

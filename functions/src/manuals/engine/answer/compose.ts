@@ -16,6 +16,8 @@ import { contextOf, type Lead } from './excerpt';
 import { forModel } from './variants';
 
 const CITED_PAGES = 3;
+/** The confidence from which a passage is given as the answer. */
+const ANSWER_FROM = 0.5;
 
 function citedPages(leads: Lead[]): Citation[] {
   return uniqWith(leads, onSamePage)
@@ -40,7 +42,7 @@ function warningBlock(text: string): AnswerBlock {
   };
 }
 
-export function composeRefusal(ranked: RankedCandidate[]): Answer {
+function composeRefusal(ranked: RankedCandidate[]): Answer {
   return {
     answered: false,
     blocks: [],
@@ -51,13 +53,12 @@ export function composeRefusal(ranked: RankedCandidate[]): Answer {
   };
 }
 
-export function composeAnswer(
+function composeAnswer(
   lead: Lead,
   search: Search,
   ranked: RankedCandidate[],
-  modelName: string,
 ): Answer {
-  const { question } = search;
+  const { question, modelName } = search;
   const leading = lead.source.segment.passage(lead.passageNumber);
   const context = contextOf(
     lead,
@@ -93,4 +94,16 @@ export function composeAnswer(
     variants: forModel(leading.cells, question.text, modelName).variants,
     subject: { question: question.text },
   };
+}
+
+/** Answers with the pinned passage, else with the best one if it is trusted; else refuses. */
+export function answerFrom(
+  search: Search,
+  ranked: RankedCandidate[],
+  pinned?: Lead,
+): Answer {
+  const [best] = ranked;
+  const lead =
+    pinned ?? (best && best.confidence >= ANSWER_FROM ? best : undefined);
+  return lead ? composeAnswer(lead, search, ranked) : composeRefusal(ranked);
 }

@@ -10,8 +10,6 @@ import fitted from './weights.json';
 export interface Weights {
   ranking: Features;
   trust: Features;
-  /** The confidence from which an answer is given. */
-  threshold: number;
 }
 
 /** Written by bench/manuals/fit.ts. */
@@ -20,7 +18,10 @@ export const FITTED_WEIGHTS: Weights = fitted;
 /** Everything that the manuals say about one question, before it is weighed. */
 export interface Search {
   question: Question;
+  modelName: string;
   matches: WeighedMatch[];
+  /** The question names a code that no source has. */
+  lacksCode: boolean;
   candidates: (Candidate & { features: Features })[];
 }
 
@@ -55,7 +56,11 @@ export function search(
   );
   return {
     question,
+    modelName,
     matches,
+    lacksCode: matches.some(
+      match => match.need.sort === 'code' && match.presence === 0,
+    ),
     candidates: candidates.map(candidate => ({
       ...candidate,
       features: passageFeatures(candidate, question, matches),
@@ -65,7 +70,7 @@ export function search(
 
 /** Best first. */
 export function rank(
-  { question, matches, candidates }: Search,
+  { question, matches, candidates, lacksCode }: Search,
   weights: Weights,
 ): RankedCandidate[] {
   const scored = candidates
@@ -76,10 +81,6 @@ export function rank(
     .sort((a, b) => b.score - a.score);
   const belief = (some: typeof scored): number =>
     sumBy(some, ({ score }) => Math.exp(score));
-  // The neighbour of a code is worse than no answer, however well the words fit.
-  const lacksCode = matches.some(
-    match => match.need.sort === 'code' && match.presence === 0,
-  );
 
   return scored.map(candidate => {
     const pageShare =
@@ -91,6 +92,7 @@ export function rank(
       question,
       matches,
     );
+    // The neighbour of a code is worse than no answer, however well the words fit.
     return {
       ...candidate,
       trust,
