@@ -1,9 +1,10 @@
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
-import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import { mkdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { lock } from 'proper-lockfile';
 import { projectPath } from '../../scripts/projectPath';
 import { PHONE_SETTINGS_FILE } from './appSettings';
 
@@ -26,32 +27,36 @@ const BUILDS_KEPT = 10;
 
 /** The folder with a build of today's sources, which is made if it is missing. */
 export async function buildWebApp(): Promise<string> {
-  const build = path.join(BUILDS, fingerprintSources());
-  if (existsSync(build)) {
-    return build;
-  }
-
   await mkdir(BUILDS, { recursive: true });
-  const draft = await mkdtemp(`${build}-`);
+  // Vite runs one build at a time, so a second stack waits for the first one's.
+  const release = await lock(BUILDS, {
+    retries: { retries: 600, factor: 1, minTimeout: 1000 },
+  });
+  try {
+    const build = path.join(BUILDS, fingerprintSources());
+    if (!existsSync(build)) {
+      await buildInto(build);
+      await removeOldBuilds();
+    }
+    return build;
+  } finally {
+    await release();
+  }
+}
+
+async function buildInto(folder: string): Promise<void> {
+  const draft = path.join(BUILDS, 'draft');
   await promisify(execFile)(
     projectPath('node_modules/.bin/vite'),
     [
       'build',
-      '--config',
-      VITE_CONFIG,
-      '--outDir',
-      draft,
-      '--logLevel',
-      'error',
+      `--config=${VITE_CONFIG}`,
+      `--outDir=${draft}`,
+      '--logLevel=error',
     ],
     { cwd: projectPath(), env: { ...process.env, NODE_ENV: 'production' } },
   );
-  // Another stack may have finished the same build meanwhile.
-  if (!existsSync(build)) {
-    await rename(draft, build);
-  }
-  await removeOldBuilds();
-  return build;
+  await rename(draft, folder);
 }
 
 function fingerprintSources(): string {
