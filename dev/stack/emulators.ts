@@ -60,7 +60,7 @@ export function launchEmulators(options: EmulatorOptions): Emulators {
         resolve();
       } else if (/port taken|EADDRINUSE/.test(line)) {
         reject(new PortTakenError(line));
-      } else if (/error/i.test(line)) {
+      } else if (/error|downloading/i.test(line)) {
         console.error(line);
       }
     };
