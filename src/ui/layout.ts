@@ -6,6 +6,16 @@ export function useIsWide(): boolean {
   return useWindowDimensions().width >= sizes.wide;
 }
 
+const LETTER_WIDTH_IN_EMS = 0.57;
+
+/** About how much room a text needs so that none of its words is split. */
+export function longestWordWidth(text: string, fontSize: number): number {
+  const letters = text
+    .split(/\s/)
+    .reduce((longest, word) => Math.max(longest, word.length), 0);
+  return letters * fontSize * LETTER_WIDTH_IN_EMS;
+}
+
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   /** Lets text in a row wrap where it would otherwise overflow. */

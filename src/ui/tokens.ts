@@ -134,6 +134,7 @@ export const sizes = {
   field: 48,
   button: 52,
   dialog: 420,
+  listPane: 420,
   signIn: 480,
   readable: 760,
   wide: 900,
@@ -150,6 +151,7 @@ export const lifts = {
   button: '0 4px 8px rgba(59, 130, 246, 0.3)',
   dialog: '0 10px 20px rgba(0, 0, 0, 0.22)',
   focus: '0 0 0 3px rgba(59, 130, 246, 0.35)',
+  invalidFocus: '0 0 0 3px rgba(220, 38, 38, 0.3)',
   glow: '0 0 64px rgba(59, 130, 246, 0.6)',
 } as const;
 

@@ -27,7 +27,7 @@ const strings: typeof english = {
     more: 'Weitere Einträge werden geladen, sobald Sie wieder online sind.',
   },
   reconnecting: {
-    title: 'Verbindung wird hergestellt …',
+    title: 'Verbindungsaufbau …',
     retry: 'Jetzt versuchen',
   },
 };

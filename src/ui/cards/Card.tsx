@@ -24,7 +24,7 @@ export function Card({ tone, onPress, style, ...rest }: Props): ReactElement {
     style,
   ];
   return onPress ? (
-    <Touchable {...rest} onPress={() => onPress()} style={look} />
+    <Touchable {...rest} onPress={onPress} style={look} />
   ) : (
     <View
       {...rest}
@@ -43,7 +43,7 @@ interface BodyProps {
 /** The part of a card that opens it, kept beside the card's other buttons and never round them. */
 export function CardBody({ onPress, ...rest }: BodyProps): ReactElement {
   return onPress ? (
-    <Touchable {...rest} onPress={() => onPress()} />
+    <Touchable {...rest} onPress={onPress} />
   ) : (
     <View {...rest} />
   );

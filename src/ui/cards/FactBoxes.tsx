@@ -1,9 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { layout } from '../layout';
+import { layout, longestWordWidth } from '../layout';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
-import { corners, faces, palette, space, type IconName } from '../tokens';
+import {
+  corners,
+  faces,
+  palette,
+  sizes,
+  space,
+  type IconName,
+} from '../tokens';
 
 export interface Fact {
   label: string;
@@ -19,10 +26,14 @@ interface Props {
   plain?: boolean;
 }
 
-const LARGE_TEXT_SCALE = 1.3;
+// The gutters, padding and gap that stand beside two facts in a card.
+const MARGINS = 120;
 
 export function FactBoxes({ facts, plain }: Props): ReactElement {
-  const largeText = useWindowDimensions().fontScale >= LARGE_TEXT_SCALE;
+  const { width, fontScale } = useWindowDimensions();
+  const halfRow = (Math.min(width, sizes.listPane) - MARGINS) / 2;
+  const fitsHalfRow = (text: string): boolean =>
+    longestWordWidth(text, 14 * fontScale) <= halfRow;
   return (
     <View style={styles.grid}>
       {facts.map(({ label, value, icon, wide }) => (
@@ -31,7 +42,7 @@ export function FactBoxes({ facts, plain }: Props): ReactElement {
           style={[
             styles.fact,
             !plain && styles.box,
-            (wide || largeText) && styles.wide,
+            (wide || !fitsHalfRow(`${label} ${value}`)) && styles.wide,
           ]}
         >
           <View style={[layout.row, styles.name]}>

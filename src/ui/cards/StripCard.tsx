@@ -51,7 +51,7 @@ export function StripCard({
       role={selectable ? 'checkbox' : 'button'}
       aria-checked={checked}
       aria-current={current || undefined}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.card}
     >
       <View style={[styles.strip, { backgroundColor: tones[tone].solid }]} />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { layout } from '../layout';
+import { layout, longestWordWidth } from '../layout';
 import type { Action } from '../primitives/Button';
 import { Gradient } from '../primitives/Gradient';
 import { Icon } from '../primitives/Icon';
@@ -28,12 +28,25 @@ export interface Tile {
 }
 
 const TILE_BLENDS: readonly Blend[] = ['deep', 'action', 'sky', 'violet'];
-const NARROWEST_TILE = 160;
+const NARROWEST_CELL = 140;
+const MOST_COLUMNS = 4;
+const LABEL_SIZE = 15;
+const TILE_PADDING = 14;
+
+/** As many columns as leave every word of every label whole. */
+function useColumns(tiles: readonly Tile[]): number {
+  const { width, fontScale } = useWindowDimensions();
+  const room = Math.min(width, sizes.readable) - 2 * (space.gutter - space.xs);
+  const labels = tiles.map(tile => tile.label).join(' ');
+  const cell =
+    longestWordWidth(labels, LABEL_SIZE * fontScale) +
+    2 * (TILE_PADDING + space.xs);
+  const fitting = Math.floor(room / Math.max(cell, NARROWEST_CELL));
+  return Math.min(Math.max(fitting, 1), MOST_COLUMNS);
+}
 
 export function TileGrid({ tiles }: { tiles: readonly Tile[] }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const room = Math.min(width, sizes.readable) / Math.max(fontScale, 1);
-  const columns = Math.max(1, Math.floor(room / NARROWEST_TILE));
+  const columns = useColumns(tiles);
   return (
     <View style={styles.grid}>
       {tiles.map((tile, index) => (
@@ -41,7 +54,11 @@ export function TileGrid({ tiles }: { tiles: readonly Tile[] }): ReactElement {
           key={tile.label}
           style={[styles.cell, { flexBasis: `${Math.floor(100 / columns)}%` }]}
         >
-          <TileFace {...tile} blend={TILE_BLENDS[index % TILE_BLENDS.length]} />
+          <TileFace
+            {...tile}
+            flat={columns === 1}
+            blend={TILE_BLENDS[index % TILE_BLENDS.length]}
+          />
         </View>
       ))}
     </View>
@@ -55,23 +72,39 @@ function TileFace({
   count = null,
   add,
   blend = 'action',
-}: Tile & { blend?: Blend }): ReactElement {
+  flat,
+}: Tile & { blend?: Blend; flat: boolean }): ReactElement {
   return (
     <>
       <Touchable
         aria-label={count === null ? label : `${label} (${count})`}
-        onPress={() => onPress()}
+        onPress={onPress}
         style={styles.tile}
       >
-        <Gradient blend={blend} style={[styles.tile, styles.face]}>
+        <Gradient
+          blend={blend}
+          style={[
+            styles.tile,
+            styles.face,
+            flat && styles.flat,
+            flat && add && styles.besideAdd,
+          ]}
+        >
           <View style={[layout.centered, styles.well]}>
             <Icon name={icon} size={26} color={palette.white} />
           </View>
-          <View style={[layout.wrap, layout.apart]}>
+          <View
+            style={[
+              layout.wrap,
+              layout.apart,
+              styles.caption,
+              flat && layout.fill,
+            ]}
+          >
             <Text
               variant="cardTitle"
               color={palette.white}
-              style={layout.shrink}
+              style={[layout.shrink, styles.label]}
             >
               {label}
             </Text>
@@ -101,8 +134,12 @@ const styles = StyleSheet.create({
     minHeight: 128,
     justifyContent: 'space-between',
     gap: space.md,
-    padding: 14,
+    padding: TILE_PADDING,
   },
+  flat: { minHeight: 0, flexDirection: 'row', alignItems: 'center' },
+  besideAdd: { paddingRight: sizes.target + space.xl },
+  caption: { minHeight: 26, alignContent: 'center' },
+  label: { fontSize: LABEL_SIZE },
   well: {
     width: sizes.target,
     height: sizes.target,

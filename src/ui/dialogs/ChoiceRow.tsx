@@ -39,7 +39,7 @@ export function ChoiceRow({
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[layout.row, styles.row, ticked && styles.ticked]}
     >
       {role === 'checkbox' && <TickBox checked={selected} />}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { layout } from '../layout';
 import { Button, type Action } from '../primitives/Button';
@@ -8,6 +8,7 @@ import { IconWell } from '../primitives/IconWell';
 import { Notice } from '../primitives/Notice';
 import { Text } from '../primitives/Text';
 import { glyphs, space, type IconName, type Tone } from '../tokens';
+import { DialogScroller } from './DialogScroller';
 import { DialogShell } from './DialogShell';
 
 export interface DialogProps {
@@ -80,13 +81,7 @@ export function Dialog(props: DialogProps): ReactElement | null {
         />
       )}
       {!!header && <View style={styles.inset}>{header}</View>}
-      <ScrollView
-        tabIndex={0}
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={[styles.inset, styles.content]}
-      >
+      <DialogScroller>
         {icon && (
           <View style={layout.centered}>
             <IconWell round icon={icon} tone={tone} size={72} />
@@ -95,7 +90,7 @@ export function Dialog(props: DialogProps): ReactElement | null {
         {icon && heading}
         {!!message && <Text centered={!!icon}>{message}</Text>}
         {children}
-      </ScrollView>
+      </DialogScroller>
       {!!(error || footer || action) && (
         <View style={styles.inset}>
           {!!error && <Notice tone="danger" message={error} />}
@@ -138,8 +133,6 @@ const styles = StyleSheet.create({
   inset: { gap: space.md, paddingHorizontal: space.gutter },
   besideClose: { paddingRight: 60 },
   close: { position: 'absolute', top: 11, right: 10, zIndex: 1 },
-  scroller: { flexGrow: 0 },
-  content: { paddingVertical: space.xxs },
   // Labels too long to sit abreast stack, with the action on top.
   buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: 10 },
   button: { flexGrow: 1, minWidth: '45%' },

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import { TextField, type TextFieldProps } from '../fields/TextField';
 import { Dialog } from './Dialog';
 import type { ConfirmProps } from './MessageDialogs';
@@ -31,6 +32,9 @@ function OpenPrompt({
   ...dialog
 }: Props): ReactElement {
   const [text, setText] = useState(initialValue);
+  const field = useRef<TextInput>(null);
+  // A dialog that closes as this one opens takes back what autoFocus gave.
+  useEffect(() => field.current?.focus(), []);
   const disabled = !optional && text.trim() === '';
   const confirm = (): void => {
     if (!disabled && !busy) {
@@ -45,6 +49,7 @@ function OpenPrompt({
       <TextField
         autoFocus
         {...input}
+        ref={field}
         label={label}
         required={!optional}
         error={error}

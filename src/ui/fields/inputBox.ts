@@ -19,6 +19,7 @@ export function inputBox({
     styles.box,
     focused && styles.focused,
     invalid && styles.invalid,
+    invalid && focused && styles.invalidFocused,
     disabled && styles.disabled,
   ];
 }
@@ -34,5 +35,6 @@ const styles = StyleSheet.create({
   },
   focused: { borderColor: palette.action, boxShadow: lifts.focus },
   invalid: { borderColor: tones.danger.solid },
+  invalidFocused: { boxShadow: lifts.invalidFocus },
   disabled: { borderColor: palette.border, backgroundColor: palette.page },
 });

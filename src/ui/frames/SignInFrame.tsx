@@ -6,9 +6,9 @@ import { Card } from '../cards/Card';
 import { layout } from '../layout';
 import { BrandMark } from '../primitives/BrandMark';
 import { Gradient } from '../primitives/Gradient';
-import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
-import { corners, glyphs, lifts, palette, sizes, space } from '../tokens';
+import { corners, lifts, palette, sizes, space } from '../tokens';
+import { BackButton } from './BackButton';
 import type { FrameProps } from './Frame';
 import { Page } from './Page';
 
@@ -53,15 +53,7 @@ export function SignInFrame({
           <Text centered variant="label" color={palette.onBlue}>
             {t('tagline')}
           </Text>
-          {onBack && (
-            <IconButton
-              variant="onHeader"
-              icon={glyphs.back}
-              label={t('back')}
-              onPress={onBack}
-              style={styles.back}
-            />
-          )}
+          {onBack && <BackButton onPress={onBack} style={styles.back} />}
         </Gradient>
         <View style={[layout.column, layout.stack, styles.column]}>
           <Card style={styles.card}>

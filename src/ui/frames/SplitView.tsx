@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, useIsWide } from '../layout';
-import { palette } from '../tokens';
+import { palette, sizes } from '../tokens';
 
 interface Props {
   list: ReactNode;
@@ -22,7 +22,7 @@ export function SplitView({ list, detail }: Props): ReactElement {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', backgroundColor: palette.page },
   listPane: {
-    width: 420,
+    width: sizes.listPane,
     borderRightWidth: 1,
     borderRightColor: palette.border,
   },

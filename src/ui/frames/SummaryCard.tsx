@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { CardBody } from '../cards/Card';
+import { longestWordWidth } from '../layout';
 import { Text } from '../primitives/Text';
 import { corners, lifts, palette, space, tones, type Tone } from '../tokens';
 
@@ -19,10 +20,19 @@ interface Props {
 }
 
 export function SummaryCard({ figures, children }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const roomFor = (label: string, value: Figure['value']): number =>
+    2 * space.md +
+    fontScale *
+      Math.max(longestWordWidth(label, 13), longestWordWidth(`${value}`, 32));
   return (
     <View style={styles.card}>
       {figures.map(({ label, value, tone = 'info', onPress }) => (
-        <CardBody key={label} onPress={onPress} style={styles.figure}>
+        <CardBody
+          key={label}
+          onPress={onPress}
+          style={[styles.figure, { flexBasis: roomFor(label, value) }]}
+        >
           <Text
             variant="count"
             color={tones[tone].text}
@@ -51,7 +61,6 @@ const styles = StyleSheet.create({
   figure: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '28%',
     padding: space.md,
     marginLeft: -1,
     marginTop: -1,

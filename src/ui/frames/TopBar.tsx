@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTranslation } from 'react-i18next';
 import { layout } from '../layout';
 import { BrandMark } from '../primitives/BrandMark';
-import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
-import { glyphs, palette, sizes, space } from '../tokens';
+import { palette, sizes, space } from '../tokens';
+import { BackButton } from './BackButton';
 
 export interface TopBarProps {
   title: string;
@@ -25,17 +24,9 @@ export function TopBar({
   actions,
   dark,
 }: TopBarProps & { dark: boolean }): ReactElement {
-  const { t } = useTranslation('ui');
   return (
     <View style={[layout.row, styles.bar]}>
-      {onBack && (
-        <IconButton
-          variant="onHeader"
-          icon={glyphs.back}
-          label={t('back')}
-          onPress={onBack}
-        />
-      )}
+      {onBack && <BackButton onPress={onBack} />}
       {!onBack && dark && <BrandMark size={sizes.target} />}
       <View style={layout.fill}>
         <Text

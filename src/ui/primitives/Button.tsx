@@ -64,7 +64,7 @@ export function Button({
       aria-label={spokenLabel}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         layout.row,
         styles.button,

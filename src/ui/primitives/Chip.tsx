@@ -37,7 +37,7 @@ export function Chip({
       aria-checked={
         role === 'radio' || role === 'checkbox' ? selected : undefined
       }
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[layout.row, styles.chip, selected && styles.selected]}
     >
       {icon && (

@@ -66,7 +66,7 @@ export function IconButton({
       aria-label={count > 0 ? `${label} (${count})` : label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[layout.centered, shape, style]}
     >
       {busy ? (

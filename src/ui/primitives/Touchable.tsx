@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -8,8 +9,35 @@ import {
 } from 'react-native';
 import { dimming } from '../tokens';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps
+  extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
+}
+
+interface KeyEvent {
+  key: string;
+  preventDefault: () => void;
+}
+
+// react-native-web answers the space bar only on buttons, but people also
+// press it on checkboxes, radios and tabs.
+function spaceBarProps({
+  role = 'button',
+  disabled,
+  onPress,
+}: TouchableProps): object | null {
+  if (Platform.OS !== 'web' || role === 'button' || disabled) {
+    return null;
+  }
+  return {
+    onKeyDown: (event: KeyEvent) => {
+      if (event.key === ' ') {
+        event.preventDefault();
+        onPress?.();
+      }
+    },
+  };
 }
 
 export function Touchable({ style, ...rest }: TouchableProps): ReactElement {
@@ -18,6 +46,8 @@ export function Touchable({ style, ...rest }: TouchableProps): ReactElement {
     <Pressable
       role="button"
       {...rest}
+      {...spaceBarProps(rest)}
+      onPress={() => rest.onPress?.()}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

@@ -62,36 +62,28 @@ export function useRetryAction(onPress?: () => void): Action | undefined {
   return onPress && { label: t('retry'), icon: glyphs.retry, onPress };
 }
 
-export function ErrorState({
-  title,
-  message,
-  onRetry,
-}: FailureProps): ReactElement {
+export function ErrorState(props: FailureProps): ReactElement {
   const { t } = useTranslation('ui');
   return (
     <EmptyState
       tone="danger"
       icon={glyphs.error}
-      title={title ?? t('error.loadTitle')}
-      message={message ?? t('error.message')}
-      action={useRetryAction(onRetry)}
+      title={props.title ?? t('error.loadTitle')}
+      message={props.message ?? t('error.message')}
+      action={useRetryAction(props.onRetry)}
     />
   );
 }
 
-export function OfflineState({
-  title,
-  message,
-  onRetry,
-}: FailureProps): ReactElement {
+export function OfflineState(props: FailureProps): ReactElement {
   const { t } = useTranslation('ui');
   return (
     <EmptyState
       tone="warning"
       icon={glyphs.offline}
-      title={title ?? t('offline.title')}
-      message={message ?? t('offline.message')}
-      action={useRetryAction(onRetry)}
+      title={props.title ?? t('offline.title')}
+      message={props.message ?? t('offline.message')}
+      action={useRetryAction(props.onRetry)}
     />
   );
 }
