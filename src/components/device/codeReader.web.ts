@@ -9,7 +9,8 @@ const overrides = { locateFile: (): string => wasmUrl };
 export async function openCodeReader(): Promise<CodeReader> {
   await prepareZXingModule({ overrides, fireImmediately: true });
   const detector = new BarcodeDetector({
-    formats: ['qr_code', 'data_matrix', 'code_128', 'code_39'],
+    // Plain "code_39" guesses at the extended set, and reads a serial's "/A" as "!".
+    formats: ['qr_code', 'data_matrix', 'code_128', 'code_39_standard'],
   });
   return async video => {
     if (video.readyState < video.HAVE_CURRENT_DATA) {
