@@ -23,7 +23,7 @@ export const palette = {
   actionWash: '#eff6ff',
   actionTint: '#dbeafe',
   onNavy: '#93c5fd',
-  onBlue: '#f1f5f9',
+  onBlue: '#f8fafc',
 
   success: '#047857',
   warning: '#92400e',
