@@ -1,4 +1,5 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import which from 'which';
@@ -17,7 +18,7 @@ export function requireJava(): void {
 }
 
 /** The Firebase CLI on PATH, else a copy of our own, installed on first use. */
-export function findFirebaseCli(): string {
+export async function findFirebaseCli(): Promise<string> {
   const folder = projectPath('.cache/firebase-tools');
   const ownCopy = { path: path.join(folder, 'node_modules/.bin') };
   const found =
@@ -29,10 +30,11 @@ export function findFirebaseCli(): string {
 
   console.error('Installing the Firebase CLI…');
   mkdirSync(folder, { recursive: true });
-  const { status } = spawnSync(
+  const npm = spawn(
     `npm install ${FIREBASE_TOOLS} --prefix . --no-audit --no-fund --loglevel=error`,
     { cwd: folder, shell: true, stdio: ['ignore', 2, 2] },
   );
+  const [status] = await once(npm, 'exit');
   if (status !== 0) {
     throw new Error(`Could not install ${FIREBASE_TOOLS}.`);
   }

@@ -66,7 +66,7 @@ async function startParts(
   options: StackOptions,
   onStop: OnStop,
 ): Promise<Omit<Stack, 'stop'>> {
-  const firebaseCli = findFirebaseCli();
+  const firebaseCli = await findFirebaseCli();
   const folder = await mkdtemp(path.join(tmpdir(), 'serialwright-'));
   onStop(() => rm(folder, { recursive: true, force: true }));
   const {
