@@ -26,13 +26,17 @@ export async function openManual(bytes: Uint8Array): Promise<OpenManual> {
   };
 }
 
-export async function readManual(bytes: Uint8Array): Promise<ManualRead> {
+export async function readManual(
+  bytes: Uint8Array,
+  options?: Pick<ReadOptions, 'ocr'>,
+): Promise<ManualRead> {
   const manual = await openManual(bytes);
   try {
     const { pageCount } = manual;
     const { passages, unsearchablePages, ocrPages } = await manual.readPages(
       1,
       pageCount,
+      options,
     );
     return { pageCount, passages, unsearchablePages, ocrPages };
   } finally {

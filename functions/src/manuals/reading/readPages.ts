@@ -8,6 +8,7 @@ import {
   isMostlyPicture,
   type Scanner,
 } from './ocr/scannedPages';
+import type { PageContent } from './pageContent';
 import type { PdfFile } from './pdf/pdfFile';
 import {
   FRESH_MEMORY,
@@ -28,6 +29,8 @@ export interface ReadOptions {
   carry?: ReadingCarry | null;
   /** Epoch milliseconds after which no further page is begun. One page is always read. */
   until?: number;
+  /** With false, pages that would need OCR are only named as unsearchable. */
+  ocr?: boolean;
 }
 
 export interface PagesRead {
@@ -42,14 +45,15 @@ export interface PagesRead {
 
 interface Step {
   file: PdfFile;
-  scanner: Scanner;
+  scanner: Scanner | null;
   /** Pages already loaded to look ahead. */
   sheets: Map<number, Sheet | null>;
   read: PagesRead;
 }
 
-/** Less than this is a logo on an otherwise empty page. */
-const ILLUSTRATED = 0.1;
+/** More than a logo on an otherwise empty page. */
+const isIllustrated = (content: PageContent): boolean =>
+  content.pictureShare > 0.1 || isMostlyPicture(content);
 
 function sheetAt({ file, sheets }: Step, page: number): Sheet | null {
   if (!sheets.has(page) && page <= file.pageCount) {
@@ -59,40 +63,26 @@ function sheetAt({ file, sheets }: Step, page: number): Sheet | null {
   return sheets.get(page) ?? null;
 }
 
-/** The page with the words recognised in its picture, where it has none of its own. */
-async function withWords(
-  sheet: Sheet,
-  { scanner, read }: Step,
-): Promise<Sheet> {
-  const { page, content } = sheet;
-  if (hasOwnText(content)) {
-    return sheet;
-  }
-  const scan = isMostlyPicture(content)
-    ? await scanner.scan(page, content, read.carry.ocrLanguage)
-    : null;
-  if (scan?.outcome === 'read') {
-    read.ocrPages.push(page);
-    read.carry.ocrLanguage = scan.language;
-    return sheetOf(page, scan.content);
-  }
-  if (
-    scan ? scan.outcome === 'unreadable' : content.pictureShare > ILLUSTRATED
-  ) {
-    read.unsearchablePages.push(page);
-  }
-  return sheet;
-}
-
 async function addPage(step: Step, page: number): Promise<void> {
-  const { file, sheets, read } = step;
+  const { file, scanner, sheets, read } = step;
   const printed = sheetAt(step, page);
   sheets.delete(page);
   if (!printed) {
     read.unsearchablePages.push(page);
     return;
   }
-  const sheet = await withWords(printed, step);
+  const { content } = printed;
+  const scanned = isMostlyPicture(content) && !hasOwnText(content);
+  const scan = scanned
+    ? await scanner?.scan(page, content, read.carry.ocrLanguage)
+    : null;
+  if (scan?.outcome === 'read') {
+    read.ocrPages.push(page);
+    read.carry.ocrLanguage = scan.language;
+  }
+
+  const sheet =
+    scan?.outcome === 'read' ? sheetOf(page, scan.content) : printed;
   const ahead = Array.from(
     { length: NEARBY_PAGES },
     (_, index) => sheetAt(step, page + index + 1) ?? [],
@@ -105,13 +95,22 @@ async function addPage(step: Step, page: number): Promise<void> {
   );
   read.passages.push(...passages);
   read.carry.layout = memory;
+
+  const showsSomething = scanned
+    ? scan?.outcome !== 'blank'
+    : isIllustrated(content);
+  const gaveText =
+    memory.inListing || (passages.length > 0 && hasOwnText(sheet.content));
+  if (showsSomething && !gaveText) {
+    read.unsearchablePages.push(page);
+  }
 }
 
 export async function readPages(
   file: PdfFile,
   first: number,
   last: number,
-  { carry, until = Infinity }: ReadOptions = {},
+  { carry, until = Infinity, ocr = true }: ReadOptions = {},
 ): Promise<PagesRead> {
   const end = Math.min(last, file.pageCount);
   if (!(Number.isInteger(first) && first >= 1 && first <= end)) {
@@ -128,7 +127,7 @@ export async function readPages(
   };
   const step: Step = {
     file,
-    scanner: createScanner(file),
+    scanner: ocr ? createScanner(file) : null,
     sheets: new Map(),
     read,
   };
@@ -139,7 +138,7 @@ export async function readPages(
       await otherWork();
     } while (page <= end && Date.now() < until);
   } finally {
-    await step.scanner.stop();
+    await step.scanner?.stop();
   }
   return { ...read, nextPage: page <= file.pageCount ? page : null };
 }

@@ -5,14 +5,14 @@ import { listingPhrases } from './layout/contents';
 import { lineJoiner } from './layout/lineJoining';
 import {
   bodyPhrases,
-  isInSideMargin,
   marginsOf,
+  sidewaysPhrases,
   type PageMargins,
   type Sheet,
 } from './layout/margins';
-import { linesOf, phraseOf, phrasesOf } from './layout/phrases';
+import { linesOf, phrasesOf } from './layout/phrases';
 import { printedPageOf } from './layout/printedPage';
-import { rulesOf } from './layout/rules';
+import { rulesOf, withoutUnderlines } from './layout/rules';
 import { pageBox } from './pageBox';
 import type { PageContent } from './pageContent';
 import { headingsAmong } from './passages/headings';
@@ -42,10 +42,27 @@ export const FRESH_MEMORY: LayoutMemory = {
   inListing: false,
 };
 
+/** In points. */
+const COVER_TITLE_SIZE = 19;
+
+const withoutCoverTitles = (section: OpenSection): OpenSection =>
+  section.headings.some(heading => heading.rank > COVER_TITLE_SIZE)
+    ? {
+        ...section,
+        headings: section.headings.filter(heading => heading.number),
+      }
+    : section;
+
 export function sheetOf(page: number, content: PageContent): Sheet {
   const rules = rulesOf(content.words.length ? content.rules : []);
   const phrases = phrasesOf(content.words, rules);
-  return { page, content, rules, phrases, lines: linesOf(phrases) };
+  return {
+    page,
+    content,
+    rules: withoutUnderlines(rules, phrases),
+    phrases,
+    lines: linesOf(phrases),
+  };
 }
 
 export function readSheet(
@@ -67,18 +84,21 @@ export function readSheet(
   const listing = new Set(
     listingPhrases(body, sheet.phrases, memory.inListing),
   );
-  const sideways = content.sideways
-    .filter(word => !isInSideMargin(word, content))
-    .map((word, index) => phraseOf([word], content.words.length + index));
-  const typesetting = { rules, joinLines: lineJoiner(content.words) };
+  const sideways = sidewaysPhrases(sheet, bodyType.size);
+  const typesetting = {
+    rules,
+    bodySize: bodyType.size,
+    joinLines: lineJoiner(content.words),
+  };
   const blocks = blocksOf(
     body.filter(phrase => !listing.has(phrase)),
     sideways,
-    bodyType.size,
     typesetting,
   );
-  const parts = partsOf(blocks, headingsAmong(blocks, bodyType));
-  const { passages, section } = passagesOf(parts, memory.section, typesetting);
+  const parts = partsOf(blocks, headingsAmong(blocks, bodyType), typesetting);
+  // What stands before the contents is no section of the manual.
+  const before = listing.size > 0 ? sectionUnder([]) : memory.section;
+  const { passages, section } = passagesOf(parts, before, typesetting);
 
   return {
     passages: passages.map(
@@ -95,7 +115,7 @@ export function readSheet(
       }),
     ),
     memory: {
-      section,
+      section: page === 1 ? withoutCoverTitles(section) : section,
       margins: [...memory.margins, margins].slice(-NEARBY_PAGES),
       types,
       inListing: listing.size > 0,

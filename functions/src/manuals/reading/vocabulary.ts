@@ -9,7 +9,8 @@ const anyOf = (words: string): string =>
 export const CJK = /[\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/;
 export const SENTENCE_END = /[.!?。！？]["”')]?$/;
 
-export const BULLET = /^(?:[•·∙‣⁃・※■-◿☐-☒☞✓-➿⇒⇨→♦⚫]|[-–—*o](?=\s|$))/;
+export const BULLET =
+  /^(?:[•·∙‣⁃・※■-◿☐-☒☞✓-➿⇒⇨→♦⚫]|[-–—*](?=\s|$)|o(?= [A-Z]|$))/;
 
 const STEP =
   /^(?:(?:step|schritt|paso|étape|passo|fase|步骤|手順)\s*(\d{1,2})(?!\d)[.:：]?|[(（]?(\d{1,2})(?:\.?[)）]|[.．、](?!\d))|([①-⑳]))/i;
@@ -82,3 +83,6 @@ export const FIGURE_CAPTION =
 
 export const NOTE_LABEL =
   /^\P{L}*(?:notes?|nb|tip|hinweis|tipp|nota|remarque|注|メモ)\P{L}*$/iu;
+
+/** "Weight: 75 kg". */
+export const LABELLED_VALUE = /^([^:：•]{2,48})(?:: |：)\s*(\S.*)$/s;

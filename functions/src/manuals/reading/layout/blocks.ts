@@ -9,6 +9,7 @@ import {
   joinPhrases,
   lineOf,
   linesOf,
+  phraseOf,
   type Line,
   type Phrase,
 } from './phrases';
@@ -28,7 +29,7 @@ function introduces(label: Phrase, text: Phrase, bodySize: number): boolean {
   const prominent = text.bold || text.size > 1.1 * bodySize;
   const numbersSection = /^\d+(\.\d+)+\.?$/.test(label.text)
     ? prominent
-    : /^\d{1,2}$/.test(label.text) && text.size > 1.1 * bodySize;
+    : /^\d{1,2}(-\d+)*$/.test(label.text) && text.size > 1.1 * bodySize;
   return numbersSection && gap < 6;
 }
 
@@ -46,23 +47,51 @@ function withLabelsJoined(line: Line, bodySize: number): Line {
   return lineOf([head ?? first, ...rest]);
 }
 
+/** A signal word under a pictogram stands halfway down its text, which the file gives straight after it. */
+function atTopOfItsNotice(label: Phrase, phrases: Phrase[]): Phrase {
+  const first =
+    label.text.length < 20 &&
+    afterSignalWord(label.text) === '' &&
+    phrases.find(phrase => phrase.order === label.order + 1);
+  const beside =
+    first &&
+    first.left > label.right &&
+    first.top < label.top &&
+    label.top - first.top < 8 * label.size;
+  return beside
+    ? phraseOf(
+        [
+          {
+            ...label.words[0],
+            text: label.text,
+            top: first.top,
+            bottom: first.bottom,
+          },
+        ],
+        label.order,
+      )
+    : label;
+}
+
 /** A page's paragraphs and tables in reading order. */
 export function blocksOf(
   phrases: Phrase[],
   sideways: Phrase[],
-  bodySize: number,
   typesetting: Typesetting,
 ): Block[] {
-  const { tables, outside } = ruledTablesOf(
-    [...phrases, ...sideways],
-    typesetting.rules,
-  );
+  const { rules, bodySize } = typesetting;
+  const { tables, outside } = ruledTablesOf([...phrases, ...sideways], rules);
   const turned = new Set(sideways);
-  const upright = outside.filter(phrase => !turned.has(phrase));
+  const upright = outside
+    .filter(phrase => !turned.has(phrase))
+    .map((phrase, _, all) => atTopOfItsNotice(phrase, all));
+  const loose = outside.filter(phrase => turned.has(phrase));
+  const isTitle = (phrase: Phrase) =>
+    phrase.bold && phrase.size > 1.3 * bodySize;
 
   const flowing = (run: Phrase[]): Block[] => {
     const lines = linesOf(run).map(line => withLabelsJoined(line, bodySize));
-    return alignedTablesIn(lines, typesetting.rules).flatMap<Block>(part =>
+    return alignedTablesIn(lines, typesetting).flatMap<Block>(part =>
       Array.isArray(part) ? paragraphsOf(part, typesetting) : [part],
     );
   };
@@ -79,15 +108,16 @@ export function blocksOf(
   };
 
   return [
-    ...regionsOf([...upright, ...tables], bodySize)
+    ...loose.filter(isTitle).flatMap(phrase => flowing([phrase])),
+    ...regionsOf([...upright, ...tables], typesetting)
       .flatMap(region =>
         runsOf(region, (item, [first]) => isTable(item) || isTable(first)),
       )
       .flatMap(run =>
         isTable(run[0]) ? withTitleApart(run[0]) : flowing(phrasesAmong(run)),
       ),
-    ...outside
-      .filter(phrase => turned.has(phrase))
+    ...loose
+      .filter(phrase => !isTitle(phrase))
       .flatMap(phrase => flowing([phrase])),
   ];
 }

@@ -2,7 +2,9 @@ import { around, heightOf, middleY, overlapY, widthOf } from '../geometry';
 import { bestOf, countOf, quantile, runsOf, shareOf, sumOf } from '../lists';
 import { isTable, type Table } from '../tables/table';
 import { CJK, isListMarker } from '../vocabulary';
-import { linesOf, writtenTogether, type Phrase } from './phrases';
+import type { Typesetting } from './paragraphs';
+import { linesOf, writtenTogether, type Line, type Phrase } from './phrases';
+import type { Rules } from './rules';
 
 export type Item = Phrase | Table;
 
@@ -50,6 +52,9 @@ function isProse(items: Item[], size: number): boolean {
   );
 }
 
+const isTextBesideText = ({ left, right }: Sides, size: number): boolean =>
+  isProse(left, size) && isProse(right, size);
+
 /** Labels of a drawing do not sit on the baselines of the text beside them; the cells of a row do. */
 function areLevel({ left, right }: Sides): boolean {
   const [fewer, more] =
@@ -61,12 +66,48 @@ function areLevel({ left, right }: Sides): boolean {
   );
 }
 
-function areColumns(sides: Sides, amongRows: boolean, size: number): boolean {
+/** A rule that runs from one side to the other ties them into the rows of one table. */
+function areTied({ left, right }: Sides, rules: Rules): boolean {
+  const { top, bottom, left: start } = around(right);
+  const end = around(left).right;
+  return rules.horizontal.some(
+    rule =>
+      rule.at > top &&
+      rule.at < bottom &&
+      rule.from < end - 2 &&
+      rule.to > start + 2,
+  );
+}
+
+/** A long list set in two halves: both have several columns and begin alike. */
+function areTwinLists({ left, right }: Sides): boolean {
+  const [one = [], other = []] = [left, right].map(side =>
+    linesOf(phrasesAmong(side)),
+  );
+  const opening = (lines: Line[]) =>
+    lines[0]?.phrases[0].text.replace(/\d+|^\p{Lu}$/gu, '0');
+  const isList = (lines: Line[]) =>
+    lines.length > 3 && shareOf(lines, line => line.phrases.length > 1) > 0.6;
+  return isList(one) && isList(other) && opening(one) === opening(other);
+}
+
+function areColumns(
+  sides: Sides,
+  amongRows: boolean,
+  { rules, bodySize: size }: Typesetting,
+): boolean {
   const { left, right } = sides;
   if (left.some(isTable) || right.some(isTable)) {
     return overlapY(around(left), around(right)) > 0;
   }
   if (left.length + right.length < 5 || left.every(isMarker)) {
+    return false;
+  }
+  if (
+    areTied(sides, rules) &&
+    areLevel(sides) &&
+    !isTextBesideText(sides, size)
+  ) {
     return false;
   }
   const lines = [lineCount(left, size), lineCount(right, size)];
@@ -78,17 +119,22 @@ function areColumns(sides: Sides, amongRows: boolean, size: number): boolean {
     return alike && Math.min(...lines) >= 10;
   }
   const beside = overlapY(around(left), around(right)) > 0;
-  const twinLists =
-    Math.min(left.length / (lines[0] ?? 1), right.length / (lines[1] ?? 1)) >
-      1.6 && Math.min(...lines) > 3;
+
   return (
     beside &&
-    (alike || twinLists || (Math.min(...lines) > 1 && !areLevel(sides)))
+    (alike ||
+      areTwinLists(sides) ||
+      (Math.min(...lines) > 1 && !areLevel(sides)))
   );
 }
 
 /** The parts of a stretch of the page, free of anything that crosses the gutter, that stand in columns. */
-function columnsIn(stretch: Item[], gutter: number, size: number): Sides[] {
+function columnsIn(
+  stretch: Item[],
+  gutter: number,
+  typesetting: Typesetting,
+): Sides[] {
+  const size = typesetting.bodySize;
   const whole = sidesOf(stretch, gutter);
   if (!hasBothSides(whole)) {
     return [];
@@ -105,15 +151,16 @@ function columnsIn(stretch: Item[], gutter: number, size: number): Sides[] {
     0.5 * levels.length;
   if (
     writtenAcross &&
-    isProse(whole.left, size) &&
-    isProse(whole.right, size)
+    isTextBesideText(whole, size) &&
+    !areTied(whole, typesetting.rules)
   ) {
     return [whole];
   }
-  const isTextBesideText = ({ left, right }: Sides) =>
-    isProse(left, size) && isProse(right, size);
-  const amongRows = parts.length > 2 && shareOf(parts, isTextBesideText) < 0.6;
-  return parts.filter(part => areColumns(part, amongRows, size));
+
+  const amongRows =
+    parts.length > 2 &&
+    shareOf(parts, part => isTextBesideText(part, size)) < 0.6;
+  return parts.filter(part => areColumns(part, amongRows, typesetting));
 }
 
 /** Just left of each edge that several lines start on, and right of the widest lines. */
@@ -131,20 +178,28 @@ function guttersAmong(items: Item[], size: number): number[] {
     .map(([first]) => first.left - 0.3 * size);
 }
 
-function columnsAt(downwards: Item[], gutter: number, size: number): Sides[] {
+function columnsAt(
+  downwards: Item[],
+  gutter: number,
+  typesetting: Typesetting,
+): Sides[] {
   const crosses = (item: Item) => item.left < gutter && item.right > gutter;
   return runsOf(downwards, (item, [first]) => crosses(item) !== crosses(first))
     .filter(stretch => stretch.length > 1 && !crosses(stretch[0]))
-    .flatMap(stretch => columnsIn(stretch, gutter, size));
+    .flatMap(stretch => columnsIn(stretch, gutter, typesetting));
 }
 
 /** Divides a page into regions in reading order, each of which is read from top to bottom. */
-export function regionsOf(items: Item[], size: number, depth = 0): Item[][] {
+export function regionsOf(
+  items: Item[],
+  typesetting: Typesetting,
+  depth = 0,
+): Item[][] {
   const downwards = items.toSorted((a, b) => a.top - b.top);
   const candidates =
     depth < MAX_DEPTH
-      ? guttersAmong(items, size).flatMap(gutter =>
-          columnsAt(downwards, gutter, size),
+      ? guttersAmong(items, typesetting.bodySize).flatMap(gutter =>
+          columnsAt(downwards, gutter, typesetting),
         )
       : [];
   const columns = bestOf(
@@ -162,5 +217,5 @@ export function regionsOf(items: Item[], size: number, depth = 0): Item[][] {
     columns.left,
     columns.right,
     rest.filter(item => middleY(item) >= middle),
-  ].flatMap(part => regionsOf(part, size, depth + 1));
+  ].flatMap(part => regionsOf(part, typesetting, depth + 1));
 }

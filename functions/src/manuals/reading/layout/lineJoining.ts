@@ -4,6 +4,8 @@ import { CJK } from '../vocabulary';
 /** Appends a wrapped line to the text before it. */
 export type JoinLines = (text: string, next: string) => string;
 
+const COMPOUND =
+  /^(?:self|non|single|two|three|four|left|right)-|-(?:related|based|free|type|off|up|down|phase|resistant|mounted)$/i;
 const CONJUNCTION = /^(?:and|und|oder|bzw|bis|sowie)$/;
 
 /** Whether a hyphen at the end of a line belongs to the word is judged by the page's other words. */
@@ -39,11 +41,12 @@ export function lineJoiner(words: Word[]): JoinLines {
     if (CONJUNCTION.test(tail) && /^\p{Lu}/u.test(head)) {
       return `${text} ${next}`;
     }
+    const wholeWords =
+      head.length > 3 && tail.length > 3 && isKnown(head) && isKnown(tail);
     const compound =
-      isKnown(`${head}-${tail}`) ||
-      (Math.min(head.length, tail.length) > 3 &&
-        isKnown(head) &&
-        isKnown(tail));
+      wholeWords ||
+      COMPOUND.test(`${head}-${tail}`) ||
+      isKnown(`${head}-${tail}`);
     return (compound ? text : text.slice(0, -1)) + next;
   };
 }

@@ -1,8 +1,13 @@
 import { middleX, middleY, type Rect } from '../geometry';
-import { countOf, pairsOf } from '../lists';
-import type { PageContent } from '../pageContent';
-import { afterSignalWord, COLUMN_TITLE, SENTENCE_END } from '../vocabulary';
-import type { Line, Phrase } from './phrases';
+import { countOf, lastOf, pairsOf } from '../lists';
+import type { PageContent, Word } from '../pageContent';
+import {
+  afterSignalWord,
+  COLUMN_TITLE,
+  isListMarker,
+  SENTENCE_END,
+} from '../vocabulary';
+import { phraseOf, type Line, type Phrase } from './phrases';
 import { ruleBetween, type Rules } from './rules';
 
 /** Shares of the page's height: nothing but running heads stands in the first, and none beyond the second. */
@@ -14,7 +19,8 @@ const MAX_MARKS = 16;
 /** A phrase near the top or the foot of a page. */
 export interface MarginMark {
   text: string;
-  y: number;
+  /** Null where the page's content lies on its side. */
+  y: number | null;
 }
 
 export interface PageMargins {
@@ -36,7 +42,7 @@ const depthOf = (rect: Rect, { height }: PageContent): number =>
 const sideDepthOf = (rect: Rect, { width }: PageContent): number =>
   Math.min(middleX(rect), width - middleX(rect)) / width;
 
-export const isInSideMargin = (rect: Rect, content: PageContent): boolean =>
+const isInSideMargin = (rect: Rect, content: PageContent): boolean =>
   sideDepthOf(rect, content) < 0.085;
 
 /** The lines from the top downwards and from the foot upwards, each as far as the middle. */
@@ -64,9 +70,9 @@ export function marginsOf(sheet: Sheet): PageMargins {
   const turned = content.sideways
     .filter(word => isInSideMargin(word, content))
     .slice(0, MAX_MARKS);
-  const marks = [...upright, ...turned].map(mark => ({
+  const marks = [...upright, ...turned].map((mark, index) => ({
     text: mark.text.slice(0, 200),
-    y: Math.round(middleY(mark)),
+    y: index < upright.length ? Math.round(middleY(mark)) : null,
   }));
   return { page, marks };
 }
@@ -84,6 +90,9 @@ function recursOn(
 ): boolean {
   const outer = depthOf(phrase, content) < OUTER_MARGIN;
   return other.marks.some(mark => {
+    if (mark.y === null) {
+      return phrase.text.length > 10 && mark.text.includes(phrase.text);
+    }
     if (Math.abs(mark.y - middleY(phrase)) > (content.ocr ? 16 : 4)) {
       return false;
     }
@@ -98,7 +107,7 @@ function recursOn(
       (number, index) => number - (theirs[index] ?? NaN),
     );
     return (
-      outer ||
+      (outer && lettersOf(phrase.text) !== '') ||
       (steps.includes(page - other.page) &&
         countOf(steps, step => step !== 0) === 1)
     );
@@ -133,23 +142,69 @@ function belongsToTable(
   return walled || titled || aligned;
 }
 
+/** A section's title stands at the top of many pages too. It is a running head only when repeated. */
+function couldBeTitle(
+  { phrases: [first, second, third], size }: Line,
+  bodySize: number,
+): boolean {
+  const numbered = /^\d[\d.]*(?: |$)/.test(first.text);
+  const together =
+    !second || (numbered && !third && second.left - first.right < 5 * size);
+  const title = second ?? first;
+  return (
+    together &&
+    /\p{L}/u.test(title.text) &&
+    (size > 1.15 * bodySize || (numbered && title.bold))
+  );
+}
+
 function isRunningLine(
   line: Line,
   sheet: Sheet,
   nearby: PageMargins[],
   bodySize: number,
 ): boolean {
+  const atTop = line.top < sheet.content.height / 2;
+  if (atTop && couldBeTitle(line, bodySize)) {
+    const { text } = lastOf(line.phrases);
+    return (
+      afterSignalWord(text) === null &&
+      nearby.some(
+        ({ page, marks }) =>
+          page < sheet.page && marks.some(mark => mark.text === text),
+      )
+    );
+  }
   const outer = depthOf(line, sheet.content) < OUTER_MARGIN;
-  const couldBeBody = ({ text, size, top }: Phrase) =>
+  const couldBeBody = ({ text }: Phrase) =>
     afterSignalWord(text) !== null ||
-    (top < sheet.content.height / 2 &&
-      (size > 1.25 * bodySize || SENTENCE_END.test(text)));
+    isListMarker(text) ||
+    (!outer && atTop && SENTENCE_END.test(text));
   const needed = outer || nearby.length < 4 ? 1 : 2;
-  return line.phrases.some(
-    phrase =>
-      (outer || !couldBeBody(phrase)) &&
-      countOf(nearby, other => recursOn(other, phrase, sheet)) >= needed,
+  const loneNumber =
+    outer &&
+    line.phrases.length === 1 &&
+    /^\d{1,4}$/.test(line.phrases[0].text);
+  return (
+    loneNumber ||
+    line.phrases.some(
+      phrase =>
+        !couldBeBody(phrase) &&
+        countOf(nearby, other => recursOn(other, phrase, sheet)) >= needed,
+    )
   );
+}
+
+/** Text that runs in another direction. In the margin only a chapter's title counts, as on a page with a table on its side. */
+export function sidewaysPhrases(
+  { content }: Sheet,
+  bodySize: number,
+): Phrase[] {
+  const isTitle = ({ text, size, bold }: Word) =>
+    content.turns !== 0 && bold && size > 1.3 * bodySize && text.length > 3;
+  return content.sideways
+    .filter(word => !isInSideMargin(word, content) || isTitle(word))
+    .map((word, index) => phraseOf([word], content.words.length + index));
 }
 
 /** The page without its running heads, footers, page number and thumb tabs. */

@@ -4,8 +4,10 @@ import {
   afterSignalWord,
   BULLET,
   CJK,
+  LABELLED_VALUE,
   SENTENCE_END,
   startsListItem,
+  stepNumber,
 } from '../vocabulary';
 import type { JoinLines } from './lineJoining';
 import { joinPhrases, type Line, type Phrase } from './phrases';
@@ -20,10 +22,13 @@ export interface Paragraph extends Rect {
   gapAbove: number;
   /** A rule or the edge of a box lies between it and the paragraph before. */
   ruledOff: boolean;
+  /** Its number, if it is a step. */
+  step: number | null;
 }
 
 export interface Typesetting {
   rules: Rules;
+  bodySize: number;
   joinLines: JoinLines;
 }
 
@@ -31,11 +36,7 @@ const gapBetween = (upper: Phrase, lower: Phrase): number =>
   (lower.top - upper.bottom) / lower.size;
 
 /** Whether the line ended only because the next word did not fit before `edge`. */
-export function ranOutOfRoom(
-  line: Phrase,
-  next: Phrase,
-  edge: number,
-): boolean {
+function ranOutOfRoom(line: Phrase, next: Phrase, edge: number): boolean {
   const [word] = next.words;
   const needed = CJK.test(word.text) ? 2 * word.size : widthOf(word);
   return line.right + needed + line.size > edge;
@@ -53,6 +54,29 @@ function leadingOf(lines: Phrase[]): number {
   return gaps.length ? Math.min(quantile(gaps, 0.4), 1.3) : 0.4;
 }
 
+/** A step may also be numbered by a bare figure with a tab after it. */
+function stepOf({ text, words: [first, second] }: Phrase): number | null {
+  const tabbed = second && second.left - first.right > 0.6 * first.size;
+  return tabbed && /^\d{1,2} [\p{Lu}\p{Lo}]/u.test(text)
+    ? Number(first.text)
+    : stepNumber(text);
+}
+
+const shapeOf = ({ words }: Phrase): string =>
+  words[0].text.replace(/\d+/g, '0').replace('*', '');
+
+/** Entries of a list without bullets: each begins with a label, or with a code of the same shape. */
+function areEntries(first: Phrase, next: Phrase): boolean {
+  const labelled =
+    LABELLED_VALUE.test(first.text) && LABELLED_VALUE.test(next.text);
+  return (
+    labelled ||
+    (/\d/.test(next.words[0].text) &&
+      shapeOf(first) === shapeOf(next) &&
+      Math.abs(first.left - next.left) < 2)
+  );
+}
+
 function startsParagraph(
   line: Phrase,
   open: Run<Phrase>,
@@ -65,6 +89,7 @@ function startsParagraph(
     Math.abs(line.size - before.size) > 0.12 * line.size ||
     overlapX(before, line) < 0 ||
     BULLET.test(line.text) ||
+    areEntries(open[0], line) ||
     afterSignalWord(before.text) === ''
   ) {
     return true;
@@ -72,7 +97,7 @@ function startsParagraph(
   const wrapped = ranOutOfRoom(before, line, edge);
   const finished =
     SENTENCE_END.test(before.text) || /[:;：；]$/.test(before.text);
-  if (startsListItem(line.text)) {
+  if (startsListItem(line.text) || stepOf(line) !== null) {
     const outdented = line.left < open[0].left + line.size;
     return (
       !wrapped ||
@@ -127,6 +152,7 @@ export function paragraphsOf(
       bold: run.every(line => line.bold),
       gapAbove: before ? gapBetween(before, first) : Infinity,
       ruledOff: before ? isRuledOff(before, first, rules) : false,
+      step: stepOf(first),
     };
   });
 }

@@ -199,6 +199,17 @@ export function phrasesOf(words: Word[], rules: Rules): Phrase[] {
   });
   stretches.forEach(stretch => addPhrases(pieces, stretch));
 
+  const starts = new Map<number, number>();
+  pieces.forEach(({ left }) =>
+    starts.set(
+      Math.round(4 * left),
+      1 + (starts.get(Math.round(4 * left)) ?? 0),
+    ),
+  );
+  const opensCell = (phrase: Phrase, before: Phrase) =>
+    before.text.length > 3 &&
+    (starts.get(Math.round(4 * phrase.left)) ?? 0) > 3;
+
   // Some files draw a line's bold words or symbols long after the rest of it.
   return linesOf(pieces).flatMap(({ phrases }) =>
     runsOf(
@@ -208,6 +219,7 @@ export function phrasesOf(words: Word[], rules: Rules): Phrase[] {
         const gap = Math.abs(phrase.left - before.right);
         return (
           before.leader ||
+          opensCell(phrase, before) ||
           gap > 0.45 * Math.min(phrase.size, before.size) ||
           isWalledOff(before, phrase, rules)
         );

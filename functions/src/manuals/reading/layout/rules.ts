@@ -89,15 +89,26 @@ export function ruleBetween(
   return undefined;
 }
 
-/** Whether a rule parts two pieces of text. One that merely underlines the upper does not. */
-export function isRuledOff(upper: Rect, lower: Rect, rules: Rules): boolean {
-  const below = (y: number) =>
-    ruleBetween(rules.horizontal, y, middleY(lower), middleX(lower));
-  const rule = below(middleY(upper));
-  const underlines =
-    rule &&
-    rule.at < upper.bottom + 0.5 &&
-    rule.from > upper.left - 1 &&
-    rule.to < upper.right + 4;
-  return Boolean(underlines ? below(rule.at + 0.1) : rule);
+/** Whether a rule parts two pieces of text, looking down from the one to the other at `x`. */
+export const isRuledOff = (
+  upper: Rect,
+  lower: Rect,
+  rules: Rules,
+  x = middleX(lower),
+): boolean =>
+  ruleBetween(rules.horizontal, middleY(upper), middleY(lower), x) !==
+  undefined;
+
+export function withoutUnderlines(rules: Rules, texts: Rect[]): Rules {
+  const underlines = ({ at, from, to }: Rule, text: Rect) =>
+    at < text.bottom + 0.5 &&
+    at > middleY(text) &&
+    from > text.left - 1 &&
+    to < text.right + 4;
+  return {
+    ...rules,
+    horizontal: rules.horizontal.filter(
+      rule => !texts.some(text => underlines(rule, text)),
+    ),
+  };
 }

@@ -70,17 +70,19 @@ function wordsOf(page: tesseract.Page, pixelsPerPoint: number): Word[] {
       (baseline.y0 + baseline.y1) / 2 / pixelsPerPoint + 0.2 * size;
     // Boxes hug the ink, which makes the spaces of typewritten text look like tabs.
     const bearing = 0.12 * size;
-    return words.map(({ text, bbox }) => ({
-      left: bbox.x0 / pixelsPerPoint - bearing,
-      top: bottom - size,
-      right: bbox.x1 / pixelsPerPoint + bearing,
-      bottom,
-      text,
-      size,
-      bold: false,
-      font: '',
-      spaced: true,
-    }));
+    return words
+      .filter(({ text }) => !/^[|_]+$/.test(text))
+      .map(({ text, bbox }) => ({
+        left: bbox.x0 / pixelsPerPoint - bearing,
+        top: bottom - size,
+        right: bbox.x1 / pixelsPerPoint + bearing,
+        bottom,
+        text,
+        size,
+        bold: false,
+        font: '',
+        spaced: true,
+      }));
   });
 }
 

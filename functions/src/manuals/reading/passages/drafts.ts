@@ -3,7 +3,7 @@ import type { Rect } from '../geometry';
 import type { Paragraph } from '../layout/paragraphs';
 import { bestOf, lastOf, runsOf } from '../lists';
 import type { TableRecord } from '../tables/records';
-import { NOTE_LABEL, startsListItem, stepNumber } from '../vocabulary';
+import { LABELLED_VALUE, NOTE_LABEL, startsListItem } from '../vocabulary';
 import {
   cutText,
   lengthOf,
@@ -43,7 +43,7 @@ const quotable = (paragraphs: Paragraph[]): Piece[][] =>
 export const noticeDrafts = (paragraphs: Paragraph[]): Draft[] =>
   quotable(paragraphs).map(pieces => draftOf('warning', pieces));
 
-export function textDrafts(paragraphs: Paragraph[]): Draft[] {
+function proseDrafts(paragraphs: Paragraph[]): Draft[] {
   const thoughts = runsOf(paragraphs, (paragraph, open) => {
     const before = lastOf(open).text;
     const announced = /[:：]$/.test(before) || NOTE_LABEL.test(before);
@@ -55,7 +55,7 @@ export function textDrafts(paragraphs: Paragraph[]): Draft[] {
   });
   const groups = runsOf(thoughts, (thought, open) => {
     const gathered = lengthOf(open.flat());
-    const ruledOff = thought[0].ruledOff && gathered > 40;
+    const ruledOff = thought[0].ruledOff && gathered > 20;
     return (
       ruledOff ||
       gathered + lengthOf(thought) > MAX_PASSAGE ||
@@ -67,8 +67,36 @@ export function textDrafts(paragraphs: Paragraph[]): Draft[] {
     .map(pieces => draftOf('text', pieces));
 }
 
+function valueDrafts(paragraph: Paragraph): Draft[] {
+  const cells =
+    LABELLED_VALUE.exec(paragraph.text)
+      ?.slice(1)
+      .map(text => ({ header: '', text })) ?? [];
+  return rowDrafts({ cells, group: null, areas: [paragraph] }, null);
+}
+
+/** Running text, in which three or more lines like "Weight: 75 kg" are the rows of a list. */
+export function textDrafts(paragraphs: Paragraph[]): Draft[] {
+  const isValue = ({ text }: Paragraph) =>
+    text.length < MAX_PASSAGE / 2 && LABELLED_VALUE.test(text);
+  const listed = new Set(
+    runsOf(
+      paragraphs,
+      (paragraph, [first]) => !isValue(paragraph) || !isValue(first),
+    )
+      .filter(run => run.length > 2)
+      .flat(),
+  );
+  return runsOf(
+    paragraphs,
+    (paragraph, [first]) => listed.has(paragraph) !== listed.has(first),
+  ).flatMap(run =>
+    listed.has(run[0]) ? run.flatMap(valueDrafts) : proseDrafts(run),
+  );
+}
+
 export function stepDrafts(paragraphs: Paragraph[]): Draft[] {
-  const isStep = (paragraph: Paragraph) => stepNumber(paragraph.text) !== null;
+  const isStep = (paragraph: Paragraph) => paragraph.step !== null;
   const steps = runsOf(
     paragraphs,
     (paragraph, open) => isStep(paragraph) && open.some(isStep),
@@ -109,7 +137,9 @@ export function rowDrafts(
     MAX_PASSAGE / 2,
     MAX_PASSAGE - rowText(cells).length + longest.text.length,
   );
-  const labels = [caption, group].filter(label => label !== null);
+  const labels = [caption, group].flatMap(
+    label => label?.replace(/\s*[:：]$/, '') ?? [],
+  );
   return cutText(longest.text, room).map(text => {
     const part = cells.map(cell =>
       cell === longest ? { header: cell.header, text } : cell,

@@ -2,14 +2,15 @@ import { overlapX } from '../geometry';
 import type { Block } from '../layout/blocks';
 import type { TypeUse } from '../layout/bodyType';
 import type { Paragraph } from '../layout/paragraphs';
+import { lastOf } from '../lists';
 import { isTable } from '../tables/table';
 import {
   afterSignalWord,
   BULLET,
   CJK,
   FIGURE_CAPTION,
+  LABELLED_VALUE,
   NOTE_LABEL,
-  stepNumber,
   TABLE_CAPTION,
 } from '../vocabulary';
 
@@ -33,7 +34,12 @@ function couldBeHeading({ text, lines }: Paragraph): boolean {
     text.length <= (CJK.test(text) ? MAX_LENGTH / 2 : MAX_LENGTH) &&
     lines.length <= 3 &&
     (/\p{L}{3}/u.test(text) || CJK.test(text)) &&
-    !/[,;，。]$/.test(text) &&
+    !/[,;，。]$|\|.*\|/.test(text) &&
+    !(
+      LABELLED_VALUE.test(text) &&
+      lines[0].words[0].bold &&
+      !lastOf(lines[0].words).bold
+    ) &&
     afterSignalWord(text) === null &&
     ![TABLE_CAPTION, FIGURE_CAPTION, NOTE_LABEL].some(pattern =>
       pattern.test(text),
@@ -78,7 +84,11 @@ function isHeading(
     size > 1.12 * body.size &&
     !(following && following.size > 0.95 * size && following.bold === bold);
   if (larger) {
-    return !sentence || size > 1.3 * body.size;
+    const heads =
+      SECTION_NUMBER.test(text) ||
+      gapAbove > 3 ||
+      leadsInto(paragraph, next, nextIsHeading);
+    return heads && (!sentence || (size > 1.3 * body.size && text.length < 50));
   }
   if (
     sentence ||
@@ -99,7 +109,7 @@ function isHeading(
   if (!leadsInto(paragraph, next, nextIsHeading)) {
     return false;
   }
-  if (stepNumber(text) !== null) {
+  if (paragraph.step !== null) {
     return bold && following !== null && !following.bold && text.length < 50;
   }
   const ownFont = lines[0].words.every(
@@ -157,8 +167,23 @@ function contains(outer: Heading, inner: Heading): boolean {
   return outer.rank > inner.rank + margin && outer.text !== inner.text;
 }
 
+/** Whether section 4.2 can stand under an unnumbered title: only if 4.1 did. Otherwise that was a stray label. */
+function followsOn(path: Heading[], number: string): boolean {
+  const [chapter, ...levels] = number.split('.');
+  const earlier = path.find(heading => heading.number?.includes('.'))?.number;
+  return earlier
+    ? earlier.split('.')[0] === chapter
+    : levels.every(level => Number(level) < 2);
+}
+
 /** The path of open headings, outermost first, once `heading` has been met. */
 export function withHeading(path: Heading[], heading: Heading): Heading[] {
   const parent = path.findLastIndex(outer => contains(outer, heading));
-  return [...path.slice(0, Math.min(parent + 1, MAX_DEPTH - 1)), heading];
+  const outer = path.slice(0, Math.min(parent + 1, MAX_DEPTH - 1));
+  const strays =
+    heading.number?.includes('.') && !followsOn(path, heading.number);
+  return [
+    ...outer.filter(({ text }) => !strays || /(?:^| )\p{N}/u.test(text)),
+    heading,
+  ];
 }

@@ -1,23 +1,52 @@
 import type { Paragraph } from '../layout/paragraphs';
+import type { Rules } from '../layout/rules';
 import { lastOf, type Run } from '../lists';
-import {
-  afterSignalWord,
-  BULLET,
-  SENTENCE_END,
-  stepNumber,
-} from '../vocabulary';
+import { afterSignalWord, BULLET, SENTENCE_END } from '../vocabulary';
 import { lengthOf, MAX_PASSAGE } from './sizing';
 
 export const startsNotice = (paragraph: Paragraph): boolean =>
   afterSignalWord(paragraph.text) !== null;
+
+const TALLEST_BOX = 300;
+
+/** The lower edge of the frame or shading around a notice, if it has one. */
+function bottomOfBox(
+  [first, second]: Run<Paragraph>,
+  { horizontal }: Rules,
+): number | null {
+  const x = lastOf(first.lines[0].words).left;
+  const top = horizontal.findLast(
+    rule =>
+      rule.at < first.top + 1 &&
+      rule.from < x &&
+      rule.to > first.right + first.size / 2,
+  );
+  const textEnd = (
+    afterSignalWord(first.text) === '' && second ? second : first
+  ).bottom;
+  const bottom =
+    top &&
+    horizontal.find(
+      rule =>
+        rule.at > textEnd - 1 &&
+        Math.abs(rule.from - top.from) + Math.abs(rule.to - top.to) < 6,
+    );
+  return top &&
+    bottom &&
+    first.top - top.at < 1.5 * first.size &&
+    bottom.at - top.at < TALLEST_BOX
+    ? bottom.at
+    : null;
+}
 
 /** Whether the paragraph still belongs to the safety notice above it. */
 export function continuesNotice(
   paragraph: Paragraph,
   notice: Run<Paragraph>,
   looksLikeHeading: boolean,
+  rules: Rules,
 ): boolean {
-  const { text, gapAbove, ruledOff, size } = paragraph;
+  const { text, gapAbove, ruledOff, size, step } = paragraph;
   const last = lastOf(notice);
   if (startsNotice(paragraph) || (looksLikeHeading && /^\d/.test(text))) {
     return false;
@@ -25,21 +54,24 @@ export function continuesNotice(
   if (notice.length === 1 && afterSignalWord(last.text) === '') {
     return Math.abs(paragraph.top - last.bottom) < 5 * size;
   }
+  const boxEnd = bottomOfBox(notice, rules);
+  if (boxEnd !== null) {
+    return paragraph.top < boxEnd && paragraph.top >= notice[0].top;
+  }
   const numberedInside =
-    last.text.endsWith(':') ||
-    notice.some(part => stepNumber(part.text) !== null);
+    last.text.endsWith(':') || notice.some(part => part.step !== null);
   if (
     ruledOff ||
     looksLikeHeading ||
     lengthOf(notice) > 2 * MAX_PASSAGE ||
-    (stepNumber(text) !== null && !numberedInside)
+    (step !== null && !numberedInside)
   ) {
     return false;
   }
   const announced =
     !SENTENCE_END.test(last.text) ||
     (last.text.length < 80 && last.text.endsWith('!'));
-  const listed = BULLET.test(text) || stepNumber(text) !== null;
+  const listed = BULLET.test(text) || step !== null;
   const alike =
     paragraph.bold === last.bold &&
     Math.abs(paragraph.left - last.left) < 2 * size;

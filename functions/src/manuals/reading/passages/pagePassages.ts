@@ -41,6 +41,11 @@ export const sectionUnder = (headings: Heading[]): OpenSection => ({
   caption: null,
 });
 
+/** The numbers and letters that point at the parts of a drawing do not. */
+const saysSomething = ({ text, cells }: Draft): boolean =>
+  /\p{L}[\p{L}\d]|\p{Lo}|\d[\d.,]\d|\d ?\p{L}/u.test(text) ||
+  cells.some(cell => cell.header);
+
 const warningsIn = (part: Part | undefined): string[] =>
   part?.role === 'notice'
     ? noticeDrafts(part.paragraphs).map(draft => draft.text)
@@ -124,9 +129,7 @@ export function passagesOf(
   }
 
   const passages = parts.flatMap((part, index) => {
-    const drafts = draftsOf(part, index).filter(draft =>
-      /[\p{L}\p{N}]/u.test(draft.text),
-    );
+    const drafts = draftsOf(part, index).filter(saysSomething);
     const { opening, closing } = warningsFor(parts, index, section);
     const path = section.headings.map(heading => heading.text);
     const throughout = part.role !== 'text';

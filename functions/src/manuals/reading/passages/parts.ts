@@ -1,11 +1,11 @@
 import type { Block } from '../layout/blocks';
-import type { Paragraph } from '../layout/paragraphs';
+import type { Paragraph, Typesetting } from '../layout/paragraphs';
 import { lastOf, runsOf, type Run } from '../lists';
 import { isTable, type Table } from '../tables/table';
 import {
   afterSignalWord,
+  SENTENCE_END,
   startsListItem,
-  stepNumber,
   TABLE_CAPTION,
 } from '../vocabulary';
 import { continuesNotice, startsNotice } from './notices';
@@ -21,24 +21,49 @@ export type Part =
   | Prose
   | { role: 'table'; table: Table; caption: string | null };
 
+/** "Table 3: Fuses" above or below a table, or else a short label directly on top of it. */
 function captionOf(
   table: Table,
   neighbours: (Block | undefined)[],
 ): string | null {
-  const distance = (block: Block) =>
-    Math.max(block.top - table.bottom, table.top - block.bottom);
-  const captions = neighbours.filter(
-    (block): block is Paragraph =>
-      block !== undefined &&
-      !isTable(block) &&
-      TABLE_CAPTION.test(block.text) &&
-      block.text.length < 140 &&
-      distance(block) < 4 * block.size,
+  const distance = (block: Paragraph) =>
+    Math.max(block.top - table.bottom, table.top - block.bottom) / block.size;
+  const near = neighbours
+    .filter(
+      (block): block is Paragraph =>
+        block !== undefined && !isTable(block) && distance(block) < 4,
+    )
+    .sort((a, b) => distance(a) - distance(b));
+  const isLabel = (block: Paragraph) =>
+    block.top < table.top &&
+    distance(block) < 1.5 &&
+    /^\p{L}.{2,60}[:：]$/u.test(block.text) &&
+    !startsNotice(block);
+  return (
+    (
+      near.find(({ text }) => TABLE_CAPTION.test(text) && text.length < 140) ??
+      near.find(isLabel)
+    )?.text ?? null
   );
-  return captions.sort((a, b) => distance(a) - distance(b))[0]?.text ?? null;
 }
 
-function plainParts(blocks: Block[], headings: Set<Block>): Part[] {
+/** The second line of a title that was broken by hand. */
+const continuesTitle = (
+  line: Paragraph,
+  [title]: Run<Paragraph>,
+  bodySize: number,
+): boolean =>
+  line.gapAbove < 0.5 &&
+  (line.text.startsWith('(') ||
+    (Math.abs(line.size - title.size) < 0.1 &&
+      line.size > 1.2 * bodySize &&
+      !/^\d/.test(line.text)));
+
+function plainParts(
+  blocks: Block[],
+  headings: Set<Block>,
+  { rules, bodySize }: Typesetting,
+): Part[] {
   const parts: Part[] = [];
   blocks.forEach((block, index) => {
     const open = parts.at(-1);
@@ -46,13 +71,29 @@ function plainParts(blocks: Block[], headings: Set<Block>): Part[] {
       parts.push({
         role: 'table',
         table: block,
-        caption: captionOf(block, [blocks[index - 1], blocks[index + 1]]),
+        caption: captionOf(
+          block,
+          [blocks[index - 1], blocks[index + 1]].filter(
+            other => other && !headings.has(other),
+          ),
+        ),
       });
     } else if (
       open?.role === 'notice' &&
-      continuesNotice(block, open.paragraphs, headings.has(block))
+      continuesNotice(block, open.paragraphs, headings.has(block), rules)
     ) {
       open.paragraphs.push(block);
+    } else if (
+      open?.role === 'heading' &&
+      headings.has(block) &&
+      continuesTitle(block, open.paragraphs, bodySize)
+    ) {
+      open.paragraphs = [
+        {
+          ...open.paragraphs[0],
+          text: `${open.paragraphs[0].text} ${block.text}`,
+        },
+      ];
     } else if (headings.has(block)) {
       parts.push({ role: 'heading', paragraphs: [block] });
     } else {
@@ -77,7 +118,7 @@ function endOfProcedure(
   start: number,
   first: Paragraph,
 ): number {
-  let step = first;
+  let latest = first;
   let end = start + 1;
   let between: Paragraph[] = [];
   for (
@@ -92,10 +133,10 @@ function endOfProcedure(
       }
       break;
     }
-    const number = stepNumber(paragraph.text);
-    const indented = paragraph.left > step.left + 0.5 * step.size;
-    if (number === (stepNumber(step.text) ?? 0) + 1) {
-      step = paragraph;
+    const number = paragraph.step;
+    const indented = paragraph.left > latest.left + 0.5 * latest.size;
+    if (number === (latest.step ?? 0) + 1) {
+      latest = paragraph;
       between = [];
       end = index + 1;
     } else if (number !== null && !indented) {
@@ -113,16 +154,31 @@ function endOfProcedure(
   return end;
 }
 
+/** A single numbered line is a step only if it is a sentence; footnotes and labels are numbered too. */
+function isProcedure(parts: Part[]): boolean {
+  const steps = parts
+    .flatMap(part => textOf(part) ?? [])
+    .filter(({ step }) => step !== null);
+  return (
+    steps.length > 1 ||
+    steps.some(({ text }) => SENTENCE_END.test(text) && text.length > 15)
+  );
+}
+
 /** Gathers each procedure into one part, after the notices that stood among its steps. */
 function withProcedures(parts: Part[]): Part[] {
   const gathered: Part[] = [];
   for (let index = 0; index < parts.length; ) {
     const first = textOf(parts[index]);
-    if (!first || stepNumber(first.text) === null) {
+    const end =
+      first && first.step !== null
+        ? endOfProcedure(parts, index, first)
+        : index;
+    if (!first || !isProcedure(parts.slice(index, end))) {
       gathered.push(parts[index++] as Part);
       continue;
     }
-    const end = endOfProcedure(parts, index, first);
+
     const inside = parts.slice(index + 1, end);
     const paragraphs: Run<Paragraph> = [
       first,
@@ -142,8 +198,12 @@ function withProcedures(parts: Part[]): Part[] {
   return gathered;
 }
 
-export function partsOf(blocks: Block[], headings: Set<Block>): Part[] {
-  const parts = withProcedures(plainParts(blocks, headings));
+export function partsOf(
+  blocks: Block[],
+  headings: Set<Block>,
+  typesetting: Typesetting,
+): Part[] {
+  const parts = withProcedures(plainParts(blocks, headings, typesetting));
   return runsOf(
     parts,
     (part, open) => part.role !== 'text' || lastOf(open).role !== 'text',

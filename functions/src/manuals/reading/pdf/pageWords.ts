@@ -10,6 +10,7 @@ import { SCRATCH_BYTES, scratchDouble, type Engine } from './engine';
 import {
   asTurns,
   chain,
+  mapX,
   mapY,
   scratchMatrix,
   scratchRect,
@@ -17,6 +18,8 @@ import {
 } from './matrix';
 
 const ASCENT = 0.8;
+/** Publishing systems hide their bookkeeping in type too small to read. */
+const SMALLEST_LEGIBLE = 2.5;
 const FILLED_AND_STROKED = 2;
 const DIRECTION_SAMPLES = 40;
 
@@ -36,6 +39,8 @@ export interface PageWords {
   sideways: Word[];
   /** Characters whose font does not say what they are. */
   unknownCount: number;
+  /** Characters for which PDFium took the font's own code to be Unicode. */
+  guessedCount: number;
 }
 
 /** The clockwise turns of PDF space that make most of the text upright, if there is any. */
@@ -98,6 +103,11 @@ const continuesWord = (word: Word, box: Rect, size: number): boolean =>
   box.left > word.left - 0.3 * size &&
   box.left - word.right < 0.3 * size;
 
+/** Some programs mark hyphenation points with spaces of no width. An f overhangs a real space. */
+const touches = (word: Word, box: Rect): boolean =>
+  Math.abs(box.left - word.right) < 0.05 * word.size &&
+  !word.text.endsWith('f');
+
 const continuesPhrase = (phrase: Word, box: Rect, size: number): boolean =>
   Math.abs(box.left - phrase.left) < 0.5 * size &&
   Math.max(box.top - phrase.bottom, phrase.top - box.bottom) < size;
@@ -123,7 +133,12 @@ export function readWords(
 ): PageWords {
   const { calls, scratch } = engine;
   const readStyle = styleReader(engine, textPage, frame);
-  const found: PageWords = { words: [], sideways: [], unknownCount: 0 };
+  const found: PageWords = {
+    words: [],
+    sideways: [],
+    unknownCount: 0,
+    guessedCount: 0,
+  };
   const count = calls.FPDFText_CountChars(textPage);
   let styled = 0;
   let style: Style | null = null;
@@ -148,22 +163,29 @@ export function readWords(
     }
     calls.FPDFText_GetLooseCharBox(textPage, index, scratch);
     const box = scratchRect(engine, frame.matrix);
-    if (isOffPage(box, frame)) {
+    if (isOffPage(box, frame) || style.size < SMALLEST_LEGIBLE) {
       continue;
     }
 
+    found.guessedCount += calls.FPDFText_HasUnicodeMapError(textPage, index);
     const { size, bold, upright, name: font } = style;
     if (upright) {
       // Fonts overstate their height, so the box is hung on the baseline.
       calls.FPDFText_GetCharOrigin(textPage, index, scratch, scratch + 8);
       const x = scratchDouble(engine, 0);
       const y = scratchDouble(engine, 1);
+      box.left = mapX(frame.matrix, x, y);
       box.top = mapY(frame.matrix, x, y) - ASCENT * size;
       box.bottom = box.top + size;
     }
     const list = upright ? found.words : found.sideways;
     const last = list[list.length - 1];
-    if (last && upright && !spaced && continuesWord(last, box, size)) {
+    if (
+      last &&
+      upright &&
+      (!spaced || touches(last, box)) &&
+      continuesWord(last, box, size)
+    ) {
       last.text += size < last.size ? raisedIfNeeded(text, last, box) : text;
       last.right = Math.max(last.right, box.right);
     } else if (last && !upright && continuesPhrase(last, box, size)) {

@@ -1,11 +1,20 @@
-import { around } from '../geometry';
+import { around, middleX, overlapX, widthOf } from '../geometry';
+import type { Typesetting } from '../layout/paragraphs';
 import type { Line } from '../layout/phrases';
 import { isRuledOff, type Rules } from '../layout/rules';
-import { bestOf, countOf, pairsOf, shareOf } from '../lists';
-import { afterSignalWord, FIGURE_CAPTION, TABLE_CAPTION } from '../vocabulary';
+import { bestOf, countOf, lastOf, pairsOf, shareOf, type Run } from '../lists';
+import {
+  afterSignalWord,
+  FIGURE_CAPTION,
+  SENTENCE_END,
+  TABLE_CAPTION,
+} from '../vocabulary';
 import { rowsOf } from './rowBreaks';
-import type { Table } from './table';
+import { phrasesIn, type Row, type Table } from './table';
 
+/** Labels of groups and the like that may stand between two rows. */
+const MAX_LOOSE_LINES = 4;
+const RECENT_ROWS = 4;
 const MAX_COLUMNS = 24;
 const MAX_EDGES = 200;
 
@@ -75,63 +84,112 @@ const interrupts = ({ phrases: [{ text }] }: Line): boolean =>
   FIGURE_CAPTION.test(text) ||
   afterSignalWord(text) !== null;
 
+/** Where a line without gaps stands, given the rows above it: among the values, among the keys, or across both. */
+function placeOf(line: Line, rows: Run<Line>): 'value' | 'key' | 'across' {
+  const keysEnd = Math.min(
+    lastOf(rows).phrases[0].right,
+    around(rows).left + 6 * line.size,
+  );
+  if (line.left > keysEnd) {
+    return 'value';
+  }
+  return rows.some(row => line.right < (row.phrases[1]?.left ?? 0))
+    ? 'key'
+    : 'across';
+}
+
 /** The index after the last line of the table that begins at `start`. */
-function endOfTable(lines: Line[], start: number, rules: Rules): number {
-  let model = lines[start] as Line;
-  let { left } = model;
+function endOfTable(
+  lines: Line[],
+  start: number,
+  { rules, bodySize }: Typesetting,
+): number {
+  const first = lines[start] as Line;
+  let recent: Run<Line> = [first];
   let end = start + 1;
-  for (let index = end; index < lines.length; index++) {
+  for (
+    let index = end;
+    index < lines.length && index - end <= MAX_LOOSE_LINES;
+    index++
+  ) {
     const line = lines[index] as Line;
     const above = lines[index - 1] as Line;
-    const gap = (line.top - above.bottom) / model.size;
-    if (
-      line.size > 1.15 * model.size &&
-      line.size > 1.15 * (lines[start] as Line).size
-    ) {
+    const gap = (line.top - above.bottom) / line.size;
+    if (line.size > 1.15 * Math.max(bodySize, first.size)) {
       break;
     }
     if (hasGaps(line)) {
-      const aligned = areAligned(line, model);
-      if (!(aligned || shareGap(line, model)) || gap > (aligned ? 8 : 2.5)) {
+      const aligned = recent.some(row => areAligned(line, row));
+      if (
+        aligned
+          ? gap > 8
+          : gap > 2.5 || !recent.some(row => shareGap(line, row))
+      ) {
         break;
       }
-      model = line;
-      left = Math.min(left, line.left);
+      recent = [first, ...recent.slice(1).slice(-RECENT_ROWS), line];
       end = index + 1;
       continue;
     }
-    const [key, value = key] = model.phrases;
-    const inLaterColumn =
-      line.left > Math.min(key.right, left + 6 * model.size);
-    const attached = end === index && !isRuledOff(above, line, rules);
+    const place = placeOf(line, recent);
     if (
       gap > 2.5 ||
-      (interrupts(line) && !(inLaterColumn && gap < 0.6)) ||
-      (!inLaterColumn && line.right > value.left) ||
-      index - end > 3
+      place === 'across' ||
+      (interrupts(line) && !(place === 'value' && gap < 0.6))
     ) {
       break;
     }
-    const wraps = gap < 0.5 && line.phrases[0].bold === key.bold;
-    if (inLaterColumn ? end === index : attached && wraps) {
+    const [key] = lastOf(recent).phrases;
+    const [{ text, bold }] = line.phrases;
+    const inSameRow = !isRuledOff(above, line, rules, middleX(key));
+    const wraps =
+      bold === key.bold && gap < (/^\p{Ll}/u.test(text) ? 0.9 : 0.5);
+    if (
+      end === index &&
+      (place === 'value' ? inSameRow || above === first : inSameRow && wraps)
+    ) {
       end = index + 1;
     }
   }
   return end;
 }
 
-/** A cell centred beside a taller one is not on the row's first line. */
+/** The upper lines of a header, or of a cell beside a centred one, stand above the first line with gaps. */
 function startOfTable(lines: Line[], gapped: number, earliest: number): number {
-  const [key] = (lines[gapped] as Line).phrases;
+  const { phrases } = lines[gapped] as Line;
+  const [key] = phrases;
   let start = gapped;
   for (; start > earliest; start--) {
     const line = lines[start - 1] as Line;
-    const close = (lines[start] as Line).top - line.bottom < 0.6 * line.size;
-    if (!close || line.left < key.right || line.phrases[0].order < key.order) {
+    const close = (lines[start] as Line).top - line.bottom < 0.7 * line.size;
+    const overOneCell =
+      countOf(phrases, phrase => overlapX(phrase, line) > 0) < 3 &&
+      widthOf(line) < 10 * line.size;
+    const belongs =
+      hasGaps(line) ||
+      (line.left > key.right &&
+        (line.phrases[0].order > key.order || overOneCell));
+    if (!close || !belongs || interrupts(line)) {
       break;
     }
   }
   return start;
+}
+
+/** Sentences after the figures 1, 2, 3 are steps. */
+function isProcedure(rows: Row[]): boolean {
+  const numbers = rows.map(row =>
+    row.length === 2 ? Number(row[0]?.phrases[0]?.text) : NaN,
+  );
+  const endsSentence = (row: Row) =>
+    phrasesIn(row).some(
+      ({ text }) => SENTENCE_END.test(text) || text.endsWith(':'),
+    );
+  return (
+    numbers.every(number => number < 30) &&
+    pairsOf(numbers).every(([a, b]) => b === a + 1 || b === 1) &&
+    shareOf(rows, endsSentence) >= 0.5
+  );
 }
 
 function tableOf(lines: Line[], rules: Rules): Table | null {
@@ -150,7 +208,7 @@ function tableOf(lines: Line[], rules: Rules): Table | null {
   const columns = columnsOf(lines);
   const rows = rowsOf(lines, columns, rules);
   const order = lines[0]?.phrases[0].order ?? 0;
-  return rows.some(row => row.length > 1)
+  return rows.some(row => row.length > 1) && (headed || !isProcedure(rows))
     ? { ...around(lines), columns, rows, ruled: false, order }
     : null;
 }
@@ -158,7 +216,7 @@ function tableOf(lines: Line[], rules: Rules): Table | null {
 /** Divides lines into tables, known by gaps that line up, and the running text between them. */
 export function alignedTablesIn(
   lines: Line[],
-  rules: Rules,
+  typesetting: Typesetting,
 ): (Table | Line[])[] {
   const parts: (Table | Line[])[] = [];
   let taken = 0;
@@ -167,8 +225,8 @@ export function alignedTablesIn(
       return;
     }
     const start = startOfTable(lines, index, taken);
-    const end = endOfTable(lines, index, rules);
-    const table = tableOf(lines.slice(start, end), rules);
+    const end = endOfTable(lines, index, typesetting);
+    const table = tableOf(lines.slice(start, end), typesetting.rules);
     if (table) {
       parts.push(lines.slice(taken, start), table);
       taken = end;

@@ -3,13 +3,15 @@ import { COLUMN_TITLE, SENTENCE_END } from '../vocabulary';
 import { phrasesIn, type Cell, type Row } from './table';
 
 const MAX_HEADER_ROWS = 3;
+/** A longer cell that runs across columns is an explanation, not their common value. */
+const MAX_SHARED_VALUE = 70;
 
 export type TextOf = (cell: Cell) => string;
 
 const isQuantity = (text: string): boolean =>
   /^[-+±<>≤≥~]?\s?\d[\d\s.,/–-]*(?:\S{1,4})?$/.test(text);
 const isBold = (row: Row): boolean =>
-  shareOf(phrasesIn(row), phrase => phrase.bold) > 0.6;
+  shareOf(row, cell => cell.phrases[0]?.bold === true) > 0.6;
 
 /** Set in bold or in a font of its own, unlike the values below. */
 function standsOut(row: Row, body: Row[]): boolean {
@@ -70,7 +72,19 @@ function isLikelyHeader(
   if (emptyCorner || (row.length > 2 && COLUMN_TITLE.test(corner))) {
     return named || (ruled && row.length > 2);
   }
-  return named && row.length > 2 && !/\d/.test(ruled ? corner : texts.join(''));
+  const overNumbers = row.some(
+    ({ first }) =>
+      shareOf(body, cells =>
+        cells.some(cell => cell.first === first && /\d/.test(textOf(cell))),
+      ) > 0.7,
+  );
+  const distinct = new Set(texts).size > 0.7 * texts.length;
+  return (
+    named &&
+    distinct &&
+    row.length > 2 &&
+    (ruled ? !/\d/.test(corner) : overNumbers && !/\d/.test(texts.join('')))
+  );
 }
 
 /** A header goes on where the next row divides its cells or is as bold. */
@@ -109,10 +123,14 @@ function extendsHeader(
 
 /** The rows at the top of a table that name its columns. */
 export function headerRowsOf(
-  rows: Row[],
+  all: Row[],
   textOf: TextOf,
   ruled: boolean,
 ): Row[] {
+  // A cell that runs down the table's side names no column.
+  const side =
+    all[0]?.filter(cell => all[MAX_HEADER_ROWS]?.includes(cell)) ?? [];
+  const rows = all.map(row => row.filter(cell => !side.includes(cell)));
   const [first, ...body] = rows;
   if (
     !first ||
@@ -156,8 +174,11 @@ export function titlesOf(
 }
 
 /** A cell merged across columns stands under all their headers: "Torque M1 / M2". */
-export function headerOf(cell: Cell, titles: string[][]): string {
-  const covered = titles.slice(cell.first, cell.last + 1);
+export function headerOf(cell: Cell, text: string, titles: string[][]): string {
+  const covered = titles
+    .slice(cell.first, cell.last + 1)
+    .filter(column => column.length > 0)
+    .slice(0, text.length > MAX_SHARED_VALUE ? 1 : undefined);
   return Array.from({ length: MAX_HEADER_ROWS }, (_, level) =>
     [...new Set(covered.flatMap(column => column[level] ?? []))].join(' / '),
   )

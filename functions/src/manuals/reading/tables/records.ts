@@ -74,11 +74,10 @@ function matchColumns(
 
 function begin(
   table: Table,
-  rows: Row[],
   earlier: OpenTable | null,
   textOf: TextOf,
 ): { open: OpenTable; body: Row[] } {
-  const { columns, ruled } = table;
+  const { columns, ruled, rows } = table;
   const match = earlier && matchColumns(table, earlier);
   if (match && !isEvidentHeader(rows[0] ?? [], rows.slice(1), textOf)) {
     return {
@@ -90,7 +89,7 @@ function begin(
       body: rows,
     };
   }
-  const headerRows = headerRowsOf(rows, textOf, ruled);
+  const headerRows = rows.length > 1 ? headerRowsOf(rows, textOf, ruled) : [];
   const titles = titlesOf(headerRows, columns.length, textOf);
   const repeated =
     headerRows.length > 0 &&
@@ -112,62 +111,117 @@ function areasOf(row: Row, neighbours: (Row | undefined)[]): Rect[] {
     .map(cells => around(phrasesIn(cells)));
 }
 
+/** How many columns make one entry, where a long list is set as several side by side. */
+function entryWidth(
+  { titles }: OpenTable,
+  body: Row[],
+  textOf: TextOf,
+): number {
+  const names = titles.map(column => column.join());
+  if (names.some(Boolean)) {
+    const width = names.indexOf(names[0] ?? '', 2);
+    return width > 0 &&
+      names[0] !== names[1] &&
+      names.every((name, column) => name === names[column % width])
+      ? width
+      : names.length;
+  }
+  // The key to a drawing: "A Guard  B Fence".
+  const isKey = (cell: Cell) => /^(?:\d{1,3}|[A-Z])$/.test(textOf(cell));
+  const cells = body.flat();
+  const keys = cells.filter(isKey).map(textOf);
+  const alternate = cells.every(cell => isKey(cell) === (cell.first % 2 === 0));
+  return names.length % 2 === 0 &&
+    alternate &&
+    new Set(keys).size === keys.length
+    ? 2
+    : names.length;
+}
+
+function oneEntryPerRow(open: OpenTable, body: Row[], textOf: TextOf): Row[] {
+  const width = entryWidth(open, body, textOf);
+  return Array.from(
+    { length: Math.ceil(open.columns.length / width) },
+    (_, list) =>
+      body.map(row =>
+        row.filter(cell => Math.floor(cell.first / width) === list),
+      ),
+  )
+    .flat()
+    .filter(row => row.length > 0);
+}
+
+/** The cell, if all that the row adds to the one above is a note that runs across its columns. */
+function noteUnder(above: Row | undefined, row: Row): Cell | undefined {
+  const [note, another] = row.filter(cell => !above?.includes(cell));
+  const runsAcross =
+    note &&
+    row.length > 1 &&
+    above?.some(cell => cell.first > note.first && cell.first <= note.last);
+  return runsAcross && !another ? note : undefined;
+}
+
+const isGroupLabel = (text: string, next: Row | undefined): boolean =>
+  next !== undefined &&
+  next.length > 1 &&
+  text.length <= MAX_LABEL &&
+  !SENTENCE_END.test(text);
+
 export function recordsOf(
   table: Table,
   earlier: OpenTable | null,
   typesetting: Typesetting,
 ): { records: TableRecord[]; open: OpenTable } {
   const textOf = cellReader(typesetting);
-  const { open, body } = begin(table, table.rows, earlier, textOf);
+  const { open, body } = begin(table, earlier, textOf);
+  const rows = oneEntryPerRow(open, body, textOf);
   const leftOf = (row: Row | undefined) => around(row?.[0]?.phrases ?? []).left;
-  const hasHeader = open.titles.some(titles => titles.length > 0);
+  const blankRepeats =
+    rows.length === body.length &&
+    (!table.ruled || open.titles.some(titles => titles.length > 0));
   const records: TableRecord[] = [];
   /** Rows indented under a label end its group by returning to this edge. */
   let groupEdge = -Infinity;
 
-  // A header with nothing under it is the only place where its words stand.
-  const rows = body.length ? body : table.rows;
   rows.forEach((row, index) => {
     const own = row.map(cell => ({
       column: cell.first,
-      header: body.length ? headerOf(cell, open.titles) : '',
+      header: headerOf(cell, textOf(cell), open.titles),
       text: textOf(cell),
     }));
     const [first] = own;
     const next = rows[index + 1];
+    const note = noteUnder(rows[index - 1], row);
+    const above = records.at(-1);
     if (!first || own.every(cell => cell.header === cell.text)) {
       return;
     }
     const alone = own.length === 1 && first.column === 0;
-    if (
-      alone &&
-      next &&
-      next.length > 1 &&
-      first.text.length <= MAX_LABEL &&
-      !SENTENCE_END.test(first.text)
-    ) {
+    if (note && above) {
+      above.cells.push({ header: '', text: textOf(note) });
+      above.areas.push(around(note.phrases));
+    } else if (alone && isGroupLabel(first.text, next)) {
       open.group = first.text.replaceAll('\n', ' ');
+      open.keys = [];
       groupEdge =
         !table.ruled && leftOf(next) > leftOf(row) + 4
           ? leftOf(row) + 2
           : -Infinity;
-      open.keys = [];
-      return;
+    } else {
+      const repeated = open.keys.filter(
+        key => blankRepeats && key.column < first.column,
+      );
+      const cells = alone ? [{ ...first, header: '' }] : [...repeated, ...own];
+      open.group = leftOf(row) < groupEdge ? null : open.group;
+      open.keys = cells
+        .slice(0, -1)
+        .filter(cell => cell.text.length <= MAX_KEY);
+      records.push({
+        group: open.group,
+        cells: cells.map(({ header, text }) => ({ header, text })),
+        areas: areasOf(row, [rows[index - 1], next]),
+      });
     }
-    if (leftOf(row) < groupEdge) {
-      open.group = null;
-    }
-    const repeated =
-      hasHeader || !table.ruled
-        ? open.keys.filter(key => key.column < first.column)
-        : [];
-    const cells = alone ? [{ ...first, header: '' }] : [...repeated, ...own];
-    open.keys = cells.slice(0, -1).filter(cell => cell.text.length <= MAX_KEY);
-    records.push({
-      group: open.group,
-      cells: cells.map(({ header, text }) => ({ header, text })),
-      areas: areasOf(row, [rows[index - 1], next]),
-    });
   });
   return { records, open };
 }

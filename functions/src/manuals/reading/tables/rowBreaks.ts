@@ -1,4 +1,4 @@
-import { around } from '../geometry';
+import { around, middleX } from '../geometry';
 import {
   phraseOf,
   writtenTogether,
@@ -8,13 +8,20 @@ import {
 import { isRuledOff, type Rules } from '../layout/rules';
 import { countOf, lastOf, pairsOf, quantile, runsOf, type Run } from '../lists';
 import { startsListItem } from '../vocabulary';
-import { intervalAt, type Cell, type Row } from './table';
+import {
+  distinctRows,
+  intervalAt,
+  phrasesIn,
+  type Cell,
+  type Row,
+} from './table';
 
 /** Lines that certainly belong to one row. */
 interface Slice {
   lines: Run<Line>;
   cells: Row;
   ruledOff: boolean;
+  /** In multiples of the type size; infinite for the table's first slice. */
   gapAbove: number;
 }
 
@@ -63,15 +70,41 @@ function areParallelLists(lines: Line[]): boolean {
   return fresh >= 4 && fresh >= 0.8 * level.length;
 }
 
-function slicesOf(lines: Line[], columns: number[], rules: Rules): Slice[] {
-  const isRuled = (upper: Line, lower: Line) =>
-    isRuledOff(upper, lastOf(lower.phrases), rules);
+/** For each column, a point across the page at which its text stands. */
+function probesOf(lines: Line[], columns: number[]): number[] {
+  const middles = lines.flatMap(line => line.phrases.map(middleX));
+  return columns.map(
+    (edge, column) =>
+      quantile(
+        middles.filter(x => intervalAt(columns, x) === column),
+        0.5,
+      ) || edge,
+  );
+}
+
+const gapBetween = (upper: Line, lower: Line): number =>
+  (lower.top - upper.bottom) / upper.size;
+
+function slicesOf(
+  lines: Line[],
+  columns: number[],
+  leading: number,
+  isRuled: (upper: Line, lower: Line) => boolean,
+): Slice[] {
+  const opensPair = (line: Line, open: Run<Line>) =>
+    gapBetween(lastOf(open), line) > leading + 0.25 &&
+    [line, open[0]].every(
+      ({ phrases, left }) =>
+        phrases.length > 1 &&
+        intervalAt(columns, left) === 0 &&
+        !readsOn(phrases[0].text),
+    );
   const groups = runsOf(lines, (line, open) => isRuled(lastOf(open), line))
     .flatMap(band =>
       writtenTogether(band, line => line.phrases.map(phrase => phrase.order)),
     )
     .flatMap(group =>
-      areParallelLists(group) ? runsOf(group, () => true) : [group],
+      runsOf(group, areParallelLists(group) ? () => true : opensPair),
     );
   return groups.map((group, index) => {
     const above = groups[index - 1]?.at(-1);
@@ -79,7 +112,7 @@ function slicesOf(lines: Line[], columns: number[], rules: Rules): Slice[] {
       lines: group,
       cells: cellsOf(group, columns),
       ruledOff: above ? isRuled(above, group[0]) : false,
-      gapAbove: above ? (group[0].top - above.bottom) / above.size : 0,
+      gapAbove: above ? gapBetween(above, group[0]) : Infinity,
     };
   });
 }
@@ -101,6 +134,16 @@ function startsRow(slice: Slice, open: Run<Slice>, leading: number): boolean {
   const [cell, ...others] = slice.cells;
   if (!cell) {
     return false;
+  }
+  const isBold = ({ cells }: Slice) =>
+    phrasesIn(cells).every(phrase => phrase.bold);
+  if (
+    open[0].cells.length > 1 &&
+    open.every(isBold) &&
+    !isBold(slice) &&
+    open[0].gapAbove === Infinity
+  ) {
+    return true;
   }
   const spaced = slice.gapAbove > leading + 0.25;
   const keyColumn = open[0].cells[0]?.first ?? 0;
@@ -133,12 +176,35 @@ function startsRow(slice: Slice, open: Run<Slice>, leading: number): boolean {
   );
 }
 
+/** Where the rule between two rows stops short of a column, that column's cell belongs to both. */
+function shareMergedCells(rows: Slice[], probes: number[], rules: Rules): void {
+  probes.forEach((x, column) => {
+    const merges = runsOf(
+      rows,
+      (row, open) =>
+        !row.ruledOff ||
+        isRuledOff(lastOf(lastOf(open).lines), row.lines[0], rules, x),
+    );
+    for (const merge of merges.filter(run => run.length > 1)) {
+      const parts = merge.flatMap(row =>
+        row.cells.filter(cell => cell.first === column),
+      );
+      const shared = parts
+        .slice(0, 1)
+        .map(cell => ({ ...cell, phrases: phrasesIn(parts) }));
+      for (const row of merge) {
+        row.cells = [
+          ...row.cells.filter(cell => cell.first !== column),
+          ...shared,
+        ].sort((a, b) => a.first - b.first);
+      }
+    }
+  });
+}
+
 /** Groups the lines of a table into rows: by its rules where it has enough, else by spacing and wording. */
 export function rowsOf(lines: Line[], columns: number[], rules: Rules): Row[] {
-  const slices = slicesOf(lines, columns, rules);
-  const gaps = pairsOf(lines).map(
-    ([upper, lower]) => (lower.top - upper.bottom) / upper.size,
-  );
+  const gaps = pairsOf(lines).map(([upper, lower]) => gapBetween(upper, lower));
   const leading = Math.min(
     0.6,
     quantile(
@@ -146,25 +212,35 @@ export function rowsOf(lines: Line[], columns: number[], rules: Rules): Row[] {
       0.1,
     ),
   );
+  const probes = probesOf(lines, columns);
+  const slices = slicesOf(lines, columns, leading, (upper, lower) =>
+    probes.some(x => isRuledOff(upper, lower, rules, x)),
+  );
   const byText = runsOf(
     slices,
     (slice, open) => slice.ruledOff || startsRow(slice, open, leading),
   );
   const bands = runsOf(byText, ([slice]) => slice.ruledOff);
   const rowsAreRuled = bands.length > 3 && bands.length > 0.5 * byText.length;
-  const isWholeRow = ([{ cells }]: Run<Slice>) => cells.length > 1;
-  return bands
-    .flatMap(band =>
-      rowsAreRuled && !band.every(isWholeRow) && band.length < 3
-        ? [band.flat()]
-        : band,
-    )
-    .map(row =>
-      row.length === 1 && row[0]
-        ? row[0].cells
-        : cellsOf(
-            row.flatMap(slice => slice.lines),
-            columns,
-          ),
-    );
+  const isWholeRow = ([{ cells }]: Run<Slice>) =>
+    cells.length > 1 && cells[0]?.first === 0;
+  const isOneRow = (band: Run<Slice>[]) =>
+    rowsAreRuled &&
+    (band.length < 3 || countOf(band, isWholeRow) < 2) &&
+    !band
+      .slice(1)
+      .some(part => isWholeRow(part) && part[0].gapAbove > leading + 0.25);
+  const rows = bands
+    .flatMap(band => (isOneRow(band) ? [band.flat() as Run<Slice>] : band))
+    .map(([first, ...rest]) => {
+      const all: Run<Line> = [
+        ...first.lines,
+        ...rest.flatMap(slice => slice.lines),
+      ];
+      return rest.length
+        ? { ...first, lines: all, cells: cellsOf(all, columns) }
+        : first;
+    });
+  shareMergedCells(rows, probes, rules);
+  return distinctRows(rows.map(row => row.cells));
 }

@@ -1,4 +1,5 @@
 import {
+  around,
   heightOf,
   holdsMiddleOf,
   middleX,
@@ -7,11 +8,12 @@ import {
 } from '../geometry';
 import { linesOf, type Phrase } from '../layout/phrases';
 import { ruleBetween, type Rule, type Rules } from '../layout/rules';
-import { countOf, lastOf, pairsOf, runsOf, shareOf, sumOf } from '../lists';
-import { afterSignalWord, isListMarker } from '../vocabulary';
+import { countOf, lastOf, pairsOf, runsOf, sumOf } from '../lists';
+import { afterSignalWord, COLUMN_TITLE, isListMarker } from '../vocabulary';
 import { gridsOf, type Grid } from './grids';
 import { rowsOf } from './rowBreaks';
 import {
+  distinctRows,
   intervalAt,
   phrasesIn,
   type Cell,
@@ -143,17 +145,19 @@ function tableIn(grid: Grid, phrases: Phrase[]): Table | null {
   if (filled.length < 0.25 * cells.length || hidesColumns(filled)) {
     return null;
   }
-  const banded = places
-    .map(band => [...new Set(band)].filter(cell => cell.phrases.length > 0))
-    .filter(row => row.length > 0);
-  const isPartOf = (row: Row, other?: Row) =>
-    row.every(cell => other?.includes(cell));
-  const distinct = banded
-    .filter((row, index) => !isPartOf(row, banded[index - 1]))
-    .filter((row, index, all) => !isPartOf(row, all[index + 1]));
+  const distinct = distinctRows(
+    places.map(band =>
+      [...new Set(band)].filter(cell => cell.phrases.length > 0),
+    ),
+  );
   const rows = withUnruledRows(distinct, columns, grid);
   const inRows = new Set(rows.filter(row => row.length > 1).flatMap(phrasesIn));
-  if (inRows.size < 0.3 * phrases.length || isSafetyNotice(distinct)) {
+  const onlyHeader = rows.length === 1 && phrases.every(phrase => phrase.bold);
+  if (
+    inRows.size < 0.3 * phrases.length ||
+    onlyHeader ||
+    isSafetyNotice(distinct)
+  ) {
     return null;
   }
   const { left, top, right, bottom } = grid;
@@ -169,6 +173,33 @@ function tableIn(grid: Grid, phrases: Phrase[]): Table | null {
   };
 }
 
+/** A header may stand on top of the grid, with no rules of its own. */
+function headerAbove(table: Table, phrases: Phrase[]): Row {
+  const above = phrases.filter(phrase =>
+    holdsMiddleOf(
+      {
+        left: table.left,
+        right: table.right,
+        top: table.top - 1.5 * phrase.size,
+        bottom: table.top,
+      },
+      phrase,
+    ),
+  );
+  const cells = above.map(phrase => {
+    const column = intervalAt(table.columns, phrase.left + phrase.size);
+    return { first: column, last: column, phrases: [phrase] };
+  });
+  const named = above.every(
+    phrase => phrase.bold || COLUMN_TITLE.test(phrase.text),
+  );
+  const apart = pairsOf(cells).every(
+    ([before, after]) => before.first < after.first,
+  );
+  const numbered = /^\d/.test(above[0]?.text ?? '');
+  return cells.length > 1 && named && apart && !numbered ? cells : [];
+}
+
 /** The tables whose columns are drawn, and the phrases outside them. */
 export function ruledTablesOf(
   phrases: Phrase[],
@@ -181,8 +212,18 @@ export function ruledTablesOf(
     const inside = outside.filter(phrase => holdsMiddleOf(grid, phrase));
     const table = inside.length > 1 && tableIn(grid, inside);
     if (table) {
-      tables.push(table);
-      outside = outside.filter(phrase => !holdsMiddleOf(grid, phrase));
+      const header = headerAbove(table, outside);
+      const taken = new Set([...inside, ...phrasesIn(header)]);
+      tables.push(
+        header.length
+          ? {
+              ...table,
+              top: around(phrasesIn(header)).top,
+              rows: [header, ...table.rows],
+            }
+          : table,
+      );
+      outside = outside.filter(phrase => !taken.has(phrase));
     }
   }
   return { tables, outside };

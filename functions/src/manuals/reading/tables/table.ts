@@ -31,3 +31,12 @@ export const intervalAt = (edges: number[], position: number): number =>
     0,
     edges.findLastIndex(edge => edge <= position),
   );
+
+/** Leaves out empty rows, and those that hold only cells merged into a neighbour. */
+export function distinctRows(rows: Row[]): Row[] {
+  const isPartOf = (row: Row, other?: Row) =>
+    row.every(cell => other?.includes(cell));
+  return rows
+    .filter((row, index) => !isPartOf(row, rows[index - 1]))
+    .filter((row, index, kept) => !isPartOf(row, kept[index + 1]));
+}
