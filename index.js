@@ -1,9 +1,12 @@
-/**
- * @format
- */
-
+import '@services/device/polyfills';
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { readSettings } from '@config/settings';
+import { createServices } from '@services/createServices';
+import { openFirebase } from '@services/server/openFirebase';
+import { createApp } from './App';
+import { name } from './app.json';
+import settings from './settings.json';
 
-AppRegistry.registerComponent(appName, () => App);
+const App = createApp(createServices(openFirebase(readSettings(settings))));
+
+AppRegistry.registerComponent(name, () => App);

@@ -1,13 +1,10 @@
 import type { Subject } from '@server/pipeline/subject';
+import type { Server } from '@server/server';
 import { forEachDue } from '@server/sweep/forEachDue';
 import { deliverEffect } from './deliverEffect';
 import { effectsByDueTime } from './effect';
 
-export const effects: Subject = {
-  sweeps: [
-    server =>
-      forEachDue(server, effectsByDueTime, ({ id }) =>
-        deliverEffect(server, id),
-      ),
-  ],
-};
+const deliverDueEffects = (server: Server): Promise<void> =>
+  forEachDue(server, effectsByDueTime, ({ id }) => deliverEffect(server, id));
+
+export const effects: Subject = { sweeps: [deliverDueEffects] };

@@ -9,7 +9,7 @@ import { handle, type Handler, type Read } from '@server/pipeline/handler';
 import type { FileAccess, Subject } from '@server/pipeline/subject';
 import { forEachDue } from '@server/sweep/forEachDue';
 import { discardUpload, purgeUpload } from './attachments';
-import { GRANT_LIFE, signedPath } from './signedPaths';
+import { signedPath } from './signedPaths';
 import { missingParts, newUpload, uploads, uploadsByPurgeTime } from './upload';
 
 const reads = ({ key }: { key: string }): Read[] => [[uploads, key]];
@@ -64,7 +64,6 @@ const linkHandler = (fileAccess: Map<string, FileAccess>): Handler =>
       }
       return {
         path: signedPath(context.server, 'read', key),
-        validForMs: GRANT_LIFE.read,
       };
     },
   });

@@ -4,7 +4,7 @@ import { isSigned, sign } from '@server/signature';
 
 type Grant = 'read' | 'write';
 
-export const GRANT_LIFE: Record<Grant, number> = {
+const GRANT_LIFE: Record<Grant, number> = {
   read: 30 * MINUTE,
   write: HOUR,
 };

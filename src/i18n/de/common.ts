@@ -12,6 +12,10 @@ const strings: typeof english = {
   you: 'Sie',
   someone: 'Jemand',
   notSet: 'Nicht angegeben',
+  notFound: 'Nicht gefunden',
+  showingSaved: 'Sie sehen den auf diesem Gerät gespeicherten Stand.',
+  unsent_one: '{{count}} Eintrag wartet auf den Versand.',
+  unsent_other: '{{count}} Einträge warten auf den Versand.',
   role: { admin: 'Admin', agent: 'Service', customer: 'Kunde' },
   priority: {
     low: 'Niedrig',

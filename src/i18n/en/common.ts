@@ -10,6 +10,10 @@ export default {
   you: 'You',
   someone: 'Someone',
   notSet: 'Not set',
+  notFound: 'Not found',
+  showingSaved: 'Showing what is saved on this device.',
+  unsent_one: '{{count}} item is waiting to be sent.',
+  unsent_other: '{{count}} items are waiting to be sent.',
   role: { admin: 'Admin', agent: 'Service agent', customer: 'Customer' },
   priority: {
     low: 'Low',

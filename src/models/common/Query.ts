@@ -47,6 +47,9 @@ export interface QueryBuilder<T extends Stored, Equal extends keyof T> {
   shape: QueryShape;
 }
 
+/** Counting is billed by the thousand, so it stops here. */
+export const COUNT_LIMIT = 1000;
+
 const DEFAULT_PAGE_SIZE = 25;
 
 export function defineQuery<T extends Stored, Equal extends FieldOf<T> = never>(

@@ -5,3 +5,7 @@ export interface LocalFile {
   contentType: string;
   size: number;
 }
+
+/** With its dot, or empty. iOS shows and shares a file by its extension. */
+export const extensionOf = (name: string): string =>
+  /\.[a-z0-9]{1,8}$/i.exec(name)?.[0] ?? '';

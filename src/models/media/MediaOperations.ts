@@ -30,7 +30,7 @@ export const linkToMedia = defineRequest({
   type: 'media.link',
   roles: ROLES,
   payload: oneUpload,
-  result: z.object({ path: signedPath, validForMs: z.number() }),
+  result: z.object({ path: signedPath }),
 });
 
 /** Only while no record holds the upload. */

@@ -38,12 +38,10 @@ export class ZonedCalendar {
   openIntervals(window: Interval): Interval[] {
     return joinIntervals(
       this.inWallTime(window).flatMap(piece =>
-        this.wall
-          .openIntervals(piece)
-          .map(({ from, to }) => ({
-            from: from - piece.offsetMs,
-            to: to - piece.offsetMs,
-          })),
+        this.wall.openIntervals(piece).map(({ from, to }) => ({
+          from: from - piece.offsetMs,
+          to: to - piece.offsetMs,
+        })),
       ),
     );
   }

@@ -1,0 +1,4 @@
+import { showApp } from '../../web/showApp';
+import { devServices } from './devServices';
+
+void showApp(devServices);

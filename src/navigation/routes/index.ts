@@ -1,0 +1,33 @@
+import type { RouteTable } from '@navigation/Route';
+import { type AccountParams, accountRoutes } from './accountRoutes';
+import { type ChatParams, chatRoutes } from './chatRoutes';
+import { type DocumentParams, documentRoutes } from './documentRoutes';
+import { type HistoryParams, historyRoutes } from './historyRoutes';
+import { type KnowledgeParams, knowledgeRoutes } from './knowledgeRoutes';
+import { type MachineParams, machineRoutes } from './machineRoutes';
+import { type PlanParams, planRoutes } from './planRoutes';
+import { type ThreadParams, threadRoutes } from './threadRoutes';
+import { type TicketParams, ticketRoutes } from './ticketRoutes';
+
+/** Screens are given ids, never records, so what they show cannot go stale. */
+export type RouteParams = AccountParams &
+  MachineParams &
+  TicketParams &
+  ThreadParams &
+  PlanParams &
+  HistoryParams &
+  DocumentParams &
+  ChatParams &
+  KnowledgeParams;
+
+export const routes: RouteTable<RouteParams> = {
+  ...accountRoutes,
+  ...machineRoutes,
+  ...ticketRoutes,
+  ...threadRoutes,
+  ...planRoutes,
+  ...historyRoutes,
+  ...documentRoutes,
+  ...chatRoutes,
+  ...knowledgeRoutes,
+};

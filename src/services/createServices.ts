@@ -1,0 +1,30 @@
+import { connectivity } from './device/connectivity';
+import { fileStorage } from './device/fileStorage';
+import { onForeground } from './device/foreground';
+import { textStorage } from './device/textStorage';
+import { functionsMediaStore } from './media/functionsMediaStore';
+import { Api } from './server/api';
+import {
+  firebaseBackend,
+  type FirebaseClients,
+} from './server/firebaseBackend';
+import { ServerClock } from './server/serverClock';
+import type { Services } from './types';
+
+/** The app's composition root. */
+export function createServices(firebase: FirebaseClients): Services {
+  const { database, identity, transport } = firebaseBackend(firebase);
+  const clock = new ServerClock(textStorage);
+  const api = new Api(transport, clock);
+  return {
+    api,
+    clock,
+    database,
+    identity,
+    media: functionsMediaStore(api, fileStorage, firebase.functionsUrl),
+    texts: textStorage,
+    files: fileStorage,
+    connectivity,
+    onForeground,
+  };
+}

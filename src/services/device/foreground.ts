@@ -1,0 +1,11 @@
+import { AppState } from 'react-native';
+
+/** Calls back each time the app returns to the screen. Returns a function to stop. */
+export function onForeground(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      listener();
+    }
+  });
+  return () => subscription.remove();
+}

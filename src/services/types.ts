@@ -1,0 +1,18 @@
+import type { Connectivity, FileStorage, TextStorage } from './device/types';
+import type { MediaStore } from './media/mediaStore';
+import type { Api } from './server/api';
+import type { Database, Identity, Stop } from './server/backend';
+import type { ServerClock } from './server/serverClock';
+
+/** Everything outside the app that the store and view-models use. */
+export interface Services {
+  api: Api;
+  clock: ServerClock;
+  database: Database;
+  identity: Identity;
+  media: MediaStore;
+  texts: TextStorage;
+  files: FileStorage;
+  connectivity: Connectivity;
+  onForeground(listener: () => void): Stop;
+}

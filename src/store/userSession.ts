@@ -1,0 +1,54 @@
+import { users } from '@models/accounts/User';
+import { LiveData } from '@services/live/liveData';
+import type { Outbox } from '@services/offline/outbox';
+import { OutboxStorage } from '@services/offline/outboxStorage';
+import type { Services } from '@services/types';
+import { keepConnected } from './connectionKeeper';
+import { persistState, restoreState } from './persistence';
+import { liveUpdated, watchClosed } from './recordsSlice';
+import { selectTable } from './selectors';
+import type { Store } from './store';
+import { openOutbox } from './userOutbox';
+
+/** What runs while one user is signed in. */
+export interface UserSession {
+  userId: string;
+  live: LiveData;
+  outbox: Outbox;
+  /** Keeps picked files, for drafts and the outbox. */
+  unsent: OutboxStorage;
+  reconnect(): void;
+  stop(): Promise<void>;
+}
+
+export async function startUserSession(
+  store: Store,
+  services: Services,
+  userId: string,
+): Promise<UserSession> {
+  const { database, texts, files } = services;
+  const unsent = new OutboxStorage(texts, files, userId);
+  const outbox = openOutbox(store, services, userId, unsent);
+  await Promise.all([restoreState(store, texts, userId), outbox.ready]);
+
+  const stopPersisting = persistState(store, texts, userId);
+  const live = new LiveData(database, {
+    cached: collection => selectTable(store.getState(), collection),
+    updated: update => store.dispatch(liveUpdated(update)),
+    closed: key => store.dispatch(watchClosed(key)),
+  });
+  live.followRecord(users.name, userId);
+  const connection = keepConnected(store, services, { userId, live, outbox });
+
+  return {
+    userId,
+    live,
+    outbox,
+    unsent,
+    reconnect: connection.reconnect,
+    stop() {
+      [connection, outbox, live].forEach(part => part.stop());
+      return stopPersisting();
+    },
+  };
+}

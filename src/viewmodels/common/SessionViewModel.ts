@@ -1,0 +1,49 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '@context/ServicesContext';
+import {
+  type Organization,
+  organizations,
+} from '@models/accounts/Organization';
+import { type Member, profiles, type Role } from '@models/accounts/User';
+import { useStoreSelector } from '@store/hooks';
+import { selectIsOnline, selectMember } from '@store/selectors';
+import { useRecord } from './LiveViewModel';
+
+export function useMember(): Member<Role> {
+  const member = useStoreSelector(selectMember);
+  if (!member) {
+    throw new Error('This screen is only for a member of an organisation.');
+  }
+  return member;
+}
+
+export const useOrganization = (): Organization | null =>
+  useRecord(organizations, useMember().orgId).record;
+
+export const useIsOnline = (): boolean => useStoreSelector(selectIsOnline);
+
+/** The server's time, read again at this interval. */
+export function useNow(everyMs: number): number {
+  const { clock } = useServices();
+  const [now, setNow] = useState(() => clock.now());
+  useEffect(() => {
+    const tick = (): void => setNow(clock.now());
+    const timer = setInterval(tick, everyMs);
+    const stop = clock.onCorrected(tick);
+    return () => {
+      clearInterval(timer);
+      stop();
+    };
+  }, [clock, everyMs]);
+  return now;
+}
+
+/** Empty while it loads, and for no id. */
+export function usePersonName(userId: string | null | undefined): string {
+  const { t } = useTranslation();
+  const { record, phase } = useRecord(profiles, userId);
+  return (
+    record?.displayName || (!userId || phase === 'loading' ? '' : t('someone'))
+  );
+}
