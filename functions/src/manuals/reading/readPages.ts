@@ -99,8 +99,11 @@ async function addPage(step: Step, page: number): Promise<void> {
   const showsSomething = scanned
     ? scan?.outcome !== 'blank'
     : isIllustrated(content);
+  const beyondTitle = passages.some(
+    ({ text, headings }) => text !== headings.at(-1),
+  );
   const gaveText =
-    memory.inListing || (passages.length > 0 && hasOwnText(sheet.content));
+    memory.inListing || (beyondTitle && hasOwnText(sheet.content));
   if (showsSomething && !gaveText) {
     read.unsearchablePages.push(page);
   }

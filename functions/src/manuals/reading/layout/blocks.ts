@@ -1,3 +1,4 @@
+import { overlapY } from '../geometry';
 import { lastOf, runsOf } from '../lists';
 import { alignedTablesIn } from '../tables/alignedTables';
 import { ruledTablesOf } from '../tables/ruledTables';
@@ -73,6 +74,21 @@ function atTopOfItsNotice(label: Phrase, phrases: Phrase[]): Phrase {
     : label;
 }
 
+const isCallout = ({ text }: Phrase): boolean =>
+  /^(?:\d{1,3}|\p{Lu})$/u.test(text);
+
+/** Leaves out the lone numbers and letters that point at the parts of a drawing. */
+function withoutCallouts(phrases: Phrase[]): Phrase[] {
+  const keepsCompany = (phrase: Phrase, other: Phrase) =>
+    other !== phrase &&
+    overlapY(phrase, other) > -phrase.size &&
+    (!isCallout(other) || Math.abs(other.bottom - phrase.bottom) < 0.2);
+  return phrases.filter(
+    phrase =>
+      !isCallout(phrase) || phrases.some(other => keepsCompany(phrase, other)),
+  );
+}
+
 /** A page's paragraphs and tables in reading order. */
 export function blocksOf(
   phrases: Phrase[],
@@ -82,10 +98,12 @@ export function blocksOf(
   const { rules, bodySize } = typesetting;
   const { tables, outside } = ruledTablesOf([...phrases, ...sideways], rules);
   const turned = new Set(sideways);
-  const upright = outside
-    .filter(phrase => !turned.has(phrase))
-    .map((phrase, _, all) => atTopOfItsNotice(phrase, all));
-  const loose = outside.filter(phrase => turned.has(phrase));
+  const upright = withoutCallouts(
+    outside.filter(phrase => !turned.has(phrase)),
+  ).map((phrase, _, all) => atTopOfItsNotice(phrase, all));
+  const loose = outside.filter(
+    phrase => turned.has(phrase) && !isCallout(phrase),
+  );
   const isTitle = (phrase: Phrase) =>
     phrase.bold && phrase.size > 1.3 * bodySize;
 

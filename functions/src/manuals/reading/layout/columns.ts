@@ -1,5 +1,13 @@
 import { around, heightOf, middleY, overlapY, widthOf } from '../geometry';
-import { bestOf, countOf, quantile, runsOf, shareOf, sumOf } from '../lists';
+import {
+  bestOf,
+  countOf,
+  pairsOf,
+  quantile,
+  runsOf,
+  shareOf,
+  sumOf,
+} from '../lists';
 import { isTable, type Table } from '../tables/table';
 import { CJK, isListMarker } from '../vocabulary';
 import type { Typesetting } from './paragraphs';
@@ -91,6 +99,29 @@ function areTwinLists({ left, right }: Sides): boolean {
   return isList(one) && isList(other) && opening(one) === opening(other);
 }
 
+/** The file goes back and forth between the sides, as it does in a table. */
+function alternate({ left, right }: Sides): boolean {
+  const onLeft = new Set(left);
+  const inOrder = [...left, ...right].sort((a, b) => a.order - b.order);
+  const returns = countOf(
+    pairsOf(inOrder),
+    ([from, to]) => !onLeft.has(from) && onLeft.has(to),
+  );
+  return returns > 2 && returns > 0.3 * Math.min(left.length, right.length);
+}
+
+/** A few lines of a taller row look like columns, but the file has the rest of their cells in between. */
+function isFragment({ left, right }: Sides, all: Item[]): boolean {
+  const orders = [...left, ...right].map(item => item.order);
+  const from = Math.min(...orders);
+  const to = Math.max(...orders);
+  return (
+    orders.length < 12 &&
+    countOf(all, ({ order }) => order >= from && order <= to) >
+      1.2 * orders.length
+  );
+}
+
 function areColumns(
   sides: Sides,
   amongRows: boolean,
@@ -104,8 +135,7 @@ function areColumns(
     return false;
   }
   if (
-    areTied(sides, rules) &&
-    areLevel(sides) &&
+    (alternate(sides) || (areTied(sides, rules) && areLevel(sides))) &&
     !isTextBesideText(sides, size)
   ) {
     return false;
@@ -186,7 +216,8 @@ function columnsAt(
   const crosses = (item: Item) => item.left < gutter && item.right > gutter;
   return runsOf(downwards, (item, [first]) => crosses(item) !== crosses(first))
     .filter(stretch => stretch.length > 1 && !crosses(stretch[0]))
-    .flatMap(stretch => columnsIn(stretch, gutter, typesetting));
+    .flatMap(stretch => columnsIn(stretch, gutter, typesetting))
+    .filter(sides => !(areLevel(sides) && isFragment(sides, downwards)));
 }
 
 /** Divides a page into regions in reading order, each of which is read from top to bottom. */

@@ -1,5 +1,5 @@
-import { around, middleY } from '../geometry';
-import { pairsOf, shareOf } from '../lists';
+import { around, middleY, overlapY } from '../geometry';
+import { countOf, pairsOf, runsOf, shareOf } from '../lists';
 import { CONTENTS_TITLE } from '../vocabulary';
 import { linesOf, type Line, type Phrase } from './phrases';
 
@@ -85,14 +85,27 @@ export function listingPhrases(
   }
   const title = all.find(phrase => CONTENTS_TITLE.test(phrase.text));
   const led = entries.filter(entry => entry.leader);
-  const { top, bottom } = around(
+  // Chapter titles at either end often go without the dots.
+  const core = around(
     (led.length > 0.6 * entries.length ? led : entries).map(
       entry => entry.line,
     ),
   );
+  const entryLines = new Set(entries.map(entry => entry.line));
+  const { top, bottom } = around(
+    runsOf(
+      lines,
+      (line, [first]) => entryLines.has(line) !== entryLines.has(first),
+    )
+      .filter(run => entryLines.has(run[0]) && overlapY(around(run), core) > 0)
+      .flat(),
+  );
   const isWithin = (item: Line | Phrase) =>
     middleY(item) >= top && middleY(item) <= bottom;
-  const dense = entries.length >= 0.5 * lines.filter(isWithin).length;
+  // Tables have more than a number, a title and a page to each line.
+  const dense =
+    entries.length >=
+    Math.max(countOf(lines, isWithin) / 2, countOf(body, isWithin) / 3.3);
   const standsAlone = !lines.some(
     ({ phrases }) => phrases.length > 2 && title && phrases.includes(title),
   );

@@ -14,6 +14,7 @@ import { ruleBetween, type Rules } from './rules';
 const OUTER_MARGIN = 0.075;
 const INNER_MARGIN = 0.15;
 const MAX_LINES = 3;
+const MAX_SECTION_NAME = 56;
 const MAX_MARKS = 16;
 
 /** A phrase near the top or the foot of a page. */
@@ -184,14 +185,16 @@ function isRunningLine(
   const loneNumber =
     outer &&
     line.phrases.length === 1 &&
-    /^\d{1,4}$/.test(line.phrases[0].text);
+    /^[-– ]*(?:\d{1,4}|[ivx]+)[-– ]*$/.test(line.phrases[0].text);
+  const recurs = (phrase: Phrase) =>
+    !couldBeBody(phrase) &&
+    countOf(nearby, other => recursOn(other, phrase, sheet)) >= needed;
+  // Beside what recurs may stand the name of the section, but no sentence.
+  const couldNameSection = ({ text }: Phrase) => text.length < MAX_SECTION_NAME;
   return (
     loneNumber ||
-    line.phrases.some(
-      phrase =>
-        !couldBeBody(phrase) &&
-        countOf(nearby, other => recursOn(other, phrase, sheet)) >= needed,
-    )
+    (line.phrases.some(recurs) &&
+      line.phrases.every(phrase => couldNameSection(phrase) || recurs(phrase)))
   );
 }
 
@@ -207,6 +210,28 @@ export function sidewaysPhrases(
     .map((word, index) => phraseOf([word], content.words.length + index));
 }
 
+/** The running lines at one edge: they end at a gap, and nothing of the body comes before them. */
+function runningLines(
+  inwards: Line[],
+  sheet: Sheet,
+  isRunning: (line: Line) => boolean,
+): Line[] {
+  let count = 0;
+  for (const [index, line] of marginLines(inwards, sheet.content).entries()) {
+    const inner = inwards.slice(index + 1, index + 3);
+    const outer = depthOf(line, sheet.content) < OUTER_MARGIN;
+    const running = isRunning(line);
+    if (!(running || outer) || belongsToTable(line, inner, sheet)) {
+      break;
+    }
+    const standsApart =
+      !inner[0] ||
+      Math.abs(middleY(inner[0]) - middleY(line)) > 1.7 * line.size;
+    count = running && (outer || standsApart) ? index + 1 : count;
+  }
+  return inwards.slice(0, count);
+}
+
 /** The page without its running heads, footers, page number and thumb tabs. */
 export function bodyPhrases(
   sheet: Sheet,
@@ -214,25 +239,15 @@ export function bodyPhrases(
   bodySize: number,
 ): Phrase[] {
   const { content } = sheet;
-  const running = fromEdges(sheet).flatMap(inwards => {
-    const candidates = marginLines(inwards, content);
-    const table = candidates.findIndex((line, index) =>
-      belongsToTable(line, inwards.slice(index + 1, index + 3), sheet),
-    );
-    const innermost = candidates
-      .slice(0, table < 0 ? undefined : table)
-      .findLastIndex((line, index) => {
-        const next = inwards[index + 1];
-        const standsApart =
-          !next ||
-          depthOf(line, content) < OUTER_MARGIN ||
-          Math.abs(middleY(next) - middleY(line)) > 1.7 * line.size;
-        return standsApart && isRunningLine(line, sheet, nearby, bodySize);
-      });
-    return candidates.slice(0, innermost + 1).flatMap(line => line.phrases);
-  });
+  const running = fromEdges(sheet)
+    .flatMap(inwards =>
+      runningLines(inwards, sheet, line =>
+        isRunningLine(line, sheet, nearby, bodySize),
+      ),
+    )
+    .flatMap(line => line.phrases);
   const isThumbTab = (phrase: Phrase) =>
-    /^\w{1,2}$/.test(phrase.text) &&
+    /^(\w{1,2})( \1)?$/.test(phrase.text) &&
     phrase.size > 1.15 * bodySize &&
     sideDepthOf(phrase, content) < 0.06;
   return sheet.phrases.filter(

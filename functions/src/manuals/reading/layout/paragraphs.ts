@@ -10,7 +10,7 @@ import {
   stepNumber,
 } from '../vocabulary';
 import type { JoinLines } from './lineJoining';
-import { joinPhrases, type Line, type Phrase } from './phrases';
+import { haveLikeCodes, joinPhrases, type Line, type Phrase } from './phrases';
 import { isRuledOff, type Rules } from './rules';
 
 export interface Paragraph extends Rect {
@@ -62,19 +62,11 @@ function stepOf({ text, words: [first, second] }: Phrase): number | null {
     : stepNumber(text);
 }
 
-const shapeOf = ({ words }: Phrase): string =>
-  words[0].text.replace(/\d+/g, '0').replace('*', '');
-
 /** Entries of a list without bullets: each begins with a label, or with a code of the same shape. */
 function areEntries(first: Phrase, next: Phrase): boolean {
   const labelled =
     LABELLED_VALUE.test(first.text) && LABELLED_VALUE.test(next.text);
-  return (
-    labelled ||
-    (/\d/.test(next.words[0].text) &&
-      shapeOf(first) === shapeOf(next) &&
-      Math.abs(first.left - next.left) < 2)
-  );
+  return labelled || haveLikeCodes(first, next);
 }
 
 function startsParagraph(
@@ -84,8 +76,10 @@ function startsParagraph(
   edge: number,
 ): boolean {
   const before = lastOf(open);
+  const brokenWord =
+    /\p{Ll}-$/u.test(before.text) && /^\p{Ll}/u.test(line.text);
   if (
-    gapBetween(before, line) > leading + 0.28 ||
+    gapBetween(before, line) > (brokenWord ? 1.3 : leading + 0.28) ||
     Math.abs(line.size - before.size) > 0.12 * line.size ||
     overlapX(before, line) < 0 ||
     BULLET.test(line.text) ||

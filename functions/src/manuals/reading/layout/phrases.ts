@@ -250,3 +250,12 @@ export function writtenTogether<T>(
     return latest < (earliestFrom[index] ?? 0);
   });
 }
+
+const shapeOf = ({ words }: Phrase): string =>
+  words[0].text.replace(/\d+/g, '0').replace('*', '');
+
+/** Both begin, at the same edge, with a code of one pattern: E01 and E02, or [1] and [12]. */
+export const haveLikeCodes = (a: Phrase, b: Phrase): boolean =>
+  Math.abs(a.left - b.left) < 2 &&
+  /\d/.test(b.words[0].text) &&
+  shapeOf(a) === shapeOf(b);

@@ -1,14 +1,16 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import stopwords from 'stopword';
+import { deu, eng, fra, ita, spa } from 'stopword';
 import tesseract from 'tesseract.js';
 import { bestOf, countOf, quantile, type Run } from '../lists';
 import type { Word } from '../pageContent';
 import type { PagePicture } from '../pdf/pagePicture';
 
-export type OcrLanguage = 'eng' | 'deu' | 'spa' | 'fra' | 'ita';
+const COMMON_WORDS = { eng, deu, spa, fra, ita };
 
-const LANGUAGES: Run<OcrLanguage> = ['eng', 'deu', 'spa', 'fra', 'ita'];
+export type OcrLanguage = keyof typeof COMMON_WORDS;
+
+const LANGUAGES = Object.keys(COMMON_WORDS) as Run<OcrLanguage>;
 /** Tesseract reads parts of drawings as letters too, but with little confidence. */
 const MIN_LINE_CONFIDENCE = 50;
 
@@ -47,7 +49,7 @@ async function startWorker(language: OcrLanguage): Promise<tesseract.Worker> {
 function languageOf(text: string, expected: OcrLanguage): OcrLanguage {
   const words = text.toLowerCase().match(/\p{L}{2,}/gu) ?? [];
   const hits = (language: OcrLanguage) =>
-    countOf(words, word => stopwords[language].includes(word));
+    countOf(words, word => COMMON_WORDS[language].includes(word));
   const best = bestOf(LANGUAGES, hits);
   return hits(best) > 1.5 * hits(expected) + 2 ? best : expected;
 }

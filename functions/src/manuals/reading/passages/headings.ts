@@ -2,7 +2,7 @@ import { overlapX } from '../geometry';
 import type { Block } from '../layout/blocks';
 import type { TypeUse } from '../layout/bodyType';
 import type { Paragraph } from '../layout/paragraphs';
-import { lastOf } from '../lists';
+import { lastOf, pairsOf } from '../lists';
 import { isTable } from '../tables/table';
 import {
   afterSignalWord,
@@ -20,6 +20,8 @@ export interface Heading {
   rank: number;
   /** "3.1" for section 3.1. */
   number: string | null;
+  /** Clearly larger than the running text. */
+  large: boolean;
 }
 
 const MAX_LENGTH = 120;
@@ -33,6 +35,10 @@ function couldBeHeading({ text, lines }: Paragraph): boolean {
   return (
     text.length <= (CJK.test(text) ? MAX_LENGTH / 2 : MAX_LENGTH) &&
     lines.length <= 3 &&
+    !pairsOf(lines[0].words).some(
+      ([before, word]) =>
+        word.left - before.right > 4 * word.size && !/\d/.test(before.text),
+    ) &&
     (/\p{L}{3}/u.test(text) || CJK.test(text)) &&
     !/[,;，。]$|\|.*\|/.test(text) &&
     !(
@@ -135,8 +141,11 @@ export function headingsAmong(blocks: Block[], body: TypeUse): Set<Block> {
   for (let index = blocks.length - 1; index >= 0; index--) {
     const block = blocks[index] as Block;
     const next = blocks[index + 1];
+    const before = blocks[index - 1];
+    const inNote = before && !isTable(before) && NOTE_LABEL.test(before.text);
     if (
       !isTable(block) &&
+      !(inNote && block.gapAbove < 1) &&
       isHeading(block, next, next !== undefined && headings.has(next), body)
     ) {
       headings.add(block);
@@ -145,7 +154,10 @@ export function headingsAmong(blocks: Block[], body: TypeUse): Set<Block> {
   return headings;
 }
 
-export function headingOf({ text, size, bold }: Paragraph): Heading {
+export function headingOf(
+  { text, size, bold }: Paragraph,
+  bodySize: number,
+): Heading {
   const rank =
     size +
     (bold ? 0.6 : 0) +
@@ -156,6 +168,7 @@ export function headingOf({ text, size, bold }: Paragraph): Heading {
     text: text.replace(/^[•■-◿]\s*|\s*[:：]$/g, ''),
     rank: Math.round(rank * 100) / 100,
     number: SECTION_NUMBER.exec(text)?.[1] ?? null,
+    large: size > 1.2 * bodySize,
   };
 }
 
@@ -170,7 +183,13 @@ function contains(outer: Heading, inner: Heading): boolean {
 /** Whether section 4.2 can stand under an unnumbered title: only if 4.1 did. Otherwise that was a stray label. */
 function followsOn(path: Heading[], number: string): boolean {
   const [chapter, ...levels] = number.split('.');
-  const earlier = path.find(heading => heading.number?.includes('.'))?.number;
+  const earlier = path.find(
+    heading =>
+      heading.number && (levels.length === 0 || heading.number.includes('.')),
+  )?.number;
+  if (levels.length === 0) {
+    return Boolean(earlier) || Number(chapter) < 2;
+  }
   return earlier
     ? earlier.split('.')[0] === chapter
     : levels.every(level => Number(level) < 2);
@@ -181,7 +200,9 @@ export function withHeading(path: Heading[], heading: Heading): Heading[] {
   const parent = path.findLastIndex(outer => contains(outer, heading));
   const outer = path.slice(0, Math.min(parent + 1, MAX_DEPTH - 1));
   const strays =
-    heading.number?.includes('.') && !followsOn(path, heading.number);
+    heading.number &&
+    (heading.number.includes('.') || heading.large) &&
+    !followsOn(path, heading.number);
   return [
     ...outer.filter(({ text }) => !strays || /(?:^| )\p{N}/u.test(text)),
     heading,

@@ -9,6 +9,13 @@ export const startsNotice = (paragraph: Paragraph): boolean =>
 
 const TALLEST_BOX = 300;
 
+/** The signal word alone, or with the name of the hazard. */
+const isTitle = ({ text, lines, bold }: Paragraph): boolean =>
+  afterSignalWord(text) === '' ||
+  (lines.length === 1 &&
+    !text.endsWith('.') &&
+    (bold || lastOf(lines[0].words).bold));
+
 /** The lower edge of the frame or shading around a notice, if it has one. */
 function bottomOfBox(
   [first, second]: Run<Paragraph>,
@@ -21,9 +28,7 @@ function bottomOfBox(
       rule.from < x &&
       rule.to > first.right + first.size / 2,
   );
-  const textEnd = (
-    afterSignalWord(first.text) === '' && second ? second : first
-  ).bottom;
+  const textEnd = (isTitle(first) && second ? second : first).bottom;
   const bottom =
     top &&
     horizontal.find(
@@ -51,8 +56,11 @@ export function continuesNotice(
   if (startsNotice(paragraph) || (looksLikeHeading && /^\d/.test(text))) {
     return false;
   }
-  if (notice.length === 1 && afterSignalWord(last.text) === '') {
-    return Math.abs(paragraph.top - last.bottom) < 5 * size;
+  if (notice.length === 1 && isTitle(last)) {
+    const bare = afterSignalWord(last.text) === '';
+    return bare
+      ? Math.abs(paragraph.top - last.bottom) < 5 * size
+      : gapAbove < 1.3 && step === null && !looksLikeHeading;
   }
   const boxEnd = bottomOfBox(notice, rules);
   if (boxEnd !== null) {

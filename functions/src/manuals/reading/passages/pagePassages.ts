@@ -74,15 +74,22 @@ const joinedAreas = (areas: Rect[]): Rect[] =>
     return overlapX(area, above) <= 0 || Math.abs(area.top - above.bottom) > 10;
   }).map(around);
 
-/** A heading that the next one replaces before anything stands under it would be lost. */
-function isEmptyHeading(path: Heading[], following: Part[]): boolean {
+/** A heading with nothing under it on its page, such as the title of a drawing, would otherwise not be found. */
+function isEmptyHeading(
+  path: Heading[],
+  following: Part[],
+  bodySize: number,
+): boolean {
   const end = following.findIndex(part => part.role !== 'heading');
   const headings = following.slice(0, end < 0 ? undefined : end) as Prose[];
   const later = headings.reduce(
-    (open, { paragraphs }) => withHeading(open, headingOf(paragraphs[0])),
+    (open, { paragraphs }) =>
+      withHeading(open, headingOf(paragraphs[0], bodySize)),
     path,
   );
-  return !later.some(heading => heading === path.at(-1));
+  return (
+    following.length === 0 || !later.some(heading => heading === path.at(-1))
+  );
 }
 
 export function passagesOf(
@@ -107,12 +114,16 @@ export function passagesOf(
     if (part.role === 'heading') {
       const headings = withHeading(
         section.headings,
-        headingOf(part.paragraphs[0]),
+        headingOf(part.paragraphs[0], typesetting.bodySize),
       );
       const repeated =
         index === 0 && headings.at(-1)?.text === section.headings.at(-1)?.text;
       section = repeated ? section : sectionUnder(headings);
-      return isEmptyHeading(headings, parts.slice(index + 1))
+      return isEmptyHeading(
+        headings,
+        parts.slice(index + 1),
+        typesetting.bodySize,
+      )
         ? textDrafts(part.paragraphs)
         : [];
     }

@@ -118,23 +118,21 @@ function endOfTable(
     if (line.size > 1.15 * Math.max(bodySize, first.size)) {
       break;
     }
-    if (hasGaps(line)) {
-      const aligned = recent.some(row => areAligned(line, row));
-      if (
-        aligned
-          ? gap > 8
-          : gap > 2.5 || !recent.some(row => shareGap(line, row))
-      ) {
-        break;
-      }
+    const fits = (row: Line) =>
+      (gap < 8 && areAligned(line, row)) || (gap < 2.5 && shareGap(line, row));
+    if (hasGaps(line) && recent.some(fits)) {
       recent = [first, ...recent.slice(1).slice(-RECENT_ROWS), line];
       end = index + 1;
       continue;
     }
     const place = placeOf(line, recent);
+    const underSeveral =
+      above !== first &&
+      countOf(lastOf(recent).phrases, cell => overlapX(cell, line) > 0) > 1;
     if (
       gap > 2.5 ||
       place === 'across' ||
+      (underSeveral && gap > 1) ||
       (interrupts(line) && !(place === 'value' && gap < 0.6))
     ) {
       break;

@@ -45,7 +45,38 @@ export function isEvidentHeader(
   const hasCode = /\d/.test(texts[0] ?? '');
   return (
     (titles > 1 && titles >= 0.4 * row.length && !hasCode) ||
-    (!keyAndValue && standsOut(row, body))
+    (!keyAndValue && !/^\d+\.?$/.test(texts[0] ?? '') && standsOut(row, body))
+  );
+}
+
+/** 0 for a quantity, 1 for a code and 2 for words. */
+const wordiness = (text: string): number =>
+  Number(!isQuantity(text)) + Number(!/\d/.test(text));
+
+/** Words over codes and numbers, or the names of models over their figures. */
+function contrastsWith(body: Row[], row: Row, textOf: TextOf): boolean {
+  const contrasts = (title: Cell) => {
+    const below = body
+      .slice(0, 12)
+      .flatMap(cells =>
+        cells.filter(
+          cell =>
+            cell !== title &&
+            cell.first >= title.first &&
+            cell.first <= title.last,
+        ),
+      );
+    return (
+      below.length > 1 &&
+      shareOf(
+        below,
+        cell => wordiness(textOf(cell)) < wordiness(textOf(title)),
+      ) >= 0.7
+    );
+  };
+  return (
+    row.every((cell, index) => textOf(cell).length < (index ? 40 : 70)) &&
+    shareOf(row.length > 2 ? row.slice(1) : row, contrasts) > 0.6
   );
 }
 
@@ -68,6 +99,9 @@ function isLikelyHeader(
   );
   if (body.length === 0 || row.length < 2) {
     return false;
+  }
+  if (contrastsWith(body, row, textOf)) {
+    return true;
   }
   if (emptyCorner || (row.length > 2 && COLUMN_TITLE.test(corner))) {
     return named || (ruled && row.length > 2);
@@ -114,6 +148,9 @@ function extendsHeader(
   );
   return (
     units ||
+    (own.length < row.length &&
+      own.length > above.length &&
+      !texts.some(isQuantity)) ||
     (divides &&
       (sharesCorner ||
         (!/\d/.test(texts[0] ?? '') && !texts.some(isQuantity)))) ||

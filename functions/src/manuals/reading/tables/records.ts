@@ -2,6 +2,7 @@ import type { TableCell } from '@models/manuals/Passage';
 import { around, type Rect } from '../geometry';
 import { paragraphsOf, type Typesetting } from '../layout/paragraphs';
 import { linesOf } from '../layout/phrases';
+import { shareOf } from '../lists';
 import { SENTENCE_END } from '../vocabulary';
 import {
   headerOf,
@@ -10,10 +11,17 @@ import {
   titlesOf,
   type TextOf,
 } from './headers';
-import { phrasesIn, type Cell, type Row, type Table } from './table';
+import {
+  intervalAt,
+  phrasesIn,
+  type Cell,
+  type Row,
+  type Table,
+} from './table';
 
 const MAX_LABEL = 90;
 const MAX_KEY = 200;
+const EDGE_TOLERANCE = 12;
 
 interface PlacedCell extends TableCell {
   column: number;
@@ -55,21 +63,25 @@ function matchColumns(
   { columns, ruled }: Table,
   earlier: OpenTable,
 ): number[] | null {
-  const tolerance = ruled ? 6 : 14;
   const sameCount = columns.length === earlier.columns.length;
-  const shifts = sameCount
-    ? [0, (columns[0] ?? 0) - (earlier.columns[0] ?? 0)]
-    : [0];
-  const matches = shifts.map(shift =>
-    columns.map(edge =>
-      earlier.columns.findIndex(
-        other => Math.abs(edge - shift - other) < tolerance,
+  for (const shift of [0, (columns[0] ?? 0) - (earlier.columns[0] ?? 0)]) {
+    const match = columns.map(edge =>
+      intervalAt(earlier.columns, edge - shift + EDGE_TOLERANCE),
+    );
+    const coinciding = shareOf(columns, edge =>
+      earlier.columns.some(
+        other => Math.abs(edge - shift - other) < EDGE_TOLERANCE,
       ),
-    ),
-  );
-  return (
-    matches.find(match => !match.includes(-1) && (sameCount || !ruled)) ?? null
-  );
+    );
+    // The edges of unruled columns follow their text, so some of them move from page to page.
+    const agrees = ruled
+      ? sameCount && coinciding === 1
+      : coinciding > (sameCount ? 0.55 : 0.75);
+    if (agrees && new Set(match).size === match.length) {
+      return match;
+    }
+  }
+  return null;
 }
 
 function begin(

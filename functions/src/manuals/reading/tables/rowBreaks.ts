@@ -1,5 +1,6 @@
-import { around, middleX } from '../geometry';
+import { around, middleX, overlapX, widthOf } from '../geometry';
 import {
+  haveLikeCodes,
   phraseOf,
   writtenTogether,
   type Line,
@@ -44,8 +45,14 @@ function cellsOf(lines: Line[], columns: number[]): Row {
   for (const phrase of lines
     .flatMap(line => line.phrases)
     .flatMap(whole => splitAtColumns(whole, columns))) {
-    const slack = Math.min(phrase.size, (phrase.right - phrase.left) / 2);
-    const first = intervalAt(columns, phrase.left + slack);
+    const slack = Math.min(phrase.size, widthOf(phrase) / 2);
+    // A centred title may start a little left of its column.
+    const [edge = 0, next = Infinity] = columns.slice(
+      intervalAt(columns, phrase.left),
+    );
+    const overhangs =
+      next - phrase.left < Math.min(0.35 * widthOf(phrase), phrase.left - edge);
+    const first = intervalAt(columns, overhangs ? next : phrase.left + slack);
     const cell = cells.get(first) ?? { first, last: first, phrases: [] };
     cell.last = Math.max(cell.last, intervalAt(columns, phrase.right - slack));
     cell.phrases.push(phrase);
@@ -85,6 +92,21 @@ function probesOf(lines: Line[], columns: number[]): number[] {
 const gapBetween = (upper: Line, lower: Line): number =>
   (lower.top - upper.bottom) / upper.size;
 
+const isBold = (line: Line): boolean =>
+  line.phrases.every(phrase => phrase.bold);
+
+/** The second tier of a header has several titles under one of the first. */
+const subdivides = (upper: Line, lower: Line): boolean =>
+  isBold(upper) &&
+  isBold(lower) &&
+  upper.phrases.some(
+    wide => countOf(lower.phrases, phrase => overlapX(wide, phrase) > 0) > 1,
+  );
+
+const isFigures = ({ phrases }: Line): boolean =>
+  countOf(phrases, ({ text }) => /^[-+]?\d[\d.,]*$/.test(text)) >
+  Math.max(2, phrases.length / 2);
+
 function slicesOf(
   lines: Line[],
   columns: number[],
@@ -92,7 +114,8 @@ function slicesOf(
   isRuled: (upper: Line, lower: Line) => boolean,
 ): Slice[] {
   const opensPair = (line: Line, open: Run<Line>) =>
-    gapBetween(lastOf(open), line) > leading + 0.25 &&
+    (gapBetween(lastOf(open), line) > leading + 0.25 ||
+      haveLikeCodes(open[0].phrases[0], line.phrases[0])) &&
     [line, open[0]].every(
       ({ phrases, left }) =>
         phrases.length > 1 &&
@@ -104,7 +127,15 @@ function slicesOf(
       writtenTogether(band, line => line.phrases.map(phrase => phrase.order)),
     )
     .flatMap(group =>
-      runsOf(group, areParallelLists(group) ? () => true : opensPair),
+      runsOf(
+        group,
+        areParallelLists(group)
+          ? () => true
+          : (line, open) =>
+              opensPair(line, open) ||
+              subdivides(lastOf(open), line) ||
+              (isFigures(line) && isFigures(lastOf(open))),
+      ),
     );
   return groups.map((group, index) => {
     const above = groups[index - 1]?.at(-1);
@@ -135,15 +166,23 @@ function startsRow(slice: Slice, open: Run<Slice>, leading: number): boolean {
   if (!cell) {
     return false;
   }
-  const isBold = ({ cells }: Slice) =>
-    phrasesIn(cells).every(phrase => phrase.bold);
+  const inHeader =
+    open[0].gapAbove === Infinity &&
+    !/^\d/.test(openingOf(open[0].cells[0])) &&
+    open.every(({ lines }) => lines.every(isBold));
   if (
-    open[0].cells.length > 1 &&
-    open.every(isBold) &&
-    !isBold(slice) &&
-    open[0].gapAbove === Infinity
+    inHeader &&
+    open.some(({ cells }) => cells.some(each => each.first > 0))
   ) {
-    return true;
+    const cornerTaken =
+      cell.first === 0 &&
+      open.some(({ cells }) => cells[0]?.first === 0) &&
+      !readsOn(openingOf(cell));
+    return (
+      !slice.lines.every(isBold) ||
+      cornerTaken ||
+      subdivides(lastOf(lastOf(open).lines), slice.lines[0])
+    );
   }
   const spaced = slice.gapAbove > leading + 0.25;
   const keyColumn = open[0].cells[0]?.first ?? 0;
@@ -179,12 +218,23 @@ function startsRow(slice: Slice, open: Run<Slice>, leading: number): boolean {
 /** Where the rule between two rows stops short of a column, that column's cell belongs to both. */
 function shareMergedCells(rows: Slice[], probes: number[], rules: Rules): void {
   probes.forEach((x, column) => {
-    const merges = runsOf(
-      rows,
-      (row, open) =>
+    const phrasesOf = (slices: Slice[]) =>
+      phrasesIn(
+        slices.flatMap(({ cells }) =>
+          cells.filter(cell => cell.first === column),
+        ),
+      );
+    const merges = runsOf(rows, (row, open) => {
+      if (
         !row.ruledOff ||
-        isRuledOff(lastOf(lastOf(open).lines), row.lines[0], rules, x),
-    );
+        isRuledOff(lastOf(lastOf(open).lines), row.lines[0], rules, x)
+      ) {
+        return true;
+      }
+      const [own] = phrasesOf([row]);
+      const above = phrasesOf(open).at(-1);
+      return Boolean(own && above && own.order > above.order + 1);
+    });
     for (const merge of merges.filter(run => run.length > 1)) {
       const parts = merge.flatMap(row =>
         row.cells.filter(cell => cell.first === column),
