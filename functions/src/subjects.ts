@@ -1,11 +1,27 @@
 import { accounts } from './accounts';
 import { effects } from './effects';
+import { history } from './history';
+import { knowledge } from './knowledge';
 import { machines } from './machines';
+import { chat } from './manuals/chat';
+import { library } from './manuals/library';
 import { mediaFor } from './media';
 import type { Handler } from './pipeline/handler';
 import type { Subject } from './pipeline/subject';
+import { plans } from './plans';
+import { tickets } from './tickets';
 
-const features: Subject[] = [accounts, effects, machines];
+const features: Subject[] = [
+  accounts,
+  chat,
+  effects,
+  history,
+  knowledge,
+  library,
+  machines,
+  plans,
+  tickets,
+];
 
 export const subjects: Subject[] = [...features, mediaFor(features)];
 

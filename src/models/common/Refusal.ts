@@ -1,6 +1,12 @@
 import type { AccountRefusal } from '@models/accounts/AccountOperations';
+import type { HistoryRefusal } from '@models/history/HistoryOperations';
+import type { KnowledgeRefusal } from '@models/knowledge/KnowledgeOperations';
 import type { MachineRefusal } from '@models/machines/MachineOperations';
+import type { ChatRefusal } from '@models/manuals/ChatOperations';
+import type { DocumentRefusal } from '@models/manuals/DocumentOperations';
 import type { MediaRefusal } from '@models/media/MediaOperations';
+import type { PlanRefusal } from '@models/plans/PlanOperations';
+import type { TicketRefusal } from '@models/tickets/TicketOperations';
 
 /** Sending the same thing again later may succeed. */
 const PASSING_REFUSALS = [
@@ -26,7 +32,13 @@ export type RefusalCode =
   | CommonRefusal
   | AccountRefusal
   | MachineRefusal
-  | MediaRefusal;
+  | MediaRefusal
+  | TicketRefusal
+  | PlanRefusal
+  | HistoryRefusal
+  | DocumentRefusal
+  | ChatRefusal
+  | KnowledgeRefusal;
 
 /** Why something was not done. The app translates `code`, filling in `values`. */
 export interface RefusalReason {

@@ -1,0 +1,3 @@
+import type { Subject } from '@server/pipeline/subject';
+
+export const library: Subject = {};
