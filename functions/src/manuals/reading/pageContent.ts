@@ -24,6 +24,8 @@ export interface PageContent {
   sideways: Word[];
   /** Horizontal and vertical strokes, and the edges of shaded areas. */
   rules: Rect[];
+  /** Pictures and shapes small enough to stand in a line of text, such as a key's symbol. */
+  icons: Rect[];
   /** The share of the page under pictures, from 0 to 1. */
   pictureShare: number;
   /** How many curved or many-sided shapes are drawn: a diagram, or text turned into outlines. */

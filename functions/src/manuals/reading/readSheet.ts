@@ -21,7 +21,7 @@ import {
   sectionUnder,
   type OpenSection,
 } from './passages/pagePassages';
-import { partsOf } from './passages/parts';
+import { partsOf, type Part } from './passages/parts';
 
 /** How many pages on either side are compared to find running heads and page numbers. */
 export const NEARBY_PAGES = 2;
@@ -45,17 +45,29 @@ export const FRESH_MEMORY: LayoutMemory = {
 /** In points. */
 const COVER_TITLE_SIZE = 19;
 
-const withoutCoverTitles = (section: OpenSection): OpenSection =>
-  section.headings.some(heading => heading.rank > COVER_TITLE_SIZE)
-    ? {
-        ...section,
-        headings: section.headings.filter(heading => heading.number),
-      }
-    : section;
+/** The section that the page goes on with. The cover's titles, and whatever precedes the contents, open none. */
+function sectionBefore(
+  page: number,
+  parts: Part[],
+  hasListing: boolean,
+  open: OpenSection,
+): OpenSection {
+  const afterCover =
+    page === 2 &&
+    (!parts[0] ||
+      parts[0].role === 'heading' ||
+      open.headings.some(({ rank }) => rank > COVER_TITLE_SIZE));
+  if (hasListing) {
+    return sectionUnder([]);
+  }
+  return afterCover
+    ? { ...open, headings: open.headings.filter(heading => heading.number) }
+    : open;
+}
 
 export function sheetOf(page: number, content: PageContent): Sheet {
   const rules = rulesOf(content.words.length ? content.rules : []);
-  const phrases = phrasesOf(content.words, rules);
+  const phrases = phrasesOf(content, rules);
   return {
     page,
     content,
@@ -96,8 +108,7 @@ export function readSheet(
     typesetting,
   );
   const parts = partsOf(blocks, headingsAmong(blocks, bodyType), typesetting);
-  // What stands before the contents is no section of the manual.
-  const before = listing.size > 0 ? sectionUnder([]) : memory.section;
+  const before = sectionBefore(page, parts, listing.size > 0, memory.section);
   const { passages, section } = passagesOf(parts, before, typesetting);
 
   return {
@@ -115,7 +126,7 @@ export function readSheet(
       }),
     ),
     memory: {
-      section: page === 1 ? withoutCoverTitles(section) : section,
+      section,
       margins: [...memory.margins, margins].slice(-NEARBY_PAGES),
       types,
       inListing: listing.size > 0,

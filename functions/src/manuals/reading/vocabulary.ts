@@ -21,7 +21,7 @@ export function stepNumber(text: string): number | null {
   return match && Number(match[1] ?? match[2] ?? match[3]?.normalize('NFKC'));
 }
 
-const LETTERED = /^(?:\(?[a-z]\)|[a-h]\.)(?=\s|$)/i;
+const LETTERED = /^(?:\(?(?:[a-z]|[ivx]{2,4})\)|[a-h]\.)(?=\s|$)/i;
 
 export const startsListItem = (text: string): boolean =>
   BULLET.test(text) || STEP.test(text) || LETTERED.test(text);

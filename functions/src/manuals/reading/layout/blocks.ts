@@ -80,9 +80,12 @@ const isCallout = ({ text }: Phrase): boolean =>
 /** Leaves out the lone numbers and letters that point at the parts of a drawing. */
 function withoutCallouts(phrases: Phrase[]): Phrase[] {
   const keepsCompany = (phrase: Phrase, other: Phrase) =>
-    other !== phrase &&
-    overlapY(phrase, other) > -phrase.size &&
-    (!isCallout(other) || Math.abs(other.bottom - phrase.bottom) < 0.2);
+    (other !== phrase &&
+      Math.abs(other.bottom - phrase.bottom) <
+        (isCallout(other) ? 0.2 : 1.5)) ||
+    (Math.abs(other.order - phrase.order) === 1 &&
+      !isCallout(other) &&
+      overlapY(phrase, other) > -4 * phrase.size);
   return phrases.filter(
     phrase =>
       !isCallout(phrase) || phrases.some(other => keepsCompany(phrase, other)),

@@ -13,6 +13,9 @@ import { ruleBetween, type Rules } from './rules';
 /** Shares of the page's height: nothing but running heads stands in the first, and none beyond the second. */
 const OUTER_MARGIN = 0.075;
 const INNER_MARGIN = 0.15;
+/** In points. */
+const SCANNER_DRIFT = 16;
+const LANGUAGE_TAB = /^(?:EN|GB|DE|ES|FR|IT|NL|PT)$/;
 const MAX_LINES = 3;
 const MAX_SECTION_NAME = 56;
 const MAX_MARKS = 16;
@@ -78,6 +81,9 @@ export function marginsOf(sheet: Sheet): PageMargins {
   return { page, marks };
 }
 
+const isLevelWith = ({ y }: MarginMark, rect: Rect, tolerance = 4): boolean =>
+  y !== null && Math.abs(y - middleY(rect)) <= tolerance;
+
 const lettersOf = (text: string): string =>
   text.replace(/^[ivx]+$|\P{L}/gu, '').toLowerCase();
 const numbersOf = (text: string): number[] =>
@@ -94,7 +100,7 @@ function recursOn(
     if (mark.y === null) {
       return phrase.text.length > 10 && mark.text.includes(phrase.text);
     }
-    if (Math.abs(mark.y - middleY(phrase)) > (content.ocr ? 16 : 4)) {
+    if (!isLevelWith(mark, phrase, content.ocr ? SCANNER_DRIFT : undefined)) {
       return false;
     }
     if (mark.text === phrase.text) {
@@ -172,7 +178,8 @@ function isRunningLine(
       afterSignalWord(text) === null &&
       nearby.some(
         ({ page, marks }) =>
-          page < sheet.page && marks.some(mark => mark.text === text),
+          page < sheet.page &&
+          marks.some(mark => mark.text === text && isLevelWith(mark, line)),
       )
     );
   }
@@ -182,17 +189,26 @@ function isRunningLine(
     isListMarker(text) ||
     (!outer && atTop && SENTENCE_END.test(text));
   const needed = outer || nearby.length < 4 ? 1 : 2;
-  const loneNumber =
+  const [{ text: opening, bold }, second] = line.phrases;
+  const inUsualPlace =
+    nearby.length > 2 &&
+    nearby.every(({ marks }) => marks.some(mark => isLevelWith(mark, line, 1)));
+  const chapterName =
+    inUsualPlace &&
+    !bold &&
+    line.size < 0.9 * bodySize &&
+    opening.length < MAX_SECTION_NAME;
+  const standsAlone =
     outer &&
-    line.phrases.length === 1 &&
-    /^[-– ]*(?:\d{1,4}|[ivx]+)[-– ]*$/.test(line.phrases[0].text);
+    !second &&
+    (chapterName || /^[-– ]*(?:\d{1,4}|[ivx]+)[-– ]*$/.test(opening));
   const recurs = (phrase: Phrase) =>
     !couldBeBody(phrase) &&
     countOf(nearby, other => recursOn(other, phrase, sheet)) >= needed;
   // Beside what recurs may stand the name of the section, but no sentence.
   const couldNameSection = ({ text }: Phrase) => text.length < MAX_SECTION_NAME;
   return (
-    loneNumber ||
+    standsAlone ||
     (line.phrases.some(recurs) &&
       line.phrases.every(phrase => couldNameSection(phrase) || recurs(phrase)))
   );
@@ -247,9 +263,9 @@ export function bodyPhrases(
     )
     .flatMap(line => line.phrases);
   const isThumbTab = (phrase: Phrase) =>
-    /^(\w{1,2})( \1)?$/.test(phrase.text) &&
-    phrase.size > 1.15 * bodySize &&
-    sideDepthOf(phrase, content) < 0.06;
+    sideDepthOf(phrase, content) < 0.06 &&
+    (LANGUAGE_TAB.test(phrase.text) ||
+      (/^(\w{1,2})( \1)?$/.test(phrase.text) && phrase.size > 1.15 * bodySize));
   return sheet.phrases.filter(
     phrase => !running.includes(phrase) && !isThumbTab(phrase),
   );

@@ -7,7 +7,7 @@ import {
   type Rect,
 } from '../geometry';
 import { bestOf, lastOf, pairsOf, runsOf, sumOf, type Run } from '../lists';
-import type { Word } from '../pageContent';
+import type { PageContent, Word } from '../pageContent';
 import { CJK } from '../vocabulary';
 import { ruleBetween, type Rules } from './rules';
 
@@ -187,7 +187,57 @@ const repeats = (phrase: Phrase, before: Phrase | undefined): boolean =>
   phrase.text === before?.text &&
   overlapX(phrase, before) > 0.7 * widthOf(phrase);
 
-export function phrasesOf(words: Word[], rules: Rules): Phrase[] {
+/** The sentence goes on after the picture of a key or a symbol. */
+function goesOnAfterIcon(
+  before: Phrase,
+  after: Phrase,
+  icons: Rect[],
+): boolean {
+  const fillsGap = (icon: Rect) =>
+    Math.abs(icon.left - before.right) < after.size &&
+    Math.abs(after.left - icon.right) < after.size &&
+    overlapY(icon, after) > 0;
+  return (
+    after.order === before.order + 1 &&
+    /^[\p{Ll}.,)]/u.test(after.text) &&
+    icons.some(fillsGap)
+  );
+}
+
+/** Rejoins what the file drew apart, as some do with a line's bold words, but not the cells of tight columns. */
+function rejoined(pieces: Phrase[], icons: Rect[], rules: Rules): Phrase[] {
+  const edgeOf = (phrase: Phrase) => Math.round(4 * phrase.left);
+  const starts = new Map<number, number>();
+  pieces.forEach(piece =>
+    starts.set(edgeOf(piece), 1 + (starts.get(edgeOf(piece)) ?? 0)),
+  );
+
+  function standsApart(phrase: Phrase, before: Phrase): boolean {
+    const opensCell =
+      before.text.length > 3 && (starts.get(edgeOf(phrase)) ?? 0) > 3;
+    const close =
+      Math.abs(phrase.left - before.right) <=
+      0.45 * Math.min(phrase.size, before.size);
+    return (
+      before.leader ||
+      opensCell ||
+      !(close || goesOnAfterIcon(before, phrase, icons)) ||
+      isWalledOff(before, phrase, rules)
+    );
+  }
+
+  return linesOf(pieces).flatMap(({ phrases }) =>
+    runsOf(
+      phrases.filter((phrase, index) => !repeats(phrase, phrases[index - 1])),
+      (phrase, open) => standsApart(phrase, lastOf(open)),
+    ).map(joinPhrases),
+  );
+}
+
+export function phrasesOf(
+  { words, icons }: PageContent,
+  rules: Rules,
+): Phrase[] {
   const pieces: Phrase[] = [];
   const stretches = runsOf(words, (word, open) => {
     const before = lastOf(open);
@@ -198,34 +248,7 @@ export function phrasesOf(words: Word[], rules: Rules): Phrase[] {
     );
   });
   stretches.forEach(stretch => addPhrases(pieces, stretch));
-
-  const starts = new Map<number, number>();
-  pieces.forEach(({ left }) =>
-    starts.set(
-      Math.round(4 * left),
-      1 + (starts.get(Math.round(4 * left)) ?? 0),
-    ),
-  );
-  const opensCell = (phrase: Phrase, before: Phrase) =>
-    before.text.length > 3 &&
-    (starts.get(Math.round(4 * phrase.left)) ?? 0) > 3;
-
-  // Some files draw a line's bold words or symbols long after the rest of it.
-  return linesOf(pieces).flatMap(({ phrases }) =>
-    runsOf(
-      phrases.filter((phrase, index) => !repeats(phrase, phrases[index - 1])),
-      (phrase, open) => {
-        const before = lastOf(open);
-        const gap = Math.abs(phrase.left - before.right);
-        return (
-          before.leader ||
-          opensCell(phrase, before) ||
-          gap > 0.45 * Math.min(phrase.size, before.size) ||
-          isWalledOff(before, phrase, rules)
-        );
-      },
-    ).map(joinPhrases),
-  );
+  return rejoined(pieces, icons, rules);
 }
 
 /**

@@ -78,6 +78,7 @@ export function createScanner(file: PdfFile): Scanner {
         turns,
         words,
         sideways: [],
+        icons: [],
         rules,
         ocr: true,
       },

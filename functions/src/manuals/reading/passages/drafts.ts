@@ -3,7 +3,12 @@ import type { Rect } from '../geometry';
 import type { Paragraph } from '../layout/paragraphs';
 import { bestOf, lastOf, runsOf } from '../lists';
 import type { TableRecord } from '../tables/records';
-import { LABELLED_VALUE, NOTE_LABEL, startsListItem } from '../vocabulary';
+import {
+  FIGURE_CAPTION,
+  LABELLED_VALUE,
+  NOTE_LABEL,
+  startsListItem,
+} from '../vocabulary';
 import {
   cutText,
   lengthOf,
@@ -43,16 +48,22 @@ const quotable = (paragraphs: Paragraph[]): Piece[][] =>
 export const noticeDrafts = (paragraphs: Paragraph[]): Draft[] =>
   quotable(paragraphs).map(pieces => draftOf('warning', pieces));
 
+const isBareFigureLabel = (text: string): boolean =>
+  FIGURE_CAPTION.test(text) && !/\p{L}/u.test(text.replace(FIGURE_CAPTION, ''));
+
 function proseDrafts(paragraphs: Paragraph[]): Draft[] {
-  const thoughts = runsOf(paragraphs, (paragraph, open) => {
-    const before = lastOf(open).text;
-    const announced = /[:：]$/.test(before) || NOTE_LABEL.test(before);
-    return (
-      !announced &&
-      (paragraph.ruledOff ||
-        !(startsListItem(paragraph.text) || paragraph.gapAbove < 0.35))
-    );
-  });
+  const thoughts = runsOf(
+    paragraphs.filter(({ text }) => !isBareFigureLabel(text)),
+    (paragraph, open) => {
+      const before = lastOf(open).text;
+      const announced = /[:：]$/.test(before) || NOTE_LABEL.test(before);
+      return (
+        !announced &&
+        (paragraph.ruledOff ||
+          !(startsListItem(paragraph.text) || paragraph.gapAbove < 0.35))
+      );
+    },
+  );
   const groups = runsOf(thoughts, (thought, open) => {
     const gathered = lengthOf(open.flat());
     const ruledOff = thought[0].ruledOff && gathered > 20;

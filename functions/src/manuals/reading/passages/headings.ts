@@ -85,14 +85,16 @@ function isHeading(
     return false;
   }
   const following = next && !isTable(next) && !nextIsHeading ? next : null;
-  const sentence = /[.!]$/.test(text) && text.split(' ').length > 3;
+  const sentence =
+    /[.!]$/.test(text) && (text.split(' ').length > 3 || gapAbove < 0.4);
   const larger =
     size > 1.12 * body.size &&
     !(following && following.size > 0.95 * size && following.bold === bold);
   if (larger) {
     const heads =
-      SECTION_NUMBER.test(text) ||
+      /^\p{N}/u.test(text) ||
       gapAbove > 3 ||
+      paragraph.ruledOff ||
       leadsInto(paragraph, next, nextIsHeading);
     return heads && (!sentence || (size > 1.3 * body.size && text.length < 50));
   }

@@ -6,6 +6,7 @@ import {
   widthOf,
   type Rect,
 } from '../geometry';
+import type { PageContent } from '../pageContent';
 import { scratchFloat, scratchInteger, type Engine } from './engine';
 import {
   chain,
@@ -25,6 +26,8 @@ const CURVE_TO = 1;
 
 const MAX_RULE_THICKNESS = 3;
 const MIN_RULE_LENGTH = 4;
+const LARGEST_ICON = 60;
+const MAX_ICONS = 1000;
 const MAX_SEGMENTS = 2000;
 const MAX_FORM_DEPTH = 8;
 const RECENT_SHADES = 12;
@@ -35,11 +38,10 @@ interface Shade {
   colour: number;
 }
 
-export interface PageDrawing {
-  rules: Rect[];
-  pictureShare: number;
-  shapeCount: number;
-}
+type PageDrawing = Pick<
+  PageContent,
+  'rules' | 'icons' | 'pictureShare' | 'shapeCount'
+>;
 
 function boundsOf(engine: Engine, object: number, matrix: Matrix): Rect {
   const { calls, scratch: at } = engine;
@@ -127,7 +129,12 @@ export function readDrawing(
   frame: Frame,
 ): PageDrawing {
   const { calls } = engine;
-  const drawing: PageDrawing = { rules: [], pictureShare: 0, shapeCount: 0 };
+  const drawing: PageDrawing = {
+    rules: [],
+    icons: [],
+    pictureShare: 0,
+    shapeCount: 0,
+  };
   const shades: Shade[] = [];
 
   function addMark(object: number, type: number, matrix: Matrix): void {
@@ -139,7 +146,15 @@ export function readDrawing(
     }
     if (Math.min(width, height) <= MAX_RULE_THICKNESS) {
       drawing.rules.push(bounds);
-    } else if (type === IMAGE) {
+      return;
+    }
+    if (
+      Math.max(width, height) < LARGEST_ICON &&
+      drawing.icons.length < MAX_ICONS
+    ) {
+      drawing.icons.push(bounds);
+    }
+    if (type === IMAGE) {
       const share = (width * height) / (frame.width * frame.height);
       drawing.pictureShare = Math.min(1, drawing.pictureShare + share);
     } else {

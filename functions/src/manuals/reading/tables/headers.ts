@@ -37,6 +37,9 @@ export function isEvidentHeader(
   if (row.length < 2 || texts.some(text => text.length > 70)) {
     return false;
   }
+  if (row.length > 3 && contrastsWith(body, row, textOf)) {
+    return true;
+  }
   const titles = countOf(texts, text => COLUMN_TITLE.test(text));
   const keyAndValue =
     row.length === 2 &&

@@ -91,7 +91,13 @@ function begin(
 ): { open: OpenTable; body: Row[] } {
   const { columns, ruled, rows } = table;
   const match = earlier && matchColumns(table, earlier);
-  if (match && !isEvidentHeader(rows[0] ?? [], rows.slice(1), textOf)) {
+  const headerRows = rows.length > 1 ? headerRowsOf(rows, textOf, ruled) : [];
+  const outdone = headerRows.length > 0 && earlier?.titles.flat().length === 0;
+  if (
+    match &&
+    !outdone &&
+    !isEvidentHeader(rows[0] ?? [], rows.slice(1), textOf)
+  ) {
     return {
       open: {
         ...earlier,
@@ -101,14 +107,15 @@ function begin(
       body: rows,
     };
   }
-  const headerRows = rows.length > 1 ? headerRowsOf(rows, textOf, ruled) : [];
   const titles = titlesOf(headerRows, columns.length, textOf);
   const repeated =
     headerRows.length > 0 &&
     earlier?.titles.flat().join() === titles.flat().join();
   return {
     open: { columns, titles, keys: repeated ? earlier.keys : [], group: null },
-    body: rows.slice(headerRows.length),
+    body: rows
+      .slice(headerRows.length)
+      .map(row => row.filter(cell => !headerRows.at(-1)?.includes(cell))),
   };
 }
 
