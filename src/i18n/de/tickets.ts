@@ -1,5 +1,6 @@
 import type english from '@i18n/en/tickets';
+import ticketRefusals from './ticketRefusals';
 
-const strings: typeof english = { refusals: {}, validation: {} };
+const strings: typeof english = { ...ticketRefusals };
 
 export default strings;

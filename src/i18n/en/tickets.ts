@@ -1,1 +1,3 @@
-export default { refusals: {}, validation: {} };
+import ticketRefusals from './ticketRefusals';
+
+export default { ...ticketRefusals };

@@ -25,3 +25,7 @@ export interface StatusChange {
   /** `autoClose` is the system's doing, whoever's command noticed it. */
   cause: TicketStep['kind'];
 }
+
+/** What a public staff reply may set in the same command. */
+export const REPLY_STATUSES = ['waiting_customer', 'resolved'] as const;
+export type ReplyStatus = (typeof REPLY_STATUSES)[number];

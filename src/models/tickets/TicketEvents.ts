@@ -1,0 +1,53 @@
+/**
+ * The history events of a ticket. Each has the ticket as its `refId`, and the fact `number`.
+ * A file is the text `file:KEY`, whose value is its fingerprint, a space and its name.
+ */
+export const TICKET_EVENT_KINDS = [
+  /** Facts: priority, requesterId, writtenAt, responseDueAt, resolveDueAt, policyId, planId, chatTurnId, and a follow-up's otherId and otherNumber. Texts: title, description, files. */
+  'ticket.opened',
+  /** Changes: assigneeId. */
+  'ticket.assigned',
+  /** Changes: status. Facts: cause (a step's kind), happenedAt. Texts: a duplicate's reason. */
+  'ticket.statusChanged',
+  /** Changes: priority, and responseDueAt and resolveDueAt if they moved. Texts: reason. */
+  'ticket.priorityChanged',
+  /** In both machines' logs. Changes: machineId, serial, and the due times if they moved. */
+  'ticket.moved',
+  /** Facts: otherId, otherNumber. On the ticket that stays, changes: the due times if they moved. */
+  'ticket.mergedInto',
+  'ticket.mergedFrom',
+  /** Facts: otherId, otherNumber. */
+  'ticket.linked',
+  'ticket.unlinked',
+  'ticket.followedUp',
+  /** Facts: score. Texts: ratingComment. */
+  'ticket.rated',
+  /** Facts: part, messageId. For staff alone where it concerns a note. */
+  'ticket.redacted',
+  /** For staff. Texts: added, removed. */
+  'ticket.tagged',
+  /** For staff. */
+  'ticket.followed',
+  'ticket.unfollowed',
+  /** Facts: messageId, side, writtenAt. Texts: body, citations, files. */
+  'message.sent',
+  /** Likewise, for staff. */
+  'message.noted',
+  /** Facts: clock, dueAt, happenedAt. */
+  'sla.amber',
+  'sla.breach',
+] as const;
+export type TicketEventKind = (typeof TICKET_EVENT_KINDS)[number];
+
+/** The system actors of those events. */
+export const TICKET_RULES = {
+  clocks: 'slaClock',
+  autoClose: 'autoClose',
+} as const;
+
+const FILE_TEXT = 'file:';
+
+export const fileTextName = (key: string): string => `${FILE_TEXT}${key}`;
+export const isFileText = (name: string): boolean => name.startsWith(FILE_TEXT);
+export const fileNameIn = (value: string): string =>
+  value.slice(value.indexOf(' ') + 1);
