@@ -1,9 +1,23 @@
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { LaunchView } from '@ui';
-import { useStage } from '@viewmodels/common/StageViewModel';
+import { type Stage, useStage } from '@viewmodels/common/StageViewModel';
+import AwaitingUserScreen from '@views/accounts/AwaitingUserScreen';
+import DeactivatedScreen from '@views/accounts/DeactivatedScreen';
+import SignInScreen from '@views/accounts/SignInScreen';
+import WelcomeScreen from '@views/accounts/WelcomeScreen';
 import MemberStack from './MemberStack';
+
+const SCREENS: Record<Stage, ComponentType> = {
+  starting: LaunchView,
+  signedOut: SignInScreen,
+  awaitingUser: AwaitingUserScreen,
+  deactivated: DeactivatedScreen,
+  newcomer: WelcomeScreen,
+  member: MemberStack,
+};
 
 /** The session decides which screens exist. */
 export default function StageSwitch(): ReactElement {
-  return useStage() === 'member' ? <MemberStack /> : <LaunchView />;
+  const Screen = SCREENS[useStage()];
+  return <Screen />;
 }

@@ -5,7 +5,7 @@ import type { Language } from '@models/common/Language';
 import { Refusal } from '@models/common/Refusal';
 import { DAY, HOUR, MINUTE } from '@models/common/Time';
 import { atomically } from '@server/pipeline/atomically';
-import { tryToSpend } from '@server/pipeline/rateLimit';
+import { type RateLimit, tryToSpend } from '@server/pipeline/rateLimit';
 import type { Server } from '@server/server';
 import { isSigned, sign } from '@server/signature';
 
@@ -34,20 +34,21 @@ export const CODE_LIMITS = {
   perNetworkHour: 600,
 };
 
+export function mailboxLimits(server: Server, email: string): RateLimit[] {
+  const key = sign(server, ['mailbox', email]);
+  return [
+    { key, most: CODE_LIMITS.perMailboxHour, perMs: HOUR, exact: true },
+    { key, most: CODE_LIMITS.perMailboxDay, perMs: DAY, exact: true },
+  ];
+}
+
 export function issueCode(
   server: Server,
   applicant: Applicant,
   networkAddress: string,
 ): Promise<{ challengeId: string; code: string }> {
-  const mailbox = sign(server, ['mailbox', applicant.email]);
   const limits = [
-    {
-      key: mailbox,
-      most: CODE_LIMITS.perMailboxHour,
-      perMs: HOUR,
-      exact: true,
-    },
-    { key: mailbox, most: CODE_LIMITS.perMailboxDay, perMs: DAY, exact: true },
+    ...mailboxLimits(server, applicant.email),
     {
       key: sign(server, ['network', networkAddress]),
       most: CODE_LIMITS.perNetworkHour,

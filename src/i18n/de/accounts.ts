@@ -1,6 +1,75 @@
 import type english from '@i18n/en/accounts';
 
 const strings: typeof english = {
+  email: 'E-Mail-Adresse',
+  yourName: 'Ihr Name',
+  inviteCode: 'Einladungscode',
+  signedInAs: 'Angemeldet als {{email}}',
+  signIn: {
+    title: 'Anmelden',
+    subtitle:
+      'Sie erhalten einen Code per E-Mail und brauchen kein Passwort. Neu hier? Beginnen Sie genauso.',
+    emailExample: 'name@firma.de',
+    sendCode: 'Code senden',
+    expired:
+      'Ihre Anmeldung ist abgelaufen. Nicht Gesendetes bleibt erhalten und wird nach der Anmeldung gesendet.',
+  },
+  code: {
+    title: 'Sie haben Post',
+    sentTo: 'Wir haben einen Code an {{email}} gesendet.',
+    label: 'Anmeldecode',
+    hint: '{{digits}} Ziffern, {{minutes}} Minuten gültig. Keine E-Mail? Sehen Sie im Spam-Ordner nach.',
+    sendAgain: 'Erneut senden',
+    sentAgain:
+      'Wir haben einen neuen Code gesendet. Verwenden Sie den aus der neuesten E-Mail.',
+    changeAddress: 'Adresse ändern',
+  },
+  welcome: {
+    title: 'Loslegen',
+    organizationName: 'Firmenname',
+    join: {
+      label: 'Organisation beitreten',
+      detail: 'Ich habe einen Code',
+      action: 'Beitreten',
+    },
+    create: {
+      label: 'Neue Organisation',
+      detail: 'Wir bauen Maschinen',
+      action: 'Organisation anlegen',
+    },
+  },
+  awaiting: {
+    offline: {
+      title: 'Sie sind offline',
+      message:
+        'Ihr Konto ist auf diesem Gerät noch nicht gespeichert. Es öffnet sich, sobald Sie wieder online sind.',
+    },
+    error: {
+      title: 'Ihr Konto ließ sich nicht öffnen',
+      message:
+        'Versuchen Sie es erneut. Hilft das nicht, melden Sie sich ab und wieder an.',
+    },
+  },
+  deactivated: {
+    title: 'Konto deaktiviert',
+    message:
+      '{{email}} hat keinen Zugang mehr. Bitten Sie Ihren Admin um Freischaltung, oder melden Sie sich ab, um eine andere Adresse zu verwenden.',
+  },
+  signOut: {
+    action: 'Abmelden',
+    title: 'Abmelden?',
+    message:
+      'Offline gespeicherte Maschinen, Tickets und Handbücher werden von diesem Gerät entfernt.',
+    kept_one:
+      '{{count}} nicht gesendeter Eintrag bleibt auf diesem Gerät und wird gesendet, wenn Sie sich hier wieder anmelden.',
+    kept_other:
+      '{{count}} nicht gesendete Einträge bleiben auf diesem Gerät und werden gesendet, wenn Sie sich hier wieder anmelden.',
+    lost_one:
+      '{{count}} nicht gesendeter Eintrag und Ihre Entwürfe werden endgültig gelöscht.',
+    lost_other:
+      '{{count}} nicht gesendete Einträge und Ihre Entwürfe werden endgültig gelöscht.',
+    discard: 'Nicht Gesendetes verwerfen',
+  },
   refusals: {
     wrongSignInCode:
       'Der Code ist falsch oder abgelaufen. Prüfen Sie ihn oder fordern Sie einen neuen an.',

@@ -1,4 +1,70 @@
 export default {
+  email: 'E-mail address',
+  yourName: 'Your name',
+  inviteCode: 'Invite code',
+  signedInAs: 'Signed in as {{email}}',
+  signIn: {
+    title: 'Sign in',
+    subtitle:
+      'We mail you a code, so you need no password. New here? Start the same way.',
+    emailExample: 'name@company.com',
+    sendCode: 'Send code',
+    expired:
+      'Your sign-in has expired. Anything unsent is kept, and goes out once you sign in again.',
+  },
+  code: {
+    title: 'Check your mail',
+    sentTo: 'We sent a code to {{email}}.',
+    label: 'Sign-in code',
+    hint: '{{digits}} digits, valid for {{minutes}} minutes. No mail? Look in your spam folder.',
+    sendAgain: 'Send again',
+    sentAgain: 'We sent a new code. Use the one in the latest mail.',
+    changeAddress: 'Change address',
+  },
+  welcome: {
+    title: 'Get started',
+    organizationName: 'Company name',
+    join: {
+      label: 'Join an organisation',
+      detail: 'I have an invite code',
+      action: 'Join',
+    },
+    create: {
+      label: 'Create an organisation',
+      detail: 'We make machines',
+      action: 'Create organisation',
+    },
+  },
+  awaiting: {
+    offline: {
+      title: 'You are offline',
+      message:
+        'Your account is not saved on this device yet. It opens as soon as you are back online.',
+    },
+    error: {
+      title: 'Could not open your account',
+      message: 'Try again. If that does not help, sign out and sign in again.',
+    },
+  },
+  deactivated: {
+    title: 'Account deactivated',
+    message:
+      '{{email}} no longer has access. Ask your admin to restore it, or sign out to use another address.',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message:
+      'Machines, tickets and manuals saved for offline use are removed from this device.',
+    kept_one:
+      '{{count}} unsent item is kept on this device, and goes out when you sign in here again.',
+    kept_other:
+      '{{count}} unsent items are kept on this device, and go out when you sign in here again.',
+    lost_one: '{{count}} unsent item and your drafts will be deleted for good.',
+    lost_other:
+      '{{count}} unsent items and your drafts will be deleted for good.',
+    discard: 'Discard what is unsent',
+  },
   refusals: {
     wrongSignInCode:
       'That code is wrong or has expired. Check it, or ask for a new one.',

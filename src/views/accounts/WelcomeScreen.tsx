@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import SignOutButton from '@components/accounts/SignOutButton';
+import ConnectionBanner from '@components/common/ConnectionBanner';
+import {
+  Button,
+  ChoiceRow,
+  FormText,
+  glyphs,
+  layout,
+  Notice,
+  SignInFrame,
+  space,
+  Text,
+} from '@ui';
+import { useOwnUser } from '@viewmodels/accounts/OwnUserViewModel';
+import { useWelcome } from '@viewmodels/accounts/WelcomeViewModel';
+
+const WAYS = [
+  { way: 'join', icon: 'key-outline' },
+  { way: 'create', icon: glyphs.company },
+] as const;
+
+export default function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation('accounts');
+  const email = useOwnUser().record?.email;
+  const welcome = useWelcome();
+  const { join, create } = welcome;
+  const { error, submit } = welcome[welcome.way];
+  const ownName = {
+    name: 'displayName',
+    label: t('yourName'),
+    autoComplete: 'name',
+    autoCapitalize: 'words',
+  } as const;
+
+  return (
+    <SignInFrame
+      title={t('welcome.title')}
+      banner={<ConnectionBanner />}
+      footer={
+        <View style={layout.centered}>
+          <Text centered variant="caption" style={styles.address}>
+            {t('signedInAs', { email })}
+          </Text>
+          <SignOutButton variant="link" />
+        </View>
+      }
+    >
+      <View
+        role="radiogroup"
+        aria-label={t('welcome.title')}
+        style={styles.ways}
+      >
+        {WAYS.map(({ way, icon }) => (
+          <ChoiceRow
+            key={way}
+            role="radio"
+            icon={icon}
+            label={t(`welcome.${way}.label`)}
+            detail={t(`welcome.${way}.detail`)}
+            selected={way === welcome.way}
+            disabled={welcome.busy}
+            onPress={() => welcome.choose(way)}
+          />
+        ))}
+      </View>
+      {welcome.way === 'join' && (
+        <>
+          <FormText {...ownName} control={join.control} />
+          <FormText
+            control={join.control}
+            name="code"
+            label={t('inviteCode')}
+            placeholder="XXXX-XXXX-XXXX"
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="go"
+            onSubmitEditing={submit}
+          />
+        </>
+      )}
+      {welcome.way === 'create' && (
+        <>
+          <FormText {...ownName} control={create.control} />
+          <FormText
+            control={create.control}
+            name="name"
+            label={t('welcome.organizationName')}
+            autoCapitalize="words"
+            enterKeyHint="go"
+            onSubmitEditing={submit}
+          />
+        </>
+      )}
+      {!!error && <Notice tone="danger" message={error} />}
+      <Button
+        label={t(`welcome.${welcome.way}.action`)}
+        busy={welcome.busy}
+        onPress={submit}
+      />
+    </SignInFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  ways: { gap: space.sm },
+  address: { alignSelf: 'stretch', marginTop: space.sm },
+});
