@@ -1,4 +1,4 @@
-import { getApps, initializeApp } from 'firebase-admin/app';
+import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { smtpMailer } from './mail/smtpMailer';
@@ -7,7 +7,7 @@ import { readSettings } from './settings';
 
 /** The server's composition root: real adapters, unless others are handed in. */
 export function openServer(adapters: Partial<Server> = {}): Server {
-  const app = getApps()[0] ?? initializeApp();
+  const app = initializeApp();
   const settings = adapters.settings ?? readSettings(process.env);
   return {
     db: getFirestore(app),

@@ -21,8 +21,7 @@ export const person = (displayName: string) => ({
 });
 
 /** A new organisation with one model, and two customers who each have an operator and a machine. */
-export async function openWorkshop() {
-  const server = openServer();
+export async function openWorkshop(server = openServer()) {
   const admin = await foundOrganization(
     server,
     'Example Machines',

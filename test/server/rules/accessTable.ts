@@ -1,0 +1,102 @@
+export const PEOPLE = [
+  'signedOut',
+  'noOrganization',
+  'otherOrganization',
+  'otherCustomer',
+  'deactivated',
+  'owner',
+  'agent',
+  'admin',
+] as const;
+
+export type Who = (typeof PEOPLE)[number];
+
+export interface Row {
+  /** The record under test belongs to `owner`, a customer user, or to their customer. */
+  id?: string;
+  fields?: object;
+  /** What an allowed update would change. */
+  change?: object;
+  get?: Who[];
+  list?: Who[];
+  create?: Who[];
+  update?: Who[];
+  delete?: Who[];
+}
+
+const readBy = (...people: Who[]): Row => ({ get: people, list: people });
+
+const SERVER_ONLY: Row = {};
+const STAFF = readBy('agent', 'admin');
+const STAFF_AND_CUSTOMER = readBy('owner', 'agent', 'admin');
+const MEMBERS: Who[] = ['otherCustomer', 'owner', 'agent', 'admin'];
+
+const mark = (fields: object): Row => ({
+  id: 'owner_ticket',
+  fields: { orgId: 'maker', userId: 'owner', ticketId: 'ticket', ...fields },
+  create: ['owner'],
+  update: ['owner'],
+});
+
+/** Who may do what in every collection. Anything not listed must be denied. */
+export const ACCESS: Record<string, Row> = {
+  users: {
+    id: 'owner',
+    get: ['owner', 'agent', 'admin'],
+    list: ['agent', 'admin'],
+    update: ['owner'],
+    change: { displayName: 'Renamed' },
+  },
+  profiles: {
+    id: 'owner',
+    ...STAFF_AND_CUSTOMER,
+    update: ['owner'],
+    change: { displayName: 'Renamed' },
+  },
+  alerts: { ...readBy('owner'), update: ['owner'], change: { read: true } },
+  readMarks: {
+    ...mark({ readThrough: 1 }),
+    ...readBy('owner'),
+    change: { readThrough: 2 },
+  },
+  presence: {
+    ...mark({ typing: false, seenAt: 1 }),
+    ...STAFF,
+    delete: ['owner'],
+    change: { typing: true },
+  },
+
+  organizations: { id: 'maker', get: MEMBERS },
+  invites: readBy('admin'),
+  customers: STAFF_AND_CUSTOMER,
+  machineModels: readBy(...MEMBERS),
+  machines: STAFF_AND_CUSTOMER,
+  historyEvents: STAFF_AND_CUSTOMER,
+  slaPolicies: STAFF,
+  subscriptions: STAFF,
+
+  tickets: STAFF_AND_CUSTOMER,
+  ticketMessages: STAFF_AND_CUSTOMER,
+  ticketInternals: STAFF,
+  savedReplies: STAFF,
+
+  documents: STAFF,
+  kbArticles: STAFF,
+  listings: readBy('owner'),
+  conversations: readBy('owner'),
+  chatTurns: readBy('owner'),
+  questionGroups: STAFF,
+  pins: STAFF,
+  glossaryTerms: STAFF,
+
+  effects: SERVER_ONLY,
+  entitlements: SERVER_ONLY,
+  historyHeads: SERVER_ONLY,
+  identities: SERVER_ONLY,
+  rateWindows: SERVER_ONLY,
+  receipts: SERVER_ONLY,
+  signInChallenges: SERVER_ONLY,
+  uniqueKeys: SERVER_ONLY,
+  uploadParts: SERVER_ONLY,
+  uploads: SERVER_ONLY,
+};
