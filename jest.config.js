@@ -9,6 +9,7 @@ const NEED_BABEL = [
   '@reduxjs',
   '@shopify',
   'immer',
+  'p-map',
   'react-redux',
   'uuid',
 ];

@@ -3,6 +3,9 @@ import { signInWithCustomToken, signOut } from 'firebase/auth';
 import { openAuth } from '@services/device/authPersistence';
 import { keychainEntries } from '../support/fakeKeychain';
 
+// Firebase leaves its request timeout running when a request fails.
+jest.useFakeTimers();
+
 const claims = Buffer.from(JSON.stringify({ sub: 'ada', iat: 0, exp: 3600 }));
 const SIGNED_IN = {
   idToken: `header.${claims.toString('base64url')}.signature`,
