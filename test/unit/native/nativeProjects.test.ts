@@ -33,11 +33,16 @@ describe('the Android project', () => {
     );
   });
 
-  test('asks only for the network and an optional camera', () => {
+  test('asks only for the network, vibration and an optional camera', () => {
     const asked = manifest['uses-permission']
       .filter(({ node }) => node !== 'remove')
       .map(({ name }) => name.replace('android.permission.', ''));
-    expect(asked).toEqual(['ACCESS_NETWORK_STATE', 'CAMERA', 'INTERNET']);
+    expect(asked).toEqual([
+      'ACCESS_NETWORK_STATE',
+      'CAMERA',
+      'INTERNET',
+      'VIBRATE',
+    ]);
     expect(manifest['uses-feature']).toContainEqual({
       name: 'android.hardware.camera',
       required: 'false',
