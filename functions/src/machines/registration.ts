@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { STAFF_ROLES } from '@models/accounts/User';
 import { Refusal } from '@models/common/Refusal';
-import type { HistoryEvent } from '@models/history/HistoryEvent';
+import {
+  eventId,
+  type HistoryEvent,
+  historyEvents,
+} from '@models/history/HistoryEvent';
 import { type Machine, machines } from '@models/machines/Machine';
 import { machineModels } from '@models/machines/MachineModel';
 import {
@@ -105,11 +109,14 @@ export const registrationHandlers = [
   handle(decideClaim, {
     reads: machineReads,
     async apply(context, { machineId, confirmed }) {
-      const { machine, log } = await loadMachineWithLog(context, machineId);
+      const [{ machine, log }, claim] = await Promise.all([
+        loadMachineWithLog(context, machineId),
+        context.work.get(historyEvents, eventId(machineId, 1)),
+      ]);
       if (machine.state !== 'claimed') {
         throw new Refusal('claimDecided');
       }
-      await recordMachine(
+      const decision = await recordMachine(
         context,
         log,
         confirmed ? 'machine.confirmed' : 'machine.rejected',
@@ -118,6 +125,9 @@ export const registrationHandlers = [
           after: { ...machine, state: confirmed ? 'active' : 'rejected' },
         },
       );
+      if (decision && claim) {
+        raiseAlert(context, decision, [claim.actor.id]);
+      }
       return null;
     },
   }),

@@ -1,5 +1,9 @@
 import { Refusal } from '@models/common/Refusal';
-import { type Machine, machines } from '@models/machines/Machine';
+import {
+  HOLDING_SERIAL,
+  type Machine,
+  machines,
+} from '@models/machines/Machine';
 import {
   entitlementId,
   entitlements,
@@ -9,7 +13,7 @@ import { uniqueKeyId, uniqueKeys } from '@server/pipeline/uniqueKeys';
 import type { UnitOfWork } from '@server/pipeline/unitOfWork';
 
 const serialKeyOf = (machine: Machine | null): string | null =>
-  machine && machine.state !== 'rejected'
+  machine && HOLDING_SERIAL.includes(machine.state)
     ? uniqueKeyId(machine.orgId, machines, machine.serial)
     : null;
 

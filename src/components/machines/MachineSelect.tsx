@@ -22,7 +22,7 @@ export default function MachineSelect({
     <DirectorySelect
       {...field}
       kind="machine"
-      directory={machineDirectory(IN_SERVICE, customerId)}
+      directory={machineDirectory(IN_SERVICE, { customerId })}
       Row={MachineRow}
       chosen={value ? [value] : []}
       onPick={onChange}

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { defineCollection } from '@models/common/Collection';
 import { lineSchema } from '@models/common/Fields';
 
@@ -5,6 +6,13 @@ import { lineSchema } from '@models/common/Fields';
 export type MachineState = 'claimed' | 'active' | 'archived' | 'rejected';
 
 export const IN_SERVICE: readonly MachineState[] = ['claimed', 'active'];
+export const OUT_OF_SERVICE: readonly MachineState[] = ['archived', 'rejected'];
+
+/** In these states at most one machine of an organisation has a given serial. */
+export const HOLDING_SERIAL: readonly MachineState[] = [
+  ...IN_SERVICE,
+  'archived',
+];
 
 export interface Machine {
   id: string;
@@ -28,9 +36,15 @@ export const machines = defineCollection<Machine>('machines');
 
 export const SERIAL_LENGTH = 80;
 
+/** Invisible characters come with pasted text, and would make a twin of a serial that looks the same. */
 export const normalizeSerial = (typed: string): string =>
-  typed.trim().toUpperCase().normalize('NFC');
+  typed
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .toUpperCase()
+    .normalize('NFC');
 
-export const serialSchema = lineSchema(SERIAL_LENGTH)
-  .min(1)
-  .overwrite(normalizeSerial);
+export const serialSchema = z
+  .string()
+  .overwrite(normalizeSerial)
+  .pipe(lineSchema(SERIAL_LENGTH).min(1));

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { STAFF_ROLES } from '@models/accounts/User';
+import { type Member, STAFF_ROLES } from '@models/accounts/User';
 import { idSchema, lineSchema, nameSchema } from '@models/common/Fields';
-import { defineCommand } from '@models/common/Operation';
+import { defineCommand, mayRun } from '@models/common/Operation';
 import { serialSchema } from './Machine';
 
 export type MachineRefusal =
@@ -36,6 +36,9 @@ export const claimMachine = defineCommand({
   payload: machineFieldsSchema.omit({ customerId: true }),
   result: z.object({ machineId: idSchema.nullable() }),
 });
+
+export const mayRegisterMachine = (member: Member): boolean =>
+  mayRun(member, addMachine) || mayRun(member, claimMachine);
 
 export const decideClaim = defineCommand({
   type: 'machine.decideClaim',

@@ -1,12 +1,23 @@
-import { defineQuery } from '@models/common/Query';
+import type { Scoped } from '@models/accounts/Access';
+import { defineQuery, type Query } from '@models/common/Query';
 import { customers } from './Customer';
-import { machines } from './Machine';
+import { HOLDING_SERIAL, type Machine, machines } from './Machine';
 import { machineModels } from './MachineModel';
 
 export const machinesBySerial = defineQuery(machines, {
   where: ['orgId', 'customerId', 'state', 'modelId', 'subscriptionId'],
   orderBy: 'serial',
 });
+
+/** Leaves out rejected claims, which keep the text of a serial that may be another machine's by now. */
+export const machineWithSerial = (
+  scope: Scoped,
+  serial: string,
+): Query<Machine> =>
+  machinesBySerial(
+    { ...scope, state: HOLDING_SERIAL },
+    { from: serial, to: serial },
+  );
 
 export const modelsByName = defineQuery(machineModels, {
   where: ['orgId'],

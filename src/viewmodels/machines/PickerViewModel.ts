@@ -8,7 +8,6 @@ import { mayRun } from '@models/common/Operation';
 import { type Query, startingWith } from '@models/common/Query';
 import { type Customer, customers } from '@models/machines/Customer';
 import {
-  IN_SERVICE,
   type Machine,
   machines,
   type MachineState,
@@ -43,15 +42,17 @@ export interface Directory<T extends Stored> {
   query(scope: Scoped, keyStart: string): Query<T>;
 }
 
+export type MachineFilter = Partial<Pick<Machine, 'customerId' | 'modelId'>>;
+
 export const machineDirectory = (
-  state: readonly MachineState[] = IN_SERVICE,
-  customerId?: string | null,
+  state: readonly MachineState[],
+  filter: MachineFilter,
 ): Directory<Machine> => ({
   collection: machines,
   labelOf: machine => machine.serial,
   keyOf: normalizeSerial,
   query: (scope, keyStart) =>
-    machinesBySerial({ customerId, ...scope, state }, startingWith(keyStart)),
+    machinesBySerial({ ...filter, ...scope, state }, startingWith(keyStart)),
 });
 
 export const modelDirectory: Directory<MachineModel> = {
