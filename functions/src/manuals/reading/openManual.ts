@@ -1,5 +1,6 @@
 import { openPdf } from './pdf/pdfFile';
 import { readPages, type PagesRead, type ReadOptions } from './readPages';
+import { sheetSource } from './sheetSource';
 
 export interface OpenManual {
   pageCount: number;
@@ -19,9 +20,11 @@ export interface ManualRead extends Omit<PagesRead, 'nextPage' | 'carry'> {
 /** Rejects with an UnreadableManualError. */
 export async function openManual(bytes: Uint8Array): Promise<OpenManual> {
   const file = await openPdf(bytes);
+  const sheets = sheetSource(file, bytes);
   return {
     pageCount: file.pageCount,
-    readPages: (first, last, options) => readPages(file, first, last, options),
+    readPages: (first, last, options) =>
+      readPages(file, sheets, first, last, options),
     close: file.close,
   };
 }

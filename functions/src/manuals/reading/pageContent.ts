@@ -22,10 +22,6 @@ export interface PageContent {
   words: Word[];
   /** Phrases that run in another direction, such as upended column headers. */
   sideways: Word[];
-  /** Horizontal and vertical strokes, and the edges of shaded areas. */
-  rules: Rect[];
-  /** Pictures and shapes small enough to stand in a line of text, such as a key's symbol. */
-  icons: Rect[];
   /** The share of the page under pictures, from 0 to 1. */
   pictureShare: number;
   /** How many curved or many-sided shapes are drawn: a diagram, or text turned into outlines. */
@@ -33,4 +29,11 @@ export interface PageContent {
   /** Its fonts do not say which letters they draw, so `words` was left empty. */
   garbled: boolean;
   ocr: boolean;
+}
+
+export interface DrawnPage extends PageContent {
+  /** Horizontal and vertical strokes, and the edges of shaded areas. */
+  rules: Rect[];
+  /** Pictures and shapes small enough to stand in a line of text, such as a key's symbol. */
+  icons: Rect[];
 }

@@ -1,6 +1,6 @@
 import { setImmediate as otherWork } from 'node:timers/promises';
 import type { Passage } from '@models/manuals/Passage';
-import type { Sheet } from './layout/margins';
+import { sheetOf, type Sheet } from './layout/sheet';
 import type { OcrLanguage } from './ocr/recogniser';
 import {
   createScanner,
@@ -14,9 +14,9 @@ import {
   FRESH_MEMORY,
   NEARBY_PAGES,
   readSheet,
-  sheetOf,
   type LayoutMemory,
 } from './readSheet';
+import type { SheetSource } from './sheetSource';
 
 /** What one step hands to the next. Plain JSON; store it as a string. */
 export interface ReadingCarry {
@@ -46,8 +46,7 @@ export interface PagesRead {
 interface Step {
   file: PdfFile;
   scanner: Scanner | null;
-  /** Pages already loaded to look ahead. */
-  sheets: Map<number, Sheet | null>;
+
   read: PagesRead;
 }
 
@@ -55,18 +54,13 @@ interface Step {
 const isIllustrated = (content: PageContent): boolean =>
   content.pictureShare > 0.1 || isMostlyPicture(content);
 
-function sheetAt({ file, sheets }: Step, page: number): Sheet | null {
-  if (!sheets.has(page) && page <= file.pageCount) {
-    const content = file.content(page);
-    sheets.set(page, content && sheetOf(page, content));
-  }
-  return sheets.get(page) ?? null;
-}
-
-async function addPage(step: Step, page: number): Promise<void> {
-  const { file, scanner, sheets, read } = step;
-  const printed = sheetAt(step, page);
-  sheets.delete(page);
+/** Reads the first of `sheets`; the others are the pages after it. */
+async function addPage(
+  { file, scanner, read }: Step,
+  page: number,
+  sheets: (Sheet | null)[],
+): Promise<void> {
+  const [printed, ...following] = sheets;
   if (!printed) {
     read.unsearchablePages.push(page);
     return;
@@ -83,10 +77,7 @@ async function addPage(step: Step, page: number): Promise<void> {
 
   const sheet =
     scan?.outcome === 'read' ? sheetOf(page, scan.content) : printed;
-  const ahead = Array.from(
-    { length: NEARBY_PAGES },
-    (_, index) => sheetAt(step, page + index + 1) ?? [],
-  ).flat();
+  const ahead = following.filter(other => other !== null);
   const { passages, memory } = readSheet(
     sheet,
     file.label(page),
@@ -111,6 +102,7 @@ async function addPage(step: Step, page: number): Promise<void> {
 
 export async function readPages(
   file: PdfFile,
+  sheetAt: SheetSource,
   first: number,
   last: number,
   { carry, until = Infinity, ocr = true }: ReadOptions = {},
@@ -131,13 +123,22 @@ export async function readPages(
   const step: Step = {
     file,
     scanner: ocr ? createScanner(file) : null,
-    sheets: new Map(),
+
     read,
   };
+  const furthest = Math.min(end + NEARBY_PAGES, file.pageCount);
+  const sheets: (Sheet | null)[] = [];
   let page = first;
   try {
     do {
-      await addPage(step, page++);
+      while (
+        sheets.length <= NEARBY_PAGES &&
+        page + sheets.length <= furthest
+      ) {
+        sheets.push(await sheetAt(page + sheets.length, furthest));
+      }
+      await addPage(step, page++, sheets);
+      sheets.shift();
       await otherWork();
     } while (page <= end && Date.now() < until);
   } finally {

@@ -8,13 +8,10 @@ import {
   marginsOf,
   sidewaysPhrases,
   type PageMargins,
-  type Sheet,
 } from './layout/margins';
-import { linesOf, phrasesOf } from './layout/phrases';
 import { printedPageOf } from './layout/printedPage';
-import { rulesOf, withoutUnderlines } from './layout/rules';
+import type { Sheet } from './layout/sheet';
 import { pageBox } from './pageBox';
-import type { PageContent } from './pageContent';
 import { headingsAmong } from './passages/headings';
 import {
   passagesOf,
@@ -63,18 +60,6 @@ function sectionBefore(
   return afterCover
     ? { ...open, headings: open.headings.filter(heading => heading.number) }
     : open;
-}
-
-export function sheetOf(page: number, content: PageContent): Sheet {
-  const rules = rulesOf(content.words.length ? content.rules : []);
-  const phrases = phrasesOf(content, rules);
-  return {
-    page,
-    content,
-    rules: withoutUnderlines(rules, phrases),
-    phrases,
-    lines: linesOf(phrases),
-  };
 }
 
 export function readSheet(

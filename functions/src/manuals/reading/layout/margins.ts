@@ -8,7 +8,8 @@ import {
   SENTENCE_END,
 } from '../vocabulary';
 import { phraseOf, type Line, type Phrase } from './phrases';
-import { ruleBetween, type Rules } from './rules';
+import { ruleBetween } from './rules';
+import type { Sheet } from './sheet';
 
 /** Shares of the page's height: nothing but running heads stands in the first, and none beyond the second. */
 const OUTER_MARGIN = 0.075;
@@ -30,14 +31,6 @@ export interface MarginMark {
 export interface PageMargins {
   page: number;
   marks: MarginMark[];
-}
-
-export interface Sheet {
-  page: number;
-  content: PageContent;
-  rules: Rules;
-  phrases: Phrase[];
-  lines: Line[];
 }
 
 const depthOf = (rect: Rect, { height }: PageContent): number =>
@@ -240,10 +233,13 @@ function runningLines(
     if (!(running || outer) || belongsToTable(line, inner, sheet)) {
       break;
     }
-    const standsApart =
-      !inner[0] ||
-      Math.abs(middleY(inner[0]) - middleY(line)) > 1.7 * line.size;
-    count = running && (outer || standsApart) ? index + 1 : count;
+    const gap = inner[0]
+      ? Math.abs(middleY(inner[0]) - middleY(line)) / line.size
+      : Infinity;
+    count = running && (outer || gap > 1.7) ? index + 1 : count;
+    if (count > 0 && gap > 4) {
+      break;
+    }
   }
   return inwards.slice(0, count);
 }

@@ -30,7 +30,9 @@ export interface Line extends Rect {
   size: number;
 }
 
+/** In multiples of the type size. Typewriters justify with whole spaces, so scans are given more room. */
 const TAB_GAP = 0.95;
+const SCANNED_TAB_GAP = 2.6;
 const LEADER = /[.·…_‥・．]{5,}|…{2,}/;
 const DOTS = /^[.·…・．]+$/;
 
@@ -144,23 +146,27 @@ function isJustified(words: Run<Word>): boolean {
   );
 }
 
-function splitAtTabs(words: Run<Word>): Run<Word>[] {
+function splitAtTabs(words: Run<Word>, tabGap: number): Run<Word>[] {
   const parts = runsOf(words, (word, open) => {
     const before = lastOf(open);
-    return (
-      word.left - before.right > TAB_GAP * Math.max(word.size, before.size)
-    );
+    return word.left - before.right > tabGap * Math.max(word.size, before.size);
   });
   return parts.length > 2 && isJustified(words) ? [words] : parts;
 }
 
-function addPhrases(phrases: Phrase[], stretch: Run<Word>): void {
+function addPhrases(
+  phrases: Phrase[],
+  stretch: Run<Word>,
+  tabGap: number,
+): void {
   const words = stretch.some(word => LEADER.test(word.text))
     ? stretch.flatMap(withLeaderApart)
     : stretch;
   let open: Word[] = [];
   const flush = () => {
-    for (const part of open.length ? splitAtTabs(open as Run<Word>) : []) {
+    for (const part of open.length
+      ? splitAtTabs(open as Run<Word>, tabGap)
+      : []) {
       phrases.push(phraseOf(part, phrases.length));
     }
     open = [];
@@ -235,7 +241,8 @@ function rejoined(pieces: Phrase[], icons: Rect[], rules: Rules): Phrase[] {
 }
 
 export function phrasesOf(
-  { words, icons }: PageContent,
+  { words, ocr }: PageContent,
+  icons: Rect[],
   rules: Rules,
 ): Phrase[] {
   const pieces: Phrase[] = [];
@@ -247,7 +254,9 @@ export function phrasesOf(
       isWalledOff(before, word, rules)
     );
   });
-  stretches.forEach(stretch => addPhrases(pieces, stretch));
+  stretches.forEach(stretch =>
+    addPhrases(pieces, stretch, ocr ? SCANNED_TAB_GAP : TAB_GAP),
+  );
   return rejoined(pieces, icons, rules);
 }
 

@@ -46,8 +46,20 @@ async function startWorker(language: OcrLanguage): Promise<tesseract.Worker> {
   return worker;
 }
 
-function languageOf(text: string, expected: OcrLanguage): OcrLanguage {
-  const words = text.toLowerCase().match(/\p{L}{2,}/gu) ?? [];
+const linesIn = (page: tesseract.Page): tesseract.Line[] =>
+  (page.blocks ?? [])
+    .flatMap(block => block.paragraphs)
+    .flatMap(paragraph => paragraph.lines)
+    .filter(line => line.confidence >= MIN_LINE_CONFIDENCE);
+
+function languageOf(page: tesseract.Page, expected: OcrLanguage): OcrLanguage {
+  const words = [
+    ...new Set(
+      linesIn(page).flatMap(
+        ({ text }) => text.toLowerCase().match(/\p{L}{2,}/gu) ?? [],
+      ),
+    ),
+  ];
   const hits = (language: OcrLanguage) =>
     countOf(words, word => COMMON_WORDS[language].includes(word));
   const best = bestOf(LANGUAGES, hits);
@@ -55,10 +67,7 @@ function languageOf(text: string, expected: OcrLanguage): OcrLanguage {
 }
 
 function wordsOf(page: tesseract.Page, pixelsPerPoint: number): Word[] {
-  const lines = (page.blocks ?? [])
-    .flatMap(block => block.paragraphs)
-    .flatMap(paragraph => paragraph.lines)
-    .filter(line => line.confidence >= MIN_LINE_CONFIDENCE);
+  const lines = linesIn(page);
   const usual = quantile(
     lines.flatMap(line => line.words.map(() => line.rowAttributes.rowHeight)),
     0.5,
@@ -66,8 +75,9 @@ function wordsOf(page: tesseract.Page, pixelsPerPoint: number): Word[] {
   return lines.flatMap(({ words, baseline, rowAttributes: { rowHeight } }) => {
     // Measured heights waver, so only a clear difference counts as another type size.
     const size =
-      (Math.abs(rowHeight / usual - 1) < 0.3 ? usual : rowHeight) /
-      pixelsPerPoint;
+      (Math.abs(rowHeight / usual - 1) < (words.length > 6 ? 0.6 : 0.3)
+        ? usual
+        : rowHeight) / pixelsPerPoint;
     const bottom =
       (baseline.y0 + baseline.y1) / 2 / pixelsPerPoint + 0.2 * size;
     // Boxes hug the ink, which makes the spaces of typewritten text look like tabs.
@@ -79,7 +89,7 @@ function wordsOf(page: tesseract.Page, pixelsPerPoint: number): Word[] {
         top: bottom - size,
         right: bbox.x1 / pixelsPerPoint + bearing,
         bottom,
-        text,
+        text: text.replace(/^[-—_=]{2}$/, '–'),
         size,
         bold: false,
         font: '',
@@ -122,7 +132,7 @@ export function createRecogniser(): Recogniser {
     stop,
     async recognise(picture, expected) {
       const first = await read(picture, expected);
-      const language = languageOf(first.text, expected);
+      const language = languageOf(first, expected);
       const page =
         language === expected ? first : await read(picture, language);
       return {

@@ -1,6 +1,6 @@
 import { middleY } from '../geometry';
 import { sumOf } from '../lists';
-import type { PageContent, Turns } from '../pageContent';
+import type { DrawnPage, PageContent, Turns } from '../pageContent';
 import type { PdfFile } from '../pdf/pdfFile';
 import { surveyInk } from './inkSurvey';
 import { takeRules } from './pictureRules';
@@ -15,7 +15,7 @@ const MIN_CONFIDENCE = 55;
 
 export type Scan =
   | { outcome: 'blank' | 'unreadable' }
-  | { outcome: 'read'; content: PageContent; language: OcrLanguage };
+  | { outcome: 'read'; content: DrawnPage; language: OcrLanguage };
 
 export interface Scanner {
   scan(

@@ -6,7 +6,7 @@ import {
   widthOf,
   type Rect,
 } from '../geometry';
-import type { PageContent } from '../pageContent';
+import type { DrawnPage } from '../pageContent';
 import { scratchFloat, scratchInteger, type Engine } from './engine';
 import {
   chain,
@@ -39,7 +39,7 @@ interface Shade {
 }
 
 type PageDrawing = Pick<
-  PageContent,
+  DrawnPage,
   'rules' | 'icons' | 'pictureShare' | 'shapeCount'
 >;
 

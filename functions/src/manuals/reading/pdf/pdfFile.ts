@@ -1,4 +1,4 @@
-import type { PageContent, Turns } from '../pageContent';
+import type { DrawnPage, Turns } from '../pageContent';
 import {
   MAX_MANUAL_BYTES,
   MAX_MANUAL_PAGES,
@@ -23,14 +23,14 @@ const HEADER_WINDOW = 1024;
 /** Pages count from 1. One that PDFium cannot load gives null. */
 export interface PdfFile {
   pageCount: number;
-  content(page: number): PageContent | null;
+  content(page: number): DrawnPage | null;
   picture(page: number, dpi: number, turns: Turns): PagePicture | null;
   /** The page's number according to the file's own list, if it has one. */
   label(page: number): string | null;
   close(): void;
 }
 
-function readContent(engine: Engine, page: number): PageContent {
+function readContent(engine: Engine, page: number): DrawnPage {
   const { calls } = engine;
   const displayed = asTurns(calls.FPDFPage_GetRotation(page));
   const textPage = calls.FPDFText_LoadPage(page);

@@ -130,7 +130,7 @@ function endOfTable(
       above !== first &&
       countOf(lastOf(recent).phrases, cell => overlapX(cell, line) > 0) > 1;
     if (
-      gap > 2.5 ||
+      gap > (place === 'key' ? 5 : 2.5) ||
       place === 'across' ||
       (underSeveral && gap > 1) ||
       (interrupts(line) && !(place === 'value' && gap < 0.6))

@@ -74,7 +74,7 @@ function contrastsWith(body: Row[], row: Row, textOf: TextOf): boolean {
       shareOf(
         below,
         cell => wordiness(textOf(cell)) < wordiness(textOf(title)),
-      ) >= 0.7
+      ) >= 0.6
     );
   };
   return (
