@@ -1,5 +1,33 @@
 import type english from '@i18n/en/home';
 
-const strings: typeof english = {};
+const strings: typeof english = {
+  alerts: 'Mitteilungen',
+  account: 'Konto',
+  seeAll: 'Alle anzeigen',
+  figure: {
+    open: 'Offen',
+    atRisk: 'Gefährdet',
+    unassigned: 'Nicht vergeben',
+    waiting: 'Wartet auf Sie',
+  },
+  claims_one: '{{count}} Maschine zu bestätigen',
+  claims_other: '{{count}} Maschinen zu bestätigen',
+  tickets: {
+    title: 'Offene Tickets',
+    none: 'Keine offenen Tickets',
+    hint: 'Neue erscheinen hier, die nächste Frist zuerst.',
+  },
+  shortcuts: 'Schnellzugriff',
+  shortcut: {
+    Tickets: 'Tickets',
+    Machines: 'Maschinen',
+    ManualChat: 'Handbuch fragen',
+    Documents: 'Dokumente',
+    Articles: 'Wissen',
+    Policy: 'Fristen',
+    Plans: 'Servicepläne',
+    Invites: 'Einladungen',
+  },
+};
 
 export default strings;

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { glyphs, type IconName, TileGrid } from '@ui';
+import {
+  type ShortcutScreen,
+  useShortcuts,
+} from '@viewmodels/home/ShortcutsViewModel';
+
+const ICONS: Record<ShortcutScreen, IconName> = {
+  Tickets: glyphs.ticket,
+  Machines: glyphs.machine,
+  ManualChat: glyphs.chat,
+  Documents: glyphs.manual,
+  Articles: glyphs.article,
+  Policy: glyphs.time,
+  Plans: 'shield-check-outline',
+  Invites: 'account-plus-outline',
+};
+
+export default function ShortcutTiles(): ReactElement {
+  const { t } = useTranslation('home');
+  const tiles = useShortcuts().map(({ screen, open }) => ({
+    label: t(`shortcut.${screen}`),
+    icon: ICONS[screen],
+    onPress: open,
+  }));
+  return <TileGrid tiles={tiles} />;
+}

@@ -1,0 +1,46 @@
+import type { Module } from '@models/accounts/Organization';
+import { type Role, STAFF_ROLES } from '@models/accounts/User';
+import { useNavigator } from '@navigation/hooks';
+import {
+  useMember,
+  useOrganization,
+} from '@viewmodels/common/SessionViewModel';
+
+export type ShortcutScreen =
+  | 'Tickets'
+  | 'Machines'
+  | 'ManualChat'
+  | 'Documents'
+  | 'Articles'
+  | 'Policy'
+  | 'Plans'
+  | 'Invites';
+
+const SHORTCUTS: {
+  screen: ShortcutScreen;
+  roles?: readonly Role[];
+  module?: Module;
+}[] = [
+  { screen: 'Tickets' },
+  { screen: 'Machines' },
+  { screen: 'ManualChat', module: 'manuals' },
+  { screen: 'Documents', module: 'manuals', roles: STAFF_ROLES },
+  { screen: 'Articles', module: 'knowledge' },
+  { screen: 'Policy', roles: ['admin'] },
+  { screen: 'Plans', roles: ['admin'] },
+  { screen: 'Invites', roles: ['admin'] },
+];
+
+export interface Shortcut {
+  screen: ShortcutScreen;
+  open(): void;
+}
+
+export function useShortcuts(): Shortcut[] {
+  const navigator = useNavigator();
+  const { role } = useMember();
+  const enabledModules = useOrganization()?.enabledModules ?? [];
+  return SHORTCUTS.filter(({ roles }) => !roles || roles.includes(role))
+    .filter(({ module }) => !module || enabledModules.includes(module))
+    .map(({ screen }) => ({ screen, open: () => navigator.navigate(screen) }));
+}
