@@ -2,3 +2,4 @@ export { command, request, signIn } from './pipeline/callables';
 export { deliverNewEffect } from './effects/effectFunctions';
 export { media } from './media/mediaFunctions';
 export { sweep } from './sweep/sweepFunctions';
+export { runIndexJob } from './manuals/library/libraryFunctions';

@@ -1,1 +1,97 @@
-export type DocumentRefusal = never;
+import { z } from 'zod';
+import { ROLES } from '@models/accounts/User';
+import { idSchema, nameSchema } from '@models/common/Fields';
+import { defineCommand, defineRequest } from '@models/common/Operation';
+import type { StoredFile } from '@models/media/StoredFile';
+import { DOCUMENT_AUDIENCES } from './Document';
+import { MAX_MODELS_PER_SOURCE } from './Source';
+
+export type DocumentRefusal =
+  | 'libraryFull'
+  | 'machineOfOtherModel'
+  | 'tooManyReaders'
+  | 'indexStateChanged';
+
+const MAX_LISTED_MACHINES = 200;
+
+const idsSchema = (most: number): z.ZodArray<z.ZodString> =>
+  z
+    .array(idSchema)
+    .max(most)
+    .overwrite(ids => [...new Set(ids)]);
+
+export const documentFieldsSchema = z
+  .object({
+    title: nameSchema,
+    modelIds: idsSchema(MAX_MODELS_PER_SOURCE).min(1),
+    audience: z.enum(DOCUMENT_AUDIENCES),
+    customerId: idSchema.nullable().default(null),
+    machineIds: idsSchema(MAX_LISTED_MACHINES).default([]),
+  })
+  .refine(fields => fields.audience !== 'customer' || fields.customerId, {
+    path: ['customerId'],
+  })
+  .refine(fields => fields.audience !== 'machines' || fields.machineIds[0], {
+    path: ['machineIds'],
+  });
+export type DocumentFields = z.output<typeof documentFieldsSchema>;
+
+const oneDocument = z.object({ documentId: idSchema });
+const forAdmins = { roles: ['admin'], module: 'manuals' } as const;
+
+export const addDocument = defineCommand({
+  type: 'document.add',
+  ...forAdmins,
+  payload: documentFieldsSchema.safeExtend({ fileKey: idSchema }),
+  result: oneDocument,
+});
+
+export const editDocument = defineCommand({
+  type: 'document.edit',
+  ...forAdmins,
+  payload: documentFieldsSchema.safeExtend(oneDocument.shape),
+  result: z.null(),
+});
+
+/** The published revision answers until this file is indexed. */
+export const replaceDocument = defineCommand({
+  type: 'document.replace',
+  ...forAdmins,
+  payload: oneDocument.extend({ fileKey: idSchema }),
+  result: z.null(),
+});
+
+const onOneDocument = { ...forAdmins, payload: oneDocument, result: z.null() };
+
+export const retryIndexing = defineCommand({
+  type: 'document.retry',
+  ...onOneDocument,
+});
+
+/** Gives up a replacement that is not indexed, and keeps the published revision. */
+export const dropReplacement = defineCommand({
+  type: 'document.dropReplacement',
+  ...onOneDocument,
+});
+
+export const deleteDocument = defineCommand({
+  type: 'document.delete',
+  ...onOneDocument,
+});
+
+/** A published revision, as far as its readers may know it. */
+export interface Edition {
+  documentId: string;
+  revision: number;
+  title: string;
+  file: StoredFile;
+  pages: number;
+}
+
+export const findEdition = defineRequest({
+  type: 'document.findEdition',
+  roles: ROLES,
+  module: 'manuals',
+  payload: oneDocument,
+  result: z.custom<Edition>(),
+});

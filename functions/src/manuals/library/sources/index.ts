@@ -1,0 +1,8 @@
+export { publishSource, withdrawSource } from './publishing';
+export {
+  loadReadableSource,
+  sourceReads,
+  type SourceScope,
+  sourcesFor,
+  type VisibleSource,
+} from './visibleSources';

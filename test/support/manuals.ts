@@ -1,0 +1,82 @@
+import { documents, type ManualDocument } from '@models/manuals/Document';
+import {
+  addDocument,
+  type DocumentFields,
+  replaceDocument,
+} from '@models/manuals/DocumentOperations';
+import { sourceIdOf } from '@models/manuals/Source';
+import { storeFile } from '@server/media/attachments';
+import { manualPdf, type PagePart } from './pdfs/manualPdf';
+import type { Workshop } from './workshop';
+
+type Library = Pick<Workshop, 'server' | 'admin' | 'modelId'>;
+
+/** A file's bytes, or the pages to make a PDF of. */
+type Content = Uint8Array | (string | PagePart[])[];
+
+export const uploadPdf = async (
+  { server, admin }: Library,
+  content: Content,
+  name = 'manual.pdf',
+) =>
+  storeFile(server, admin, {
+    name,
+    contentType: 'application/pdf',
+    bytes: content instanceof Uint8Array ? content : await manualPdf(content),
+  });
+
+/** The document, once its newest file is indexed or has failed. */
+export const settled = ({ server }: Library, documentId: string) =>
+  new Promise<ManualDocument>((resolve, reject) => {
+    const stop = server.db
+      .doc(`${documents.name}/${documentId}`)
+      .onSnapshot(snapshot => {
+        if (snapshot.get('indexState') !== 'pending') {
+          stop();
+          resolve(snapshot.data() as ManualDocument);
+        }
+      }, reject);
+  });
+
+async function outcomeOf(workshop: Library, documentId: string) {
+  const document = await settled(workshop, documentId);
+  const revision = document.published?.number ?? 0;
+  return {
+    documentId,
+    document,
+    sourceId: sourceIdOf({ recordId: documentId, revision }),
+  };
+}
+
+/** Adds a manual for the workshop's model, open to everyone, without waiting for its indexing. */
+export async function submitManual(
+  workshop: Library,
+  content: Content,
+  fields: Partial<DocumentFields> = {},
+) {
+  const { documentId } = await workshop.admin.run(addDocument, {
+    title: 'Operating manual',
+    modelIds: [workshop.modelId],
+    audience: 'everyone',
+    fileKey: await uploadPdf(workshop, content),
+    ...fields,
+  });
+  return documentId;
+}
+
+/** Adds a manual and waits until the real trigger has indexed it. */
+export const giveManual = async (
+  workshop: Library,
+  content: Content,
+  fields?: Partial<DocumentFields>,
+) => outcomeOf(workshop, await submitManual(workshop, content, fields));
+
+export async function reviseManual(
+  workshop: Library,
+  documentId: string,
+  content: Content,
+) {
+  const fileKey = await uploadPdf(workshop, content);
+  await workshop.admin.run(replaceDocument, { documentId, fileKey });
+  return outcomeOf(workshop, documentId);
+}
