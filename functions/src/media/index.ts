@@ -60,7 +60,7 @@ const linkHandler = (fileAccess: Map<string, FileAccess>): Handler =>
         throw new Refusal('notFound');
       }
       if (holder && checkHolder) {
-        await checkHolder(context, holder.id);
+        await checkHolder(context, holder.id, key);
       }
       return {
         path: signedPath(context.server, 'read', key),

@@ -6,6 +6,7 @@ import type { Handler } from './handler';
 export type FileAccess = (
   context: Context,
   recordId: string,
+  key: string,
 ) => Promise<unknown>;
 
 /** What one folder of the server adds to the whole. */
