@@ -10,7 +10,12 @@ import { Refusal } from '@models/common/Refusal';
 import { atomically } from '@server/pipeline/atomically';
 import type { Attempt } from '@server/pipeline/context';
 import { handleForVisitor } from '@server/pipeline/handler';
-import { type Applicant, issueCode, redeemCode } from './signInCodes';
+import {
+  type Applicant,
+  issueCode,
+  redeemCode,
+  withdrawCode,
+} from './signInCodes';
 import { signInMail } from './signInMail';
 
 /**
@@ -60,10 +65,11 @@ export const signInHandlers = [
           signInMail(applicant.email, code, applicant.language),
           challengeId,
         )
-        .catch(error => {
+        .catch(async error => {
           logger.error('A sign-in code was not sent.', {
             cause: String(error),
           });
+          await withdrawCode(server, challengeId);
           throw new Refusal('mailUnavailable');
         });
       return { challengeId };

@@ -1,11 +1,16 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { FieldValue } from 'firebase-admin/firestore';
 import { SIGN_IN_CODE } from '@models/accounts/AccountOperations';
 import { defineCollection } from '@models/common/Collection';
 import type { Language } from '@models/common/Language';
 import { Refusal } from '@models/common/Refusal';
 import { DAY, HOUR, MINUTE } from '@models/common/Time';
 import { atomically } from '@server/pipeline/atomically';
-import { type RateLimit, tryToSpend } from '@server/pipeline/rateLimit';
+import {
+  type RateLimit,
+  rateWindowOf,
+  tryToSpend,
+} from '@server/pipeline/rateLimit';
 import type { Server } from '@server/server';
 import { isSigned, sign } from '@server/signature';
 
@@ -27,6 +32,8 @@ export const signInChallenges = defineCollection<Challenge>(
   'signInChallenges',
   { expires: true },
 );
+
+const VALID_FOR = SIGN_IN_CODE.minutes * MINUTE;
 
 export const CODE_LIMITS = {
   perMailboxHour: 6,
@@ -68,7 +75,7 @@ export function issueCode(
       SIGN_IN_CODE.digits,
       '0',
     );
-    const validUntil = now + SIGN_IN_CODE.minutes * MINUTE;
+    const validUntil = now + VALID_FOR;
     work.put(signInChallenges, {
       ...applicant,
       id,
@@ -78,6 +85,25 @@ export function issueCode(
       expireAt: new Date(validUntil),
     });
     return { challengeId: id, code };
+  });
+}
+
+/** Takes back a code that could not be mailed, so that retries during an outage lock nobody out. */
+export function withdrawCode(
+  server: Server,
+  challengeId: string,
+): Promise<void> {
+  return atomically(server.db, async work => {
+    const challenge = await work.get(signInChallenges, challengeId);
+    if (challenge) {
+      const issuedAt = challenge.validUntil - VALID_FOR;
+      work.remove(signInChallenges, challengeId);
+      for (const limit of mailboxLimits(server, challenge.email)) {
+        work.merge(...rateWindowOf(limit, issuedAt), {
+          count: FieldValue.increment(-1),
+        });
+      }
+    }
   });
 }
 

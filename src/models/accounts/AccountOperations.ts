@@ -7,7 +7,7 @@ import {
   defineSignInStep,
 } from '@models/common/Operation';
 import { inviteCodeSchema } from './Invite';
-import { ROLES } from './User';
+import { ownNameSchema, ROLES } from './User';
 
 export type AccountRefusal =
   | 'wrongSignInCode'
@@ -48,14 +48,14 @@ export const readServerTime = defineRequest({
 export const createOrganization = defineCommand({
   type: 'organization.create',
   roles: ['newcomer'],
-  payload: z.object({ name: nameSchema, displayName: nameSchema }),
+  payload: ownNameSchema.extend({ name: nameSchema }),
   result: z.object({ orgId: idSchema }),
 });
 
 export const acceptInvite = defineCommand({
   type: 'invite.accept',
   roles: ['newcomer'],
-  payload: z.object({ code: inviteCodeSchema, displayName: nameSchema }),
+  payload: ownNameSchema.extend({ code: inviteCodeSchema }),
   result: z.object({ orgId: idSchema }),
 });
 
@@ -67,7 +67,11 @@ export const createInvite = defineCommand({
     .refine(({ role, customerId }) => role !== 'customer' || customerId, {
       path: ['customerId'],
       message: 'required',
-    }),
+    })
+    .overwrite(({ role, customerId }) => ({
+      role,
+      customerId: role === 'customer' ? customerId : null,
+    })),
   result: z.object({ code: z.string(), expiresAt: z.number() }),
 });
 

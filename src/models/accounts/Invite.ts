@@ -27,3 +27,6 @@ export const inviteCodeSchema = z
 
 export const formatInviteCode = (code: string): string =>
   code.replace(/(.{4})(?=.)/g, '$1-');
+
+export const isOpen = ({ expiresAt }: Invite, now: number): boolean =>
+  now < expiresAt;

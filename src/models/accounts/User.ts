@@ -1,4 +1,6 @@
+import { z } from 'zod';
 import { defineCollection } from '@models/common/Collection';
+import { nameSchema } from '@models/common/Fields';
 
 export const ROLES = ['admin', 'agent', 'customer'] as const;
 export const STAFF_ROLES = ['admin', 'agent'] as const;
@@ -42,6 +44,8 @@ export interface Member<R extends CallerRole = Role | 'system'> {
 
 export const users = defineCollection<User>('users');
 export const profiles = defineCollection<Profile>('profiles');
+
+export const ownNameSchema = z.object({ displayName: nameSchema });
 
 export function memberOf({
   id,
