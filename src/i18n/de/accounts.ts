@@ -4,6 +4,9 @@ const strings: typeof english = {
   email: 'E-Mail-Adresse',
   yourName: 'Ihr Name',
   inviteCode: 'Einladungscode',
+  role: 'Rolle',
+  company: 'Firma',
+  languageName: 'Deutsch',
   signedInAs: 'Angemeldet als {{email}}',
   signIn: {
     title: 'Anmelden',
@@ -69,6 +72,41 @@ const strings: typeof english = {
     lost_other:
       '{{count}} nicht gesendete Einträge und Ihre Entwürfe werden endgültig gelöscht.',
     discard: 'Nicht Gesendetes verwerfen',
+  },
+  account: {
+    title: 'Konto',
+    language: 'Sprache',
+    changeName: 'Namen ändern',
+    nameHint: 'Andere sehen ihn an Ihren Tickets und Nachrichten.',
+    organization: 'Organisation',
+    version: 'Version',
+  },
+  invites: {
+    title: 'Einladungen',
+    new: 'Person einladen',
+    terms: 'Ein Code gilt {{days}} Tage für eine Person.',
+    powers: {
+      customer:
+        'Sieht nur Maschinen, Handbücher und Tickets der eigenen Firma.',
+      agent: 'Sieht alle Maschinen und bearbeitet alle Tickets.',
+      admin:
+        'Darf alles, auch Personen einladen und Servicebedingungen festlegen.',
+    },
+    create: 'Code erstellen',
+    open: 'Offene Einladungen',
+    none: 'Keine offenen Einladungen',
+    noneHint:
+      'Erstellen Sie oben einen Code und geben Sie ihn weiter. Er steht hier, bis er eingelöst ist.',
+    validUntil: 'Gültig bis {{time}}',
+    share: 'Einladung teilen',
+    copy: 'Einladung kopieren',
+    copied: 'Kopiert. Fügen Sie den Text in eine E-Mail oder einen Chat ein.',
+    message:
+      '{{organization}} lädt Sie zu Serialwright ein. Melden Sie sich mit Ihrer E-Mail-Adresse an und geben Sie dann diesen Einladungscode ein:\n\n{{code}}\n\nEr gilt einmal, bis {{time}}.',
+    revoke: 'Widerrufen',
+    revokeCode: '{{code}} widerrufen',
+    revokeTitle: 'Einladung widerrufen?',
+    revokeMessage: 'Mit {{code}} kann dann niemand mehr beitreten.',
   },
   refusals: {
     wrongSignInCode:

@@ -2,6 +2,9 @@ export default {
   email: 'E-mail address',
   yourName: 'Your name',
   inviteCode: 'Invite code',
+  role: 'Role',
+  company: 'Company',
+  languageName: 'English',
   signedInAs: 'Signed in as {{email}}',
   signIn: {
     title: 'Sign in',
@@ -64,6 +67,40 @@ export default {
     lost_other:
       '{{count}} unsent items and your drafts will be deleted for good.',
     discard: 'Discard what is unsent',
+  },
+  account: {
+    title: 'Account',
+    language: 'Language',
+    changeName: 'Change name',
+    nameHint: 'Others see it on your tickets and messages.',
+    organization: 'Organisation',
+    version: 'Version',
+  },
+  invites: {
+    title: 'Invitations',
+    new: 'Invite someone',
+    terms: 'A code admits one person within {{days}} days.',
+    powers: {
+      customer: 'Sees only their own company’s machines, manuals and tickets.',
+      agent: 'Sees all machines and works on all tickets.',
+      admin:
+        'Can do everything, including inviting people and setting service terms.',
+    },
+    create: 'Create invite code',
+    open: 'Open invitations',
+    none: 'No open invitations',
+    noneHint:
+      'Create a code above and pass it on. It is listed here until it is used.',
+    validUntil: 'Valid until {{time}}',
+    share: 'Share invitation',
+    copy: 'Copy invitation',
+    copied: 'Copied. Paste it into a mail or chat.',
+    message:
+      '{{organization}} invites you to Serialwright. Sign in with your e-mail address, then enter this invite code:\n\n{{code}}\n\nIt works once, until {{time}}.',
+    revoke: 'Revoke',
+    revokeCode: 'Revoke {{code}}',
+    revokeTitle: 'Revoke this invitation?',
+    revokeMessage: 'Nobody will be able to join with {{code}}.',
   },
   refusals: {
     wrongSignInCode:

@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { useServices } from '@context/ServicesContext';
+import { forgetOpeningLink } from '@services/accounts/openingLink';
 import { useStoreSelector } from '@store/hooks';
 import { useTask } from '@viewmodels/common/OperationViewModel';
+
+export { readOpeningLink } from '@services/accounts/openingLink';
 
 interface SignOut {
   isAsking: boolean;
@@ -20,9 +23,13 @@ export function useSignOut(): SignOut {
   const [isAsking, setIsAsking] = useState(false);
   const [discardsUnsent, setDiscardsUnsent] = useState(false);
   const unsentCount = useStoreSelector(state => state.outbox.unsent.length);
-  const { run, busy, error, clearError } = useTask(() =>
-    sessions.signOut({ discardUnsent: discardsUnsent && unsentCount > 0 }),
-  );
+  const { run, busy, error, clearError } = useTask(async () => {
+    await sessions.signOut({
+      discardUnsent: discardsUnsent && unsentCount > 0,
+    });
+    // The next user starts at Home.
+    forgetOpeningLink();
+  });
 
   return {
     isAsking,
