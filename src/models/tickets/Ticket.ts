@@ -30,7 +30,6 @@ export const RATING_SCORES = [1, 2, 3, 4, 5] as const;
 export interface Rating extends Activity {
   score: number;
   comment: string;
-  eventId: string;
 }
 
 /** What a ticket and a message have in common: something written, with its files. */
@@ -82,7 +81,7 @@ export interface Ticket extends Written, StoredStanding {
   links: TicketLink[];
   mergedInto: string | null;
   rating: Rating | null;
-  /** The opening, or the latest public message, resolution or reopening. */
+  /** The opening, or the latest public message, resolution, reopening or merge. */
   lastActivity: Activity;
 }
 
@@ -106,6 +105,13 @@ export const sideOf = (member: Pick<Member, 'role'>): Side =>
 
 export const ticketLabel = ({ number }: Pick<Ticket, 'number'>): string =>
   `#${number}`;
+
+/** Each resolution can be rated once. */
+export const awaitsRating = ({
+  resolvedAt,
+  rating,
+}: Pick<Ticket, 'resolvedAt' | 'rating'>): boolean =>
+  resolvedAt !== null && (rating === null || rating.at < resolvedAt);
 
 // Later than any instant, so the three groups never mix.
 const QUEUE_BAND = 1e14;

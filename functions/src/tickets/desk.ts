@@ -1,0 +1,84 @@
+import type { Operation, PayloadOf, ResultOf } from '@models/common/Operation';
+import { historyHeads } from '@models/history/HistoryEvent';
+import { tickets } from '@models/tickets/Ticket';
+import { ticketInternals } from '@models/tickets/TicketInternals';
+import type { TicketReference } from '@models/tickets/TicketOperations';
+import {
+  type Context,
+  loadInOrganization,
+  loadVisible,
+} from '@server/pipeline/context';
+import { handle, type Handler, type Read } from '@server/pipeline/handler';
+import { mailResolution } from './resolutionMail';
+import { raiseTicketAlerts } from './ticketAlerts';
+import { TicketCase } from './ticketCase';
+
+/** A command's context, with the tickets that it has taken up. */
+export interface Desk extends Context {
+  cases: TicketCase[];
+}
+
+interface Steps<O extends Operation> {
+  reads: (payload: PayloadOf<O>) => Read[];
+  apply: (desk: Desk, payload: PayloadOf<O>) => Promise<ResultOf<O>>;
+}
+
+/** Like `handle`, and then tells people what has happened to the tickets. */
+export const handleAtDesk = <O extends Operation>(
+  operation: O,
+  { reads, apply }: Steps<O>,
+): Handler<O> =>
+  handle(operation, {
+    reads,
+    async apply(context, payload) {
+      const desk: Desk = { ...context, cases: [] };
+      const result = await apply(desk, payload);
+      await Promise.all(
+        desk.cases.flatMap(ticketCase => [
+          raiseTicketAlerts(context, ticketCase),
+          mailResolution(context, ticketCase),
+        ]),
+      );
+      return result;
+    },
+  });
+
+export const ticketReads = ({
+  ticketId,
+  machineId,
+}: TicketReference): Read[] => [
+  [tickets, ticketId],
+  [ticketInternals, ticketId],
+  ...(machineId ? [[historyHeads, machineId] as const] : []),
+];
+
+/** For what only staff may know: catching up would show the customer when it happened. */
+export async function loadQuietly(
+  desk: Desk,
+  ticketId: string,
+): Promise<TicketCase> {
+  const { work } = desk;
+  const [ticket, internals] = await Promise.all([
+    loadVisible(desk, tickets, ticketId),
+    loadInOrganization(desk, ticketInternals, ticketId),
+  ]);
+  // A head guards the ticket only if it was read no later than the ticket.
+  if (!work.current(historyHeads, ticket.machineId)) {
+    work.guard(tickets, ticket);
+    work.guard(ticketInternals, internals);
+    await work.get(historyHeads, ticket.machineId);
+  }
+  const ticketCase = new TicketCase(desk, ticket, internals);
+  desk.cases.push(ticketCase);
+  return ticketCase;
+}
+
+/** The ticket as it stands now, however late the sweep is. */
+export async function loadCase(
+  desk: Desk,
+  ticketId: string,
+): Promise<TicketCase> {
+  const ticketCase = await loadQuietly(desk, ticketId);
+  ticketCase.catchUp();
+  return ticketCase;
+}

@@ -1,0 +1,152 @@
+import { isStaff } from '@models/accounts/Access';
+import { users } from '@models/accounts/User';
+import type { PayloadOf } from '@models/common/Operation';
+import { Refusal } from '@models/common/Refusal';
+import { sideOf } from '@models/tickets/Ticket';
+import {
+  type TicketMessage,
+  ticketMessages,
+} from '@models/tickets/TicketMessage';
+import { sendMessage } from '@models/tickets/TicketOperations';
+import type { ReplyStatus } from '@models/tickets/TicketStatus';
+import {
+  type Desk,
+  handleAtDesk,
+  loadCase,
+  loadQuietly,
+  ticketReads,
+} from './desk';
+import { linkedId } from './links';
+import { openFollowUp } from './opening';
+import { indexMessage } from './search/wordIndex';
+import type { TicketCase } from './ticketCase';
+import { receive, uploadReads, withoutEmpty } from './writing';
+
+type Draft = PayloadOf<typeof sendMessage>;
+
+const UNDETERMINED_LANGUAGE = 'und';
+
+async function addMessage(
+  desk: Desk,
+  ticketCase: TicketCase,
+  draft: Draft,
+): Promise<void> {
+  const { work, caller, channel } = desk;
+  const { messageId, audience, body, citations } = draft;
+  const { ticket } = ticketCase;
+  const side = sideOf(caller);
+  const isNote = audience === 'staff';
+  const activity = ticketCase.nextActivity();
+  const { written, fileTexts } = await receive(
+    desk,
+    ticketMessages,
+    messageId,
+    draft,
+  );
+  const cited = citations.map(({ title, page }) => `${title} (${page})`);
+  const event = ticketCase.record(isNote ? 'message.noted' : 'message.sent', {
+    audience,
+    facts: { messageId, side, writtenAt: written.writtenAt },
+    texts: withoutEmpty({ body, citations: cited.join('\n'), ...fileTexts }),
+  });
+  const message: TicketMessage = {
+    ...written,
+    id: messageId,
+    orgId: ticket.orgId,
+    customerId: ticket.customerId,
+    audience,
+    machineId: ticket.machineId,
+    ticketId: ticket.id,
+    authorId: caller.id,
+    authorSide: side,
+    channel,
+    body,
+    lang: work.current(users, caller.id)?.language ?? UNDETERMINED_LANGUAGE,
+    citations,
+    redactedAt: null,
+    eventId: event.id,
+    createdAt: activity.at,
+  };
+  work.put(ticketMessages, message);
+  indexMessage(desk, ticket, message);
+  if (isNote) {
+    ticketCase.updateInternals({ lastNote: activity });
+  } else {
+    ticketCase.update({ lastActivity: activity });
+  }
+}
+
+async function addNote(desk: Desk, draft: Draft): Promise<TicketCase> {
+  let ticketCase = await loadQuietly(desk, draft.ticketId);
+  while (ticketCase.ticket.mergedInto) {
+    ticketCase = await loadQuietly(desk, ticketCase.ticket.mergedInto);
+  }
+  await addMessage(desk, ticketCase, draft);
+  return ticketCase;
+}
+
+/** Where a ticket's conversation goes on. Each step leads to a ticket that closed later, so there is no loop. */
+async function continuationOf(
+  desk: Desk,
+  ticketId: string,
+): Promise<TicketCase> {
+  const ticketCase = await loadCase(desk, ticketId);
+  const { ticket } = ticketCase;
+  const nextId = ticket.mergedInto ?? linkedId(ticket, 'followUp');
+  if (nextId) {
+    return continuationOf(desk, nextId);
+  }
+  return ticket.status === 'closed' && !isStaff(desk.caller)
+    ? openFollowUp(desk, ticketCase)
+    : ticketCase;
+}
+
+/** A queued reply may arrive after the ticket has moved on. Its text counts all the same. */
+function setStatusIfLegal(ticketCase: TicketCase, status: ReplyStatus): void {
+  const kind = status === 'resolved' ? 'resolve' : 'wait';
+  const result = ticketCase.tryMove({ kind });
+  if (result.ok) {
+    ticketCase.advance(result);
+  }
+}
+
+async function addReply(desk: Desk, draft: Draft): Promise<TicketCase> {
+  const { caller } = desk;
+  const ticketCase = await continuationOf(desk, draft.ticketId);
+  const progress = ticketCase.plan({ kind: `${sideOf(caller)}Reply` });
+  await addMessage(desk, ticketCase, draft);
+  ticketCase.advance(progress);
+  if (draft.status) {
+    setStatusIfLegal(ticketCase, draft.status);
+  }
+  const { participantIds } = ticketCase.internals;
+  if (!isStaff(caller) && !participantIds.includes(caller.id)) {
+    ticketCase.updateInternals({
+      participantIds: [...participantIds, caller.id],
+    });
+  }
+  return ticketCase;
+}
+
+const isForStaffToSend = ({ audience, status, citations }: Draft): boolean =>
+  audience === 'staff' || status !== null || citations.length > 0;
+
+export const messageHandler = handleAtDesk(sendMessage, {
+  reads: draft => [
+    [ticketMessages, draft.messageId],
+    ...ticketReads(draft),
+    ...uploadReads(draft),
+  ],
+  async apply(desk, draft) {
+    if (isForStaffToSend(draft) && !isStaff(desk.caller)) {
+      throw new Refusal('forbidden');
+    }
+    const add = draft.audience === 'staff' ? addNote : addReply;
+    const { ticket } = await add(desk, draft);
+    return {
+      ticketId: ticket.id,
+      number: ticket.number,
+      statusSkipped: draft.status !== null && draft.status !== ticket.status,
+    };
+  },
+});

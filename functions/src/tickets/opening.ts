@@ -1,0 +1,193 @@
+import { randomUUID } from 'node:crypto';
+import { isStaff } from '@models/accounts/Access';
+import { profiles, STAFF_ROLES } from '@models/accounts/User';
+import { defineCollection } from '@models/common/Collection';
+import type { PayloadOf } from '@models/common/Operation';
+import { Refusal } from '@models/common/Refusal';
+import { eventId, type HistoryEvent } from '@models/history/HistoryEvent';
+import type { Machine } from '@models/machines/Machine';
+import { foldTicket } from '@models/sla/TicketClocks';
+import { storedStanding, type Ticket, tickets } from '@models/tickets/Ticket';
+import type { TicketInternals } from '@models/tickets/TicketInternals';
+import { openTicket } from '@models/tickets/TicketOperations';
+import { idsWithRole, raiseAlert } from '@server/alerts/raiseAlert';
+import { newLog } from '@server/history/machineLog';
+import { machineReads } from '@server/machines/loadMachine';
+import type { Context } from '@server/pipeline/context';
+import { type Desk, handleAtDesk } from './desk';
+import { addLink, factsAbout } from './links';
+import { indexTags, indexTicket } from './search/wordIndex';
+import { loadMachineInService, termsFor } from './terms';
+import { TicketCase } from './ticketCase';
+import { receive, uploadReads, withoutEmpty } from './writing';
+
+type Opening = PayloadOf<typeof openTicket>;
+
+/** The last number given out. Its id is the organisation's. */
+export const ticketCounters = defineCollection<{ id: string; last: number }>(
+  'ticketCounters',
+  { unindexed: ['last'] },
+);
+
+async function takeNumber({ work, caller }: Context): Promise<number> {
+  const last = ((await work.get(ticketCounters, caller.orgId))?.last ?? 0) + 1;
+  work.put(ticketCounters, { id: caller.orgId, last });
+  return last;
+}
+
+async function requesterFor(
+  { work, caller }: Context,
+  { customerId }: Machine,
+  requesterId: string | null,
+): Promise<Ticket['requester']> {
+  if (!isStaff(caller)) {
+    return { type: 'user', id: caller.id };
+  }
+  if (!requesterId) {
+    return null;
+  }
+  const profile = await work.get(profiles, requesterId);
+  if (!customerId || profile?.customerId !== customerId || !profile.active) {
+    throw new Refusal('notARequester');
+  }
+  return { type: 'user', id: requesterId };
+}
+
+async function draftTicket(
+  context: Context,
+  opening: Opening,
+): Promise<{ ticket: Ticket; fileTexts: Record<string, string> }> {
+  const { ticketId: id, machineId, priority } = opening;
+  const { caller, now: createdAt } = context;
+  const machine = await loadMachineInService(context, machineId);
+  const [{ written, fileTexts }, terms, number, requester] = await Promise.all([
+    receive(context, tickets, id, opening),
+    termsFor(context, machine),
+    takeNumber(context),
+    requesterFor(context, machine, opening.requesterId),
+  ]);
+  const course = { createdAt, priority, terms, steps: [] };
+  const ticket: Ticket = {
+    ...written,
+    ...storedStanding(foldTicket(course, createdAt)),
+    id,
+    orgId: caller.orgId,
+    customerId: machine.customerId,
+    number,
+    machineId,
+    modelId: machine.modelId,
+    serial: machine.serial,
+    openedBy: caller.id,
+    requester,
+    assigneeId: null,
+    title: opening.title,
+    description: opening.description,
+    redactedTexts: opening.title ? [] : ['title'],
+    channel: opening.channel,
+    chatTurnId: opening.chatTurnId,
+    course,
+    recordedCrossings: [],
+    links: [],
+    mergedInto: null,
+    rating: null,
+    lastActivity: { at: createdAt, by: caller.id },
+    eventId: eventId(machineId, newLog(context, machineId).head().seq + 1),
+    createdAt,
+  };
+  return { ticket, fileTexts };
+}
+
+const newInternals = ({ id, orgId, requester }: Ticket): TicketInternals => ({
+  id,
+  orgId,
+  tags: [],
+  followerIds: [],
+  participantIds: requester?.type === 'user' ? [requester.id] : [],
+  lastNote: null,
+});
+
+const openingFacts = (ticket: Ticket): HistoryEvent['facts'] => ({
+  priority: ticket.priority,
+  requesterId: ticket.requester?.id ?? null,
+  writtenAt: ticket.writtenAt,
+  responseDueAt: ticket.responseDueAt,
+  resolveDueAt: ticket.resolveDueAt,
+  policyId: ticket.course.terms.policyId,
+  planId: ticket.course.terms.planId,
+  chatTurnId: ticket.chatTurnId,
+});
+
+/** The one way a ticket comes to be, whatever its channel. */
+export async function openCase(
+  desk: Desk,
+  opening: Opening,
+  origin?: Ticket,
+): Promise<TicketCase> {
+  const [{ ticket, fileTexts }, staffIds] = await Promise.all([
+    draftTicket(desk, opening),
+    idsWithRole(desk, STAFF_ROLES),
+  ]);
+  const { title, description, channel } = ticket;
+  const internals = newInternals(ticket);
+  const opened = new TicketCase({ ...desk, channel }, ticket, internals);
+  opened.update(ticket);
+  opened.updateInternals(internals);
+  const event = opened.record('ticket.opened', {
+    facts: { ...openingFacts(ticket), ...(origin && factsAbout(origin)) },
+    texts: withoutEmpty({ title, description, ...fileTexts }),
+  });
+  raiseAlert(desk, event, [...staffIds, ...internals.participantIds]);
+  indexTicket(desk, ticket);
+  desk.cases.push(opened);
+  return opened;
+}
+
+/** For a customer's reply to a closed ticket. The reply becomes its first message. */
+export async function openFollowUp(
+  desk: Desk,
+  origin: TicketCase,
+): Promise<TicketCase> {
+  const { machineId, title, priority, channel } = origin.ticket;
+  const followUp = await openCase(
+    desk,
+    {
+      ticketId: randomUUID(),
+      machineId,
+      title,
+      description: '',
+      priority,
+      channel: desk.channel === 'system' ? channel : desk.channel,
+      requesterId: null,
+      chatTurnId: null,
+      attachmentKeys: [],
+      writtenAt: null,
+    },
+    origin.ticket,
+  );
+  const { tags, followerIds } = origin.internals;
+  followUp.updateInternals({ tags, followerIds });
+  indexTags(desk, followUp.ticket, tags);
+  addLink(followUp, 'origin', origin.ticket);
+  addLink(origin, 'followUp', followUp.ticket);
+  origin.record('ticket.followedUp', { facts: factsAbout(followUp.ticket) });
+  return followUp;
+}
+
+export const openingHandler = handleAtDesk(openTicket, {
+  reads: opening => [
+    [tickets, opening.ticketId],
+    ...machineReads(opening),
+    ...uploadReads(opening),
+  ],
+  async apply(desk, opening) {
+    const { caller, channel } = desk;
+    const isFirstHand =
+      opening.channel === channel &&
+      (opening.requesterId ?? caller.id) === caller.id;
+    if (!isStaff(caller) && !isFirstHand) {
+      throw new Refusal('forbidden');
+    }
+    const { ticket } = await openCase(desk, opening);
+    return { ticketId: ticket.id, number: ticket.number };
+  },
+});

@@ -1,0 +1,82 @@
+import { maySee } from '@models/accounts/Access';
+import { memberOf, users } from '@models/accounts/User';
+import { type Language, supportedLanguage } from '@models/common/Language';
+import { DAY } from '@models/common/Time';
+import type { HistoryHead } from '@models/history/HistoryEvent';
+import { REOPEN_WINDOW_MS } from '@models/sla/TicketReplay';
+import { ticketLabel } from '@models/tickets/Ticket';
+import { addEffect } from '@server/effects/effect';
+import { newLog } from '@server/history/machineLog';
+import type { Mail } from '@server/mail/mailer';
+import { type Context, loadOrganization } from '@server/pipeline/context';
+import type { TicketCase } from './ticketCase';
+
+/** None of the ticket's own words: a redaction could not reach them in a mail. */
+interface Resolution {
+  maker: string;
+  label: string;
+  serial: string;
+  link: string;
+  head: HistoryHead;
+}
+
+const DAYS = REOPEN_WINDOW_MS / DAY;
+
+const WORDING: Record<Language, (about: Resolution) => Omit<Mail, 'to'>> = {
+  en: ({ maker, label, serial, link, head }) => ({
+    subject: `Ticket ${label} for ${serial} is resolved`,
+    text: `${maker} has resolved your ticket ${label} for the machine ${serial}.
+
+Confirm the resolution, or reopen the ticket within ${DAYS} days:
+${link}
+
+Keep this mail. With these two values you can prove later that the machine's history up to now is unchanged.
+
+Entry: ${head.seq}
+Hash: ${head.hash}
+`,
+  }),
+  de: ({ maker, label, serial, link, head }) => ({
+    subject: `Ticket ${label} zu ${serial} ist gelöst`,
+    text: `${maker} hat Ihr Ticket ${label} zur Maschine ${serial} gelöst.
+
+Bestätigen Sie die Lösung oder öffnen Sie das Ticket innerhalb von ${DAYS} Tagen wieder:
+${link}
+
+Bewahren Sie diese E-Mail auf. Mit diesen beiden Werten können Sie später nachweisen, dass der bisherige Verlauf der Maschine unverändert ist.
+
+Eintrag: ${head.seq}
+Hash: ${head.hash}
+`,
+  }),
+};
+
+/** Mails the requester, if this command has resolved the ticket. */
+export async function mailResolution(
+  context: Context,
+  { ticket, events }: TicketCase,
+): Promise<void> {
+  const wasResolved = events.some(
+    ({ changes }) => changes.status?.to === 'resolved',
+  );
+  if (!wasResolved || ticket.requester?.type !== 'user') {
+    return;
+  }
+  const [user, organization] = await Promise.all([
+    context.work.get(users, ticket.requester.id),
+    loadOrganization(context),
+  ]);
+  const member = user && memberOf(user);
+  if (!member || !maySee(member, ticket)) {
+    return;
+  }
+  const appUrl = context.server.settings.APP_URL.replace(/\/$/, '');
+  const wording = WORDING[supportedLanguage(user.language)]({
+    maker: organization.name,
+    label: ticketLabel(ticket),
+    serial: ticket.serial,
+    link: `${appUrl}/tickets/${ticket.id}`,
+    head: newLog(context, ticket.machineId).head(),
+  });
+  addEffect(context, { kind: 'mail', mail: { to: user.email, ...wording } });
+}
