@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createOrganization } from '@models/accounts/AccountOperations';
 import { MODULES, organizations } from '@models/accounts/Organization';
+import { firstPolicy } from '@models/plans/FirstPolicy';
 import { slaPolicies } from '@models/plans/Subscription';
-import { DEFAULT_SLA_RULES } from '@models/sla/SlaPolicy';
 import { handleForNewcomer } from '@server/pipeline/handler';
 import { saveUser } from './saveUser';
 
@@ -19,7 +19,7 @@ export const organizationHandlers = [
         slaPolicyId: orgId,
         createdAt: now,
       });
-      work.put(slaPolicies, { id: orgId, orgId, rules: DEFAULT_SLA_RULES });
+      work.put(slaPolicies, firstPolicy(orgId));
       saveUser(work, { ...user, displayName, orgId, role: 'admin' });
       return { orgId };
     },

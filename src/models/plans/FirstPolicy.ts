@@ -1,3 +1,4 @@
+import { DEFAULT_LANGUAGE } from '@models/common/Language';
 import { DEFAULT_SLA_RULES } from '@models/sla/SlaPolicy';
 import type { SlaPolicy } from './Subscription';
 
@@ -6,4 +7,8 @@ export const firstPolicy = (orgId: string): SlaPolicy => ({
   id: orgId,
   orgId,
   rules: DEFAULT_SLA_RULES,
+  revision: orgId,
+  workedHolidays: [],
+  holidayLanguage: DEFAULT_LANGUAGE,
+  topUpAt: null,
 });

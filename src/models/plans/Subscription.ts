@@ -1,12 +1,26 @@
 import type { Module } from '@models/accounts/Organization';
 import { defineCollection } from '@models/common/Collection';
+import type { Language } from '@models/common/Language';
+import type { Named } from '@models/machines/Named';
 import type { SlaRules } from '@models/sla/SlaPolicy';
 
+/** The modules that a plan can cover. */
+export const PLAN_MODULES = [
+  'manuals',
+  'knowledge',
+] as const satisfies readonly Module[];
+export type PlanModule = (typeof PLAN_MODULES)[number];
+
+export const planModulesIn = (modules: readonly Module[]): PlanModule[] =>
+  PLAN_MODULES.filter(module => modules.includes(module));
+
+export interface Revised {
+  /** New with each edit. An edit names the one it began from, so that none is overwritten unseen. */
+  revision: string;
+}
+
 /** A service plan that admins assign to machines. */
-export interface Subscription {
-  id: string;
-  orgId: string;
-  name: string;
+export interface Subscription extends Named, Revised {
   coveredModules: Module[];
   /** Null where the plan keeps the organisation's policy. */
   slaPolicyId: string | null;
@@ -14,16 +28,24 @@ export interface Subscription {
   monthlyFee: string;
   /** ISO 4217. */
   currency: string;
+  /** Only ever rises. It makes each assignment a change that a racing deletion conflicts with. */
+  timesAssigned: number;
 }
 
 /**
  * A policy has the id of the organisation or plan that owns it, so a new ticket
  * finds its terms without first reading either.
  */
-export interface SlaPolicy {
+export interface SlaPolicy extends Revised {
   id: string;
   orgId: string;
   rules: SlaRules;
+  /** Keys of the country's holidays on which the service works, in every year. */
+  workedHolidays: string[];
+  /** The language in which the country's holidays are named. */
+  holidayLanguage: Language;
+  /** When the country's holidays are next extended by a year. */
+  topUpAt: number | null;
 }
 
 export const subscriptions = defineCollection<Subscription>('subscriptions');

@@ -1,5 +1,6 @@
 import {
   type BusinessCalendar,
+  type OpenSpan,
   type Weekday,
   WEEKDAYS,
 } from '@models/sla/BusinessCalendar';
@@ -10,14 +11,17 @@ export interface DayRun {
   hours: string;
 }
 
+export const spansText = (spans: readonly OpenSpan[]): string =>
+  spans
+    .map(({ from, to }) => `${from}–${to}`)
+    .sort()
+    .join(', ');
+
 /** The open days, with neighbours that have the same hours joined, as on a shop door. */
 export function weekOutline(week: BusinessCalendar['week']): DayRun[] {
   const runs: DayRun[] = [];
   for (const day of WEEKDAYS) {
-    const hours = week[day]
-      .map(({ from, to }) => `${from}–${to}`)
-      .sort()
-      .join(', ');
+    const hours = spansText(week[day]);
     const run = runs[runs.length - 1];
     if (run?.hours === hours) {
       run.last = day;
