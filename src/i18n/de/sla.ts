@@ -226,7 +226,7 @@ const strings: typeof english = {
       'Das lässt sich nicht rückgängig machen. Tickets und Verlauf behalten Namen und Bedingungen des Plans.',
   },
   free: {
-    title: 'Kostenlos für alle Kunden',
+    title: 'Kostenlose Module',
     yes: 'Für alle Kunden kostenlos',
     sold: 'Nur mit einem passenden Plan',
     unsold:

@@ -222,7 +222,7 @@ export default {
       'This cannot be undone. Tickets and history keep the plan’s name and terms.',
   },
   free: {
-    title: 'Free for every customer',
+    title: 'Free modules',
     yes: 'Free for every customer',
     sold: 'Only with a plan that covers it',
     unsold: 'Not free and in no plan, so no customer has it',

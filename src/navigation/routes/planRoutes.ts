@@ -1,4 +1,8 @@
 import type { RouteTable } from '@navigation/Route';
+import PlanFormScreen from '@views/plans/PlanFormScreen';
+import PlanScreen from '@views/plans/PlanScreen';
+import PlansScreen from '@views/plans/PlansScreen';
+import PolicyScreen from '@views/plans/PolicyScreen';
 
 export type PlanParams = {
   Policy: { planId?: string } | undefined;
@@ -7,4 +11,11 @@ export type PlanParams = {
   PlanForm: { planId?: string } | undefined;
 };
 
-export const planRoutes: RouteTable<PlanParams> = {};
+const roles = ['admin'] as const;
+
+export const planRoutes: RouteTable<PlanParams> = {
+  Policy: { screen: PolicyScreen, path: 'terms/:planId?', roles },
+  Plans: { screen: PlansScreen, path: 'plans', roles },
+  Plan: { screen: PlanScreen, path: 'plans/:planId', roles },
+  PlanForm: { screen: PlanFormScreen, path: 'edit-plan/:planId?', roles },
+};

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { setModuleFree } from '@models/plans/PlanOperations';
+import { plansByName } from '@models/plans/PlanQueries';
+import {
+  type PlanModule,
+  planModulesIn,
+  type Subscription,
+} from '@models/plans/Subscription';
+import { useNavigator } from '@navigation/hooks';
+import { type LiveList, useList } from '@viewmodels/common/LiveViewModel';
+import { useOperation } from '@viewmodels/common/OperationViewModel';
+import {
+  useMember,
+  useOrganization,
+} from '@viewmodels/common/SessionViewModel';
+
+interface Plans {
+  plans: LiveList<Subscription>;
+  open(planId: string): void;
+  add(): void;
+  editStandardTerms(): void;
+  back(): void;
+}
+
+export function usePlans(): Plans {
+  const navigator = useNavigator();
+  return {
+    plans: useList(plansByName({ orgId: useMember().orgId })),
+    open: planId => navigator.navigate('Plan', { planId }),
+    add: () => navigator.navigate('PlanForm'),
+    editStandardTerms: () => navigator.navigate('Policy'),
+    back: navigator.goBack,
+  };
+}
+
+interface FreeSet {
+  modules: { module: PlanModule; state: 'yes' | 'sold' | 'unsold' }[];
+  setFree(module: PlanModule, free: boolean): void;
+  /** Customers lose a module at once, so that is asked about first. */
+  withdrawing: PlanModule | null;
+  withdraw(module: PlanModule): void;
+  cancel(): void;
+  busy: boolean;
+  error: string | undefined;
+}
+
+export function useFreeSet(): FreeSet {
+  const organization = useOrganization();
+  const { run, busy, error, clearError } = useOperation(setModuleFree);
+  const [withdrawing, setWithdrawing] = useState<PlanModule | null>(null);
+  const cancel = (): void => {
+    setWithdrawing(null);
+    clearError();
+  };
+  return {
+    modules: planModulesIn(organization?.enabledModules ?? []).map(module => {
+      const paid = organization?.plansByModule[module] ? 'sold' : 'unsold';
+      return {
+        module,
+        state: organization?.freeModules.includes(module) ? 'yes' : paid,
+      };
+    }),
+    setFree: (module, free) =>
+      free ? run({ module, free }) : setWithdrawing(module),
+    withdrawing,
+    withdraw: async module =>
+      (await run({ module, free: false })).ok && cancel(),
+    cancel,
+    busy,
+    error,
+  };
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import type { InputOf, Operation, ResultOf } from '@models/common/Operation';
+import type { Revised } from '@models/plans/Subscription';
+import {
+  type Outcome,
+  useOperation,
+} from '@viewmodels/common/OperationViewModel';
+
+export interface RivalEdit {
+  takeTheirs(): void;
+  keepMine(): void;
+}
+
+interface RevisedSave<O extends Operation> {
+  /** The revision that the user has seen. */
+  revision: string | null;
+  /** Set once someone else has saved another. */
+  rival: RivalEdit | null;
+  run(payload: InputOf<O>): Promise<Outcome<ResultOf<O>>>;
+  busy: boolean;
+  isSaved: boolean;
+  error: string | undefined;
+}
+
+/** Saves an edit of `latest`, which keeps following the server meanwhile. */
+export function useRevisedSave<O extends Operation>(
+  operation: O,
+  latest: Revised | null,
+  startOver: () => void,
+): RevisedSave<O> {
+  const { run, busy, error, clearError } = useOperation(operation);
+  const newest = latest?.revision ?? null;
+  const [revision, setRevision] = useState(newest);
+  const [isSaved, setSaved] = useState(false);
+  const keepMine = (): void => {
+    setRevision(newest);
+    clearError();
+  };
+  const takeTheirs = (): void => {
+    keepMine();
+    startOver();
+  };
+  // The user's own save can arrive through the listener before its answer does.
+  const hasRival = revision !== newest && !busy && !isSaved;
+  return {
+    revision,
+    rival: hasRival ? { keepMine, takeTheirs } : null,
+    async run(payload) {
+      const outcome = await run(payload);
+      setSaved(outcome.ok);
+      return outcome;
+    },
+    busy,
+    isSaved,
+    error,
+  };
+}
