@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUserSession } from '@context/ServicesContext';
+import { refusalText } from '@i18n/messages';
+import type { QueuedFile } from '@models/common/OutboxEntry';
+import { Refusal } from '@models/common/Refusal';
+import type { LocalFile } from '@models/media/LocalFile';
+import { checkFileSize } from '@models/media/StoredFile';
+import { TICKET_LIMITS } from '@models/tickets/TicketLimits';
+import { CameraAccessError } from '@services/device/errors';
+import { filePicker } from '@services/device/filePicker';
+import { mediaPicker } from '@services/device/mediaPicker';
+import { systemSettings } from '@services/device/systemSettings';
+import { newId } from '@services/server/api';
+
+const PICKERS = {
+  photo: () => mediaPicker.takePhoto(),
+  video: () => mediaPicker.recordVideo(),
+  library: () => mediaPicker.pickPhotosAndVideos(),
+  files: () => filePicker.pickFiles({ pdfOnly: false, multiple: true }),
+};
+export type AttachmentSource = keyof typeof PICKERS;
+
+export interface AttachmentPicker {
+  files: readonly QueuedFile[];
+  add(source: AttachmentSource): void;
+  remove(file: QueuedFile): void;
+  /** Picked files are being copied, so sending now would leave them out. */
+  busy: boolean;
+  isFull: boolean;
+  /** What was not added, and why. */
+  problem: string | null;
+  /** Set when the camera was denied and the system's settings can allow it. */
+  openSettings: (() => void) | null;
+}
+
+interface Problem {
+  text: string;
+  isDenied?: boolean;
+}
+
+/** Picks files into a draft. They are copied to disk at once, and belong to the outbox once sent. */
+export function useAttachmentPicker(
+  files: readonly QueuedFile[],
+  update: (change: (current: readonly QueuedFile[]) => QueuedFile[]) => void,
+): AttachmentPicker {
+  const { t, i18n } = useTranslation('media');
+  const { unsent } = useUserSession();
+  const [busy, setBusy] = useState(false);
+  const [problems, setProblems] = useState<Problem[]>([]);
+  const room = TICKET_LIMITS.files - files.length;
+
+  function describe(error: unknown): Problem {
+    if (error instanceof CameraAccessError) {
+      const { reason } = error;
+      return { text: t(`camera.${reason}`), isDenied: reason === 'denied' };
+    }
+    return {
+      text:
+        error instanceof Refusal
+          ? refusalText(i18n, error.reason)
+          : t('notAdded'),
+    };
+  }
+  const report = (error: unknown): void =>
+    setProblems(earlier => [...earlier, describe(error)]);
+
+  async function keep(file: LocalFile): Promise<void> {
+    checkFileSize(file);
+    const kept = await unsent.keepFile({ ...file, key: newId() });
+    update(current => [...current, kept]);
+  }
+
+  async function keepAll(picked: LocalFile[]): Promise<void> {
+    if (picked.length > room) {
+      setProblems([{ text: t('tooMany', { limit: TICKET_LIMITS.files }) }]);
+    }
+    setBusy(true);
+    for (const file of picked.slice(0, room)) {
+      await keep(file).catch(report);
+    }
+    setBusy(false);
+  }
+
+  return {
+    files,
+    add(source) {
+      setProblems([]);
+      PICKERS[source]().then(keepAll, report);
+    },
+    remove(file) {
+      setProblems([]);
+      update(current => current.filter(({ key }) => key !== file.key));
+      unsent.dropFiles([file]).catch(() => undefined);
+    },
+    busy,
+    isFull: room <= 0,
+    problem: [...new Set(problems.map(({ text }) => text))].join('\n') || null,
+    openSettings: problems.some(({ isDenied }) => isDenied)
+      ? systemSettings.open
+      : null,
+  };
+}
