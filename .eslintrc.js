@@ -87,7 +87,7 @@ module.exports = {
     'dist/',
     'functions/lib/',
     'generated/',
-    'screens/',
+    '/screens/',
     'test-results/',
   ],
   rules: {

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { palette } from '@ui';
+import { readOpeningLink } from '@viewmodels/accounts/SignOutViewModel';
 import {
   useMember,
   useOrganization,
@@ -19,6 +20,7 @@ const ROUTES = Object.entries(routes) as [keyof RouteParams, Route][];
 
 const LINKING: LinkingOptions<RouteParams> = {
   prefixes: ['serialwright://'],
+  getInitialURL: readOpeningLink,
   config: {
     initialRouteName: 'Home',
     screens: Object.fromEntries(ROUTES.map(([name, { path }]) => [name, path])),
