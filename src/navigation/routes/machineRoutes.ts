@@ -1,5 +1,6 @@
 import type { RouteTable } from '@navigation/Route';
 import MachineFormScreen from '@views/machines/MachineFormScreen';
+import MachineScreen from '@views/machines/MachineScreen';
 import MachinesScreen from '@views/machines/MachinesScreen';
 import ScannerScreen from '@views/machines/ScannerScreen';
 
@@ -12,6 +13,7 @@ export type MachineParams = {
 
 export const machineRoutes: RouteTable<MachineParams> = {
   Machines: { screen: MachinesScreen, path: 'machines' },
+  Machine: { screen: MachineScreen, path: 'machines/:machineId' },
   Scanner: { screen: ScannerScreen, path: 'scan', slidesUp: true },
   MachineForm: { screen: MachineFormScreen, path: 'machine-form' },
 };

@@ -38,6 +38,7 @@ export default function ScannerScreen(): ReactElement {
       <StatusBar barStyle="light-content" />
       <Viewfinder scanner={scanner} camera={camera} onCamera={setCamera} />
       <ScrollView
+        testID="serial-entry"
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         style={styles.panel}

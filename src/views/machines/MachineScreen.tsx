@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import AbsentRecord from '@components/common/AbsentRecord';
+import ConnectionBanner from '@components/common/ConnectionBanner';
+import ActionPair from '@components/machines/ActionPair';
+import MachinePlate from '@components/machines/MachinePlate';
+import MachineStanding from '@components/machines/MachineStanding';
+import type { Machine } from '@models/machines/Machine';
+import { DetailFrame, type FrameProps, glyphs, IconButton } from '@ui';
+import {
+  useMachine,
+  useMachineActions,
+} from '@viewmodels/machines/MachineViewModel';
+
+export default function MachineScreen(): ReactElement {
+  const { t } = useTranslation('machines');
+  const { record, goBack, ...absence } = useMachine();
+  const frame = {
+    title: t('detail.title'),
+    onBack: goBack,
+    banner: <ConnectionBanner />,
+  };
+  return record ? (
+    <MachinePage {...frame} machine={record} />
+  ) : (
+    <DetailFrame {...frame}>
+      <AbsentRecord {...absence} />
+    </DetailFrame>
+  );
+}
+
+function MachinePage({
+  machine,
+  ...frame
+}: FrameProps & { machine: Machine }): ReactElement {
+  const { t } = useTranslation('machines');
+  const { ask, newTicket, edit, invite } = useMachineActions(machine);
+  return (
+    <DetailFrame
+      {...frame}
+      summary={<MachinePlate machine={machine} />}
+      actions={
+        <>
+          {invite && (
+            <IconButton
+              variant="onHeader"
+              icon="account-plus-outline"
+              label={t('detail.invite')}
+              onPress={invite}
+            />
+          )}
+          {edit && (
+            <IconButton
+              variant="onHeader"
+              icon={glyphs.edit}
+              label={t('edit')}
+              onPress={edit}
+            />
+          )}
+        </>
+      }
+      footer={
+        newTicket && (
+          <ActionPair
+            second={
+              ask && { label: t('detail.ask'), icon: glyphs.chat, onPress: ask }
+            }
+            main={{
+              label: t('detail.newTicket'),
+              icon: glyphs.add,
+              onPress: newTicket,
+            }}
+          />
+        )
+      }
+    >
+      <MachineStanding machine={machine} />
+    </DetailFrame>
+  );
+}
