@@ -47,11 +47,8 @@ export async function publicHolidays(
 ): Promise<CountryHoliday[]> {
   const almanac = await openAlmanac();
   const [country = '', region] = place.split('-');
-  if (
-    !(region
-      ? almanac.getStates(country)?.[region]
-      : almanac.getCountries()[country])
-  ) {
+  const known = region ? almanac.getStates(country) : almanac.getCountries();
+  if (!Object.keys(known ?? {}).includes(region ?? country)) {
     throw new Refusal('unknownCountry');
   }
   const namedIn = (languages: Language[]): HolidaysTypes.Holiday[] => {

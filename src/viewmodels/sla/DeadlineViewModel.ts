@@ -41,7 +41,7 @@ function useTermLines({
       ]
     : [{ label: t('serviceHours'), value: t('always') }];
   return [
-    { label: t('plan.one'), value: planName ?? t('plan.none') },
+    ...(planName ? [{ label: t('plan.one'), value: planName }] : []),
     {
       label: t('why.policy'),
       value: t(policyId === planId ? 'why.ownPolicy' : 'standardTerms'),

@@ -33,3 +33,12 @@ export async function setPolicy(
     rules: { ...DEFAULT_SLA_RULES, ...rules },
   });
 }
+
+/** The default rules with another response target for normal tickets. */
+export function respondingIn(responseMinutes: number): SlaRules {
+  const { targets } = DEFAULT_SLA_RULES;
+  return {
+    calendar: null,
+    targets: { ...targets, normal: { ...targets.normal, responseMinutes } },
+  };
+}
