@@ -1,5 +1,5 @@
 import { overlapY } from '../geometry';
-import { lastOf, runsOf } from '../lists';
+import { lastOf, runsOf, type Run } from '../lists';
 import { alignedTablesIn } from '../tables/alignedTables';
 import { ruledTablesOf } from '../tables/ruledTables';
 import { isTable, phrasesIn, type Table } from '../tables/table';
@@ -17,23 +17,34 @@ import {
 
 export type Block = Paragraph | Table;
 
-/** A bullet, a step's or section's number or a signal word: set apart from its text, yet no column. */
-function introduces(label: Phrase, text: Phrase, bodySize: number): boolean {
-  const gap = (text.left - label.right) / text.size;
-  if (isListMarker(label.text)) {
-    return (
-      gap < 4 &&
-      !isListMarker(text.text) &&
-      (gap < 2.5 || !/^[-–—]/.test(label.text))
-    );
-  }
-  const prominent = text.bold || text.size > 1.1 * bodySize;
-  const numbersSection = /^\d+(\.\d+)+\.?$/.test(label.text)
-    ? prominent
-    : /^\d{1,2}(-\d+)*$/.test(label.text) && text.size > 1.1 * bodySize;
-  return numbersSection && gap < 6;
+/** A page with more is a large plan. It is read line by line, since finding its columns would take minutes. */
+const MAX_PHRASES = 6000;
+
+function marksItem(label: Phrase, text: Phrase): boolean {
+  const widest = /^[-–—]/.test(label.text) ? 2.5 : 4;
+  return (
+    isListMarker(label.text) &&
+    !isListMarker(text.text) &&
+    text.left - label.right < widest * text.size
+  );
 }
 
+function numbersSection(
+  label: Phrase,
+  title: Phrase,
+  bodySize: number,
+): boolean {
+  const prominent =
+    title.size > 1.15 * bodySize || (title.bold && label.text.includes('.'));
+  return (
+    prominent &&
+    /^\d{1,2}([-.]\d+)*\.?$/.test(label.text) &&
+    /\p{L}{2}/u.test(title.text) &&
+    title.left - label.right < 6 * title.size
+  );
+}
+
+/** A bullet, a step's or section's number or a signal word is set apart from its text, yet is no column. */
 function withLabelsJoined(line: Line, bodySize: number): Line {
   const [first, second, third] = line.phrases;
   if (!second) {
@@ -41,11 +52,12 @@ function withLabelsJoined(line: Line, bodySize: number): Line {
   }
   const notice =
     afterSignalWord(first.text) === '' && (!third || BULLET.test(second.text));
-  const [head, ...rest] = runsOf(
+  const whole = notice || (!third && numbersSection(first, second, bodySize));
+  const runs = runsOf(
     line.phrases,
-    (phrase, open) => !notice && !introduces(lastOf(open), phrase, bodySize),
-  ).map(joinPhrases);
-  return lineOf([head ?? first, ...rest]);
+    (phrase, open) => !whole && !marksItem(lastOf(open), phrase),
+  );
+  return lineOf(runs.map(joinPhrases) as Run<Phrase>);
 }
 
 /** A signal word under a pictogram stands halfway down its text, which the file gives straight after it. */
@@ -98,6 +110,9 @@ export function blocksOf(
   sideways: Phrase[],
   typesetting: Typesetting,
 ): Block[] {
+  if (phrases.length > MAX_PHRASES) {
+    return paragraphsOf(linesOf(phrases), typesetting);
+  }
   const { rules, bodySize } = typesetting;
   const { tables, outside } = ruledTablesOf([...phrases, ...sideways], rules);
   const turned = new Set(sideways);

@@ -117,6 +117,8 @@ export function listingPhrases(
       titled,
       continued && atTop && (entries.length > 4 || led.length > 1),
     )
-    ? body.filter(phrase => phrase === title || isWithin(phrase))
+    ? body.filter(
+        phrase => CONTENTS_TITLE.test(phrase.text) || isWithin(phrase),
+      )
     : [];
 }

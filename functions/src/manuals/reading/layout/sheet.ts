@@ -1,6 +1,7 @@
 import type { DrawnPage, PageContent } from '../pageContent';
 import type { PdfFile } from '../pdf/pdfFile';
-import { linesOf, phrasesOf, type Line, type Phrase } from './phrases';
+import { linesOf, type Line, type Phrase } from './phrases';
+import { phrasesOf } from './phrasing';
 import { rulesOf, withoutUnderlines, type Rules } from './rules';
 
 /** A page as far as it can be understood without the pages around it. */

@@ -103,7 +103,10 @@ function isLikelyHeader(
   if (body.length === 0 || row.length < 2) {
     return false;
   }
-  if (contrastsWith(body, row, textOf)) {
+  if (
+    contrastsWith(body, row, textOf) &&
+    (row.length > 2 || !/\d/.test(texts.join('')))
+  ) {
     return true;
   }
   if (emptyCorner || (row.length > 2 && COLUMN_TITLE.test(corner))) {
@@ -115,7 +118,8 @@ function isLikelyHeader(
         cells.some(cell => cell.first === first && /\d/.test(textOf(cell))),
       ) > 0.7,
   );
-  const distinct = new Set(texts).size > 0.7 * texts.length;
+  const sideBySide = texts.includes(corner, 2);
+  const distinct = new Set(texts).size > (sideBySide ? 1 : 0.7 * texts.length);
   return (
     named &&
     distinct &&
@@ -124,7 +128,7 @@ function isLikelyHeader(
   );
 }
 
-/** A header goes on where the next row divides its cells or is as bold. */
+/** A header goes on where the next row gives units, divides its cells, or adds a second line of names. */
 function extendsHeader(
   above: Row,
   row: Row,
@@ -132,31 +136,37 @@ function extendsHeader(
   textOf: TextOf,
 ): boolean {
   const own = row.filter(cell => !above.includes(cell));
-  const divides = above.some(
-    wide =>
-      countOf(own, cell => cell.first >= wide.first && cell.last <= wide.last) >
-      1,
-  );
-  const sharesCorner = own.length < row.length || row[0]?.first !== 0;
   const texts = own.map(textOf);
   if (
     body.length === 0 ||
-    row.length < 2 ||
+    own.length < 2 ||
     texts.some(text => text.length > 45)
   ) {
     return false;
   }
-  const units = texts.every(
-    text => /^[[(].*[\])]$/.test(text) && !/^.\d+.$/.test(text),
+  if (
+    texts.every(text => /^[[(].*[\])]$/.test(text) && !/^.\d+.$/.test(text))
+  ) {
+    return true;
+  }
+  const counts = above.map(title =>
+    countOf(own, cell => cell.first >= title.first && cell.first <= title.last),
   );
+  const divided = countOf(counts, count => count > 1);
+  const undivided = countOf(counts, count => count === 1);
+  const sharesCorner = own.length < row.length || row[0]?.first !== 0;
+  const named = !texts.some(isQuantity);
+  if (
+    shareOf(above, title => COLUMN_TITLE.test(textOf(title))) > 0.6 &&
+    undivided > 0
+  ) {
+    return false;
+  }
+  if (divided > 0) {
+    return sharesCorner || (named && !/\d/.test(texts[0] ?? ''));
+  }
   return (
-    units ||
-    (own.length < row.length &&
-      own.length > above.length &&
-      !texts.some(isQuantity)) ||
-    (divides &&
-      (sharesCorner ||
-        (!/\d/.test(texts[0] ?? '') && !texts.some(isQuantity)))) ||
+    (sharesCorner && named && own.length > above.length) ||
     (isBold(row) && standsOut(row, body))
   );
 }

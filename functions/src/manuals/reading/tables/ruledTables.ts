@@ -125,6 +125,10 @@ const isSafetyNotice = (rows: Row[]): boolean =>
   rows.length < 4 &&
   phrasesIn(rows[0] ?? []).some(phrase => afterSignalWord(phrase.text) === '');
 
+const framesColumnsOfText = (rows: Row[]): boolean =>
+  rows.length < 3 &&
+  rows.some(row => row.every(cell => cell.phrases.length > 15));
+
 function tableIn(grid: Grid, phrases: Phrase[]): Table | null {
   const tracks = tracksOf(grid.vertical, grid.left, grid.right);
   const bands = tracksOf(grid.horizontal, grid.top, grid.bottom);
@@ -156,6 +160,7 @@ function tableIn(grid: Grid, phrases: Phrase[]): Table | null {
   if (
     inRows.size < 0.3 * phrases.length ||
     onlyHeader ||
+    framesColumnsOfText(rows) ||
     isSafetyNotice(distinct)
   ) {
     return null;
