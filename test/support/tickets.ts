@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import pRetry from 'p-retry';
 import { alertsNewestFirst } from '@models/alerts/Alert';
 import type { InputOf } from '@models/common/Operation';
+import { reasonOf } from '@models/common/Refusal';
 import { eventsNewestFirst } from '@models/history/HistoryQueries';
 import { tickets } from '@models/tickets/Ticket';
 import {
@@ -86,3 +88,7 @@ export const alertsOf = async ({ orgId, id: userId }: Actor) =>
 /** The sweep's work on one ticket. The whole sweep at another time would age other tests' tickets. */
 export const sweepAt = async (ticketId: string, at: number) =>
   sweepTicket(openServer({ now: () => at }), await ticketOf(ticketId));
+
+/** Sends again while the server says that it is busy, as the outbox does. */
+export const sendUntilAnswered = <Result>(send: () => Promise<Result>) =>
+  pRetry(send, { shouldRetry: ({ error }) => reasonOf(error).code === 'busy' });

@@ -12,12 +12,15 @@ const KEY_LENGTHS = [2, 3, 5, 8];
 const beginning = (word: string, length: number): string =>
   [...word].slice(0, length).join('');
 
+// Greek has a second sigma for the end of a word, and so for the end of a typed beginning.
+const fold = (text: string): string =>
+  deburr(text.normalize('NFKC').toLowerCase()).replaceAll('ς', 'σ');
+
 function wordsOf(
   text: string,
   ofCompound: (parts: string[], whole: string) => string[],
 ): string[] {
-  const folded = deburr(text.normalize('NFKC').toLowerCase());
-  const compounds = folded.replace(UNSPACED, ' $& ').match(COMPOUND) ?? [];
+  const compounds = fold(text).replace(UNSPACED, ' $& ').match(COMPOUND) ?? [];
   const words = compounds
     .map(compound => compound.split(JOINER))
     .flatMap(parts => ofCompound(parts, parts.join('')));

@@ -1,0 +1,92 @@
+import { range } from 'es-toolkit';
+import { beforeAll, expect, test } from 'vitest';
+import { tickets } from '@models/tickets/Ticket';
+import {
+  moveTicket,
+  searchTickets,
+  tagTicket,
+} from '@models/tickets/TicketOperations';
+import { atomically } from '@server/pipeline/atomically';
+import { indexTicket } from '@server/tickets/search/wordIndex';
+import type { Actor } from '../../../dev/sample/actors';
+import { note, raise, reply, ticketOf } from '../../support/tickets';
+import { openWorkshop, type Workshop } from '../../support/workshop';
+import { anotherMachine } from './support';
+
+async function numbersFound(actor: Actor, text: string) {
+  const numbers: number[] = [];
+  let before: number | null = null;
+  do {
+    const page = await actor.run(searchTickets, { text, before });
+    numbers.push(...page.tickets.map(({ number }) => number));
+    before = page.next;
+  } while (before);
+  return numbers;
+}
+
+let shop: Workshop;
+beforeAll(async () => {
+  shop = await openWorkshop();
+  const { operator, agent, other, machineId } = shop;
+  const ticketId = await raise(operator, machineId, {
+    title: 'Ölpumpe leaks',
+    description: 'Hydraulic pressure drops, fault E-42',
+  });
+  await reply(agent, ticketId, 'Please replace the gasket');
+  await note(agent, ticketId, 'Goodwill this time');
+  await agent.run(tagTicket, { ticketId, add: ['warranty'] });
+  await raise(other.operator, other.machineId, { title: 'Hydraulic hose 1' });
+  const moved = await raise(operator, machineId, { title: 'Hydrant noise' });
+  const toMachineId = await anotherMachine(shop, 'AB/0077');
+  await agent.run(moveTicket, { ticketId: moved, toMachineId });
+});
+
+test.each([
+  ['hydr', [3, 2, 1], [3, 1]],
+  ['HYDRAU', [2, 1], [1]],
+  ['hydraulics', [], []],
+  ['olpumpe', [1], [1]],
+  ['ÖLP', [1], [1]],
+  ['e42', [1], [1]],
+  ['gasket pressure', [1], [1]],
+  ['gasket hose', [], []],
+  ['#2', [2], []],
+  ['1', [1, 2], [1]],
+  [' sn-001 ', [1], [1]],
+  ['SN-00', [2, 1], [1]],
+  ['0077', [3], [3]],
+  ['goodwill', [1], []],
+  ['goodwill gasket', [1], []],
+  ['warranty', [1], []],
+  ['?!', [], []],
+])('"%s" finds %j for staff and %j for a customer', async (text, all, own) => {
+  expect(await numbersFound(shop.agent, text)).toEqual(all);
+  expect(await numbersFound(shop.operator, text)).toEqual(own);
+});
+
+test('pages hold every match once, newest first, and nothing of another organisation', async () => {
+  const { server, agent, machineId } = await openWorkshop();
+  const pattern = await ticketOf(await raise(agent, machineId));
+  const numbers = range(400, 1, -1);
+  const titleOf = (number: number) =>
+    [
+      number % 2 ? 'odd' : 'even',
+      number % 3 ? '' : 'third',
+      number % 190 ? 'hydraulic' : 'hydraulik',
+    ].join(' ');
+  await atomically(server.db, async work => {
+    for (const number of numbers) {
+      const id = `${pattern.id}-${number}`;
+      const ticket = { ...pattern, id, number, title: titleOf(number) };
+      work.put(tickets, ticket);
+      indexTicket({ work }, ticket);
+    }
+  });
+
+  expect(await numbersFound(agent, 'even third')).toEqual(
+    numbers.filter(number => number % 6 === 0),
+  );
+  expect(await numbersFound(agent, 'hydraulik')).toEqual([380, 190]);
+  expect(await numbersFound(agent, 'od odd ev eve even hy hyd')).toEqual([]);
+  expect(await numbersFound(agent, 'gasket')).toEqual([]);
+});
