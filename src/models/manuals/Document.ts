@@ -74,6 +74,15 @@ export interface ManualDocument extends NewestFile {
   createdAt: number;
 }
 
+/** A published revision, as far as its readers may know it. */
+export interface Edition {
+  documentId: string;
+  revision: number;
+  title: string;
+  file: StoredFile;
+  pages: number;
+}
+
 export const documents = defineCollection<ManualDocument>('documents', {
   unindexed: ['published', 'superseded', 'pagesRead'],
 });

@@ -2,15 +2,16 @@ import { z } from 'zod';
 import { ROLES } from '@models/accounts/User';
 import { idSchema, nameSchema } from '@models/common/Fields';
 import { defineCommand, defineRequest } from '@models/common/Operation';
-import type { StoredFile } from '@models/media/StoredFile';
-import { DOCUMENT_AUDIENCES } from './Document';
+import { DOCUMENT_AUDIENCES, type Edition } from './Document';
+import { MAX_COPIES } from './DocumentCopy';
 import { MAX_MODELS_PER_SOURCE } from './Source';
 
 export type DocumentRefusal =
   | 'libraryFull'
   | 'machineOfOtherModel'
   | 'tooManyReaders'
-  | 'indexStateChanged';
+  | 'indexStateChanged'
+  | 'notDownloaded';
 
 const MAX_LISTED_MACHINES = 200;
 
@@ -30,9 +31,11 @@ export const documentFieldsSchema = z
   })
   .refine(fields => fields.audience !== 'customer' || fields.customerId, {
     path: ['customerId'],
+    error: 'required',
   })
   .refine(fields => fields.audience !== 'machines' || fields.machineIds[0], {
     path: ['machineIds'],
+    error: 'required',
   });
 export type DocumentFields = z.output<typeof documentFieldsSchema>;
 
@@ -79,19 +82,19 @@ export const deleteDocument = defineCommand({
   ...onOneDocument,
 });
 
-/** A published revision, as far as its readers may know it. */
-export interface Edition {
-  documentId: string;
-  revision: number;
-  title: string;
-  file: StoredFile;
-  pages: number;
-}
-
 export const findEdition = defineRequest({
   type: 'document.findEdition',
   roles: ROLES,
   module: 'manuals',
   payload: oneDocument,
   result: z.custom<Edition>(),
+});
+
+/** The current revision of each document, or null where the caller may no longer read it. */
+export const findRevisions = defineRequest({
+  type: 'document.findRevisions',
+  roles: ROLES,
+  perMinute: 30,
+  payload: z.object({ documentIds: idsSchema(MAX_COPIES) }),
+  result: z.record(z.string(), z.int().nullable()),
 });

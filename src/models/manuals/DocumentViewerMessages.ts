@@ -1,0 +1,33 @@
+import type { PageBox } from './Passage';
+
+export interface Spot {
+  page: number;
+  boxes: PageBox[];
+}
+
+export interface Matches {
+  /** Counted from 1; zero while none is selected. */
+  current: number;
+  total: number;
+  searching: boolean;
+}
+
+export type FindMove = 'first' | 'next' | 'previous';
+
+/** What the app tells the PDF page. */
+export type ViewerCommand =
+  | { type: 'open'; size: number; spot: Spot }
+  | { type: 'bytes'; start: number; base64: string }
+  | { type: 'goTo'; page: number }
+  | { type: 'showPassage' }
+  | { type: 'zoom'; factor: number }
+  | { type: 'find'; text: string; move: FindMove };
+
+/** What the PDF page tells the app. It has no network, so it asks for every byte. */
+export type ViewerReport =
+  | { type: 'ready' }
+  | { type: 'needs'; start: number; end: number }
+  | { type: 'drawn' }
+  | { type: 'at'; page: number }
+  | { type: 'found'; matches: Matches }
+  | { type: 'failed' };
