@@ -27,10 +27,11 @@ export async function termsFor(
     subscriptionId ? context.work.get(subscriptions, subscriptionId) : null,
     subscriptionId ? context.work.get(slaPolicies, subscriptionId) : null,
   ]);
-  if (plan?.slaPolicyId && planPolicy) {
-    const { id: policyId, rules } = planPolicy;
-    return { ...rules, policyId, planId: plan.id, planName: plan.name };
-  }
-  const { id: policyId, rules } = standard;
-  return { ...rules, policyId, planId: null, planName: null };
+  const policy = (plan?.slaPolicyId && planPolicy) || standard;
+  return {
+    ...policy.rules,
+    policyId: policy.id,
+    planId: plan?.id ?? null,
+    planName: plan?.name ?? null,
+  };
 }

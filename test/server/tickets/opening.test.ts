@@ -94,7 +94,7 @@ test("terms come from the machine's plan, else the organisation, and later edits
   });
   expect(await ticketOf(standard)).toMatchObject({
     responseDueAt: at(60),
-    course: { terms: { policyId: orgId, planName: null } },
+    course: { terms: { policyId: orgId, planName: 'Basic' } },
   });
   const later = await raise(admin, machineId, fields);
   expect((await ticketOf(later)).responseDueAt).toBe(at(300));
