@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PLAN_ICON, TERMS_ICON } from '@components/plans/planIcons';
 import { glyphs, type IconName, TileGrid } from '@ui';
 import {
   type ShortcutScreen,
@@ -12,8 +13,8 @@ const ICONS: Record<ShortcutScreen, IconName> = {
   ManualChat: glyphs.chat,
   Documents: glyphs.manual,
   Articles: glyphs.article,
-  Policy: glyphs.time,
-  Plans: 'shield-check-outline',
+  Policy: TERMS_ICON,
+  Plans: PLAN_ICON,
   Invites: 'account-plus-outline',
 };
 

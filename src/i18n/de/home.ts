@@ -7,7 +7,7 @@ const strings: typeof english = {
   figure: {
     open: 'Offen',
     atRisk: 'Gefährdet',
-    unassigned: 'Nicht vergeben',
+    unassigned: 'Nicht zugewiesen',
     waiting: 'Wartet auf Sie',
   },
   claims_one: '{{count}} Maschine zu bestätigen',
@@ -24,7 +24,7 @@ const strings: typeof english = {
     ManualChat: 'Handbuch fragen',
     Documents: 'Dokumente',
     Articles: 'Wissen',
-    Policy: 'Fristen',
+    Policy: 'Servicefristen',
     Plans: 'Servicepläne',
     Invites: 'Einladungen',
   },

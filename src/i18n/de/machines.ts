@@ -135,8 +135,9 @@ const strings: typeof english = {
       message:
         'Alles, was mit dieser Maschine geschieht, wird hier festgehalten.',
     },
+    uploadHint: 'Ein Handbuch gilt für alle Maschinen dieses Modells.',
     manualsLocked: 'Handbücher nicht verfügbar',
-    documents: 'Dokumente verwalten',
+    documents: 'Alle Dokumente',
     articles: 'Wissensdatenbank',
     fullHistory: 'Filtern, prüfen, exportieren',
   },

@@ -1,11 +1,10 @@
 import { isStaff, scopeOf } from '@models/accounts/Access';
 import { alertsNewestFirst } from '@models/alerts/Alert';
 import { mayRun } from '@models/common/Operation';
-import { MINUTE } from '@models/common/Time';
 import { IN_SERVICE, type Machine } from '@models/machines/Machine';
 import { decideClaim } from '@models/machines/MachineOperations';
 import { machinesBySerial } from '@models/machines/MachineQueries';
-import { type Queue, queueQuery } from '@models/tickets/TicketQueues';
+import type { Queue } from '@models/tickets/TicketQueues';
 import { useNavigator } from '@navigation/hooks';
 import { useStoreSelector } from '@store/hooks';
 import { selectUser } from '@store/selectors';
@@ -13,13 +12,17 @@ import { useCount } from '@viewmodels/common/CountViewModel';
 import { type LiveList, useList } from '@viewmodels/common/LiveViewModel';
 import {
   useMember,
-  useNow,
   useOrganization,
 } from '@viewmodels/common/SessionViewModel';
 import {
   type MachineGroup,
   useMachineCount,
 } from '@viewmodels/machines/MachinesViewModel';
+import {
+  type TicketRow,
+  useQueueCount,
+  useTicketRows,
+} from '@viewmodels/tickets/TicketRowsViewModel';
 
 type SummedQueue = Exclude<Queue, 'mine' | 'finished'>;
 
@@ -33,15 +36,18 @@ export interface Home {
   userName: string;
   unreadAlerts: number;
   figures: QueueFigure[];
+  tickets: LiveList<TicketRow>;
   machines: LiveList<Machine>;
   claimsToConfirm: number;
-  open(screen: 'Scanner' | 'Alerts' | 'Account' | 'NewTicket'): void;
+  open(screen: 'Scanner' | 'Alerts' | 'Account'): void;
   openQueue(queue: Queue): void;
+  openTicket(row: TicketRow): void;
   openMachines(group?: MachineGroup): void;
   openMachine(machine: Machine): void;
 }
 
 // Home reads this many rows and a few counts, however large the organisation is.
+const TICKETS_SHOWN = 3;
 const MACHINES_SHOWN = 4;
 
 /** Offline, a list holds everything that is cached and not just one page. */
@@ -51,8 +57,7 @@ const firstOf = <T>(list: LiveList<T>, count: number): LiveList<T> => ({
 });
 
 function useQueueFigure(queue: SummedQueue, isShown = true): QueueFigure[] {
-  const query = queueQuery(queue, useMember(), useNow(MINUTE));
-  const count = useCount(`home/${queue}`, isShown ? query : null);
+  const count = useQueueCount(isShown ? queue : null);
   return isShown ? [{ queue, count }] : [];
 }
 
@@ -68,6 +73,8 @@ export function useHome(): Home {
   const navigator = useNavigator();
   const member = useMember();
   const claims = useMachineCount('claims') ?? 0;
+  const tickets = useTicketRows({ pageSize: TICKETS_SHOWN });
+  const unsent = tickets.items.filter(row => row.queued).length;
   const machines = useList({
     ...machinesBySerial({ ...scopeOf(member), state: IN_SERVICE }),
     pageSize: MACHINES_SHOWN,
@@ -81,10 +88,12 @@ export function useHome(): Home {
       ...useQueueFigure('atRisk', isStaff(member)),
       ...useQueueFigure(isStaff(member) ? 'unassigned' : 'waiting'),
     ],
+    tickets: firstOf(tickets, unsent + TICKETS_SHOWN),
     machines: firstOf(machines, MACHINES_SHOWN),
     claimsToConfirm: mayRun(member, decideClaim) ? claims : 0,
     open: screen => navigator.navigate(screen),
     openQueue: queue => navigator.navigate('Tickets', { queue }),
+    openTicket: ({ id }) => navigator.navigate('Ticket', { ticketId: id }),
     openMachines: group => navigator.navigate('Machines', group && { group }),
     openMachine: ({ id }) => navigator.navigate('Machine', { machineId: id }),
   };

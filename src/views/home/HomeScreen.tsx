@@ -5,6 +5,7 @@ import HomeSection from '@components/home/HomeSection';
 import ShortcutTiles from '@components/home/ShortcutTiles';
 import MachineCard from '@components/machines/MachineCard';
 import { STATE_LOOKS } from '@components/machines/MachineStatePill';
+import TicketRowCard from '@components/tickets/TicketRowCard';
 import {
   Button,
   type Figure,
@@ -81,10 +82,34 @@ export default function HomeScreen(): ReactElement {
           onPress={() => home.openMachines('claims')}
         />
       )}
+      <TicketSection {...home} />
       <MachineSection {...home} />
       <SectionHeading title={t('shortcuts')} />
       <ShortcutTiles />
     </ListFrame>
+  );
+}
+
+function TicketSection({ tickets, openTicket, openQueue }: Home): ReactElement {
+  const { t } = useTranslation('home');
+  return (
+    <HomeSection
+      title={t('tickets.title')}
+      list={tickets}
+      onSeeAll={() => openQueue('open')}
+      empty={
+        <RowCard
+          icon={glyphs.success}
+          tone="success"
+          title={t('tickets.none')}
+          body={t('tickets.hint')}
+        />
+      }
+    >
+      {tickets.items.map(row => (
+        <TicketRowCard key={row.id} row={row} onPress={() => openTicket(row)} />
+      ))}
+    </HomeSection>
   );
 }
 

@@ -5,6 +5,8 @@ import ConnectionBanner from '@components/common/ConnectionBanner';
 import ActionPair from '@components/machines/ActionPair';
 import MachinePlate from '@components/machines/MachinePlate';
 import MachineStanding from '@components/machines/MachineStanding';
+import MachineTabs from '@components/machines/MachineTabs';
+import MachinePlanRow from '@components/plans/MachinePlanRow';
 import type { Machine } from '@models/machines/Machine';
 import { DetailFrame, type FrameProps, glyphs, IconButton } from '@ui';
 import {
@@ -38,6 +40,7 @@ function MachinePage({
   return (
     <DetailFrame
       {...frame}
+      body="list"
       summary={<MachinePlate machine={machine} />}
       actions={
         <>
@@ -74,7 +77,10 @@ function MachinePage({
         )
       }
     >
-      <MachineStanding machine={machine} />
+      <MachineTabs machine={machine}>
+        <MachineStanding machine={machine} />
+        {machine.state === 'active' && <MachinePlanRow machine={machine} />}
+      </MachineTabs>
     </DetailFrame>
   );
 }

@@ -1,0 +1,181 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import ManualRow from '@components/documents/ManualRow';
+import TicketRowCard from '@components/tickets/TicketRowCard';
+import type { Stored } from '@models/common/Collection';
+import type { Machine } from '@models/machines/Machine';
+import {
+  Button,
+  ChipRow,
+  type EmptyStateProps,
+  glyphs,
+  type IconName,
+  layout,
+  type PagedItems,
+  PagedList,
+  space,
+} from '@ui';
+import { countLabel } from '@viewmodels/common/CountViewModel';
+import { useMachineManuals } from '@viewmodels/documents/MachineManualsViewModel';
+import {
+  type MachineTab,
+  useMachineTabs,
+  useMachineTickets,
+  useTabLinks,
+} from '@viewmodels/machines/MachineTabsViewModel';
+
+interface Row {
+  id: string;
+  card: ReactElement;
+}
+
+interface TabContent {
+  list: PagedItems<Row>;
+  count: string | null;
+  /** Overrides the tab's usual empty state. */
+  empty?: Partial<EmptyStateProps>;
+}
+
+const TAB_ICONS: Record<MachineTab, IconName> = {
+  tickets: glyphs.ticket,
+  manuals: glyphs.manual,
+};
+
+const LINKS = [
+  { tab: 'manuals', name: 'articles', icon: glyphs.article },
+  { tab: 'manuals', name: 'documents', icon: glyphs.document },
+] as const;
+
+/** A list that is all there counts itself; a longer one needs the server's `total`. */
+function contentOf<T extends Stored>(
+  list: PagedItems<T>,
+  total: number | null,
+  cardOf: (item: T) => ReactElement,
+): TabContent {
+  const { items, phase, hasMore } = list;
+  const counted = total === null ? null : countLabel(total);
+  const loaded = hasMore ? counted ?? `${items.length}+` : String(items.length);
+  return {
+    list: {
+      ...list,
+      items: items.map(item => ({ id: item.id, card: cardOf(item) })),
+    },
+    count: phase === 'ready' ? loaded : counted,
+  };
+}
+
+function useTicketsTab(machine: Machine): TabContent {
+  const { list, count, open } = useMachineTickets(machine);
+  return contentOf(list, count, row => (
+    <TicketRowCard row={row} onPress={() => open(row)} />
+  ));
+}
+
+function useManualsTab(machine: Machine): TabContent {
+  const { t } = useTranslation(['machines', 'documents']);
+  const { upload } = useTabLinks(machine);
+  const { barrier, ...list } = useMachineManuals(machine);
+  const content = contentOf(list, null, manual => (
+    <ManualRow manual={manual} />
+  ));
+  if (barrier) {
+    const title = t('detail.manualsLocked');
+    return {
+      ...content,
+      count: null,
+      empty: { icon: glyphs.locked, title, message: barrier },
+    };
+  }
+  const empty = upload && {
+    message: t('detail.uploadHint'),
+    secondaryAction: {
+      label: t('documents:upload'),
+      icon: glyphs.upload,
+      onPress: upload,
+    },
+  };
+  return { ...content, empty: empty ?? undefined };
+}
+
+/** One list serves every tab, so that swapping keeps the page where it is. `children` go above the chips. */
+export default function MachineTabs({
+  machine,
+  children,
+}: {
+  machine: Machine;
+  children: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation('machines');
+  const { tabs, tab, setTab } = useMachineTabs(machine);
+  const contents: Record<MachineTab, TabContent> = {
+    tickets: useTicketsTab(machine),
+    manuals: useManualsTab(machine),
+  };
+  const { list, empty } = contents[tab];
+  const chips = tabs.map(value => ({
+    value,
+    label: t(`detail.tab.${value}`),
+    count: contents[value].count,
+  }));
+  return (
+    <PagedList
+      list={list}
+      keyOf={row => row.id}
+      kindOf={() => tab}
+      renderItem={row => row.card}
+      empty={{
+        icon: TAB_ICONS[tab],
+        title: t(`detail.${tab}.title`),
+        message: t(`detail.${tab}.message`),
+        ...empty,
+      }}
+      header={
+        <>
+          {children}
+          <ChipRow
+            label={t('detail.tabs')}
+            options={chips}
+            value={tab}
+            onChange={setTab}
+          />
+          <TabLinks machine={machine} tab={tab} />
+        </>
+      }
+    />
+  );
+}
+
+function TabLinks({
+  machine,
+  tab,
+}: {
+  machine: Machine;
+  tab: MachineTab;
+}): ReactNode {
+  const { t } = useTranslation('machines');
+  const openers = useTabLinks(machine);
+  const links = LINKS.filter(link => link.tab === tab).flatMap(
+    ({ name, icon }) => {
+      const open = openers[name];
+      return open ? (
+        <Button
+          key={name}
+          variant="link"
+          icon={icon}
+          label={t(`detail.${name}`)}
+          onPress={open}
+        />
+      ) : (
+        []
+      );
+    },
+  );
+  return (
+    links.length > 0 && <View style={[layout.wrap, styles.links]}>{links}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { columnGap: space.xl, rowGap: 0, marginVertical: -space.xs },
+});
