@@ -3,6 +3,10 @@ import { LiveData } from '@services/live/liveData';
 import type { Outbox } from '@services/offline/outbox';
 import { OutboxStorage } from '@services/offline/outboxStorage';
 import type { Services } from '@services/types';
+import {
+  type AttachmentCopies,
+  keepAttachmentCopies,
+} from './attachmentCopies';
 import { keepConnected } from './connectionKeeper';
 import { persistState, restoreState } from './persistence';
 import { liveUpdated, watchClosed } from './recordsSlice';
@@ -17,6 +21,7 @@ export interface UserSession {
   outbox: Outbox;
   /** Keeps picked files, for drafts and the outbox. */
   unsent: OutboxStorage;
+  attachments: AttachmentCopies;
   reconnect(): void;
   stop(): Promise<void>;
 }
@@ -39,15 +44,17 @@ export async function startUserSession(
   });
   live.followRecord(users.name, userId);
   const connection = keepConnected(store, services, { userId, live, outbox });
+  const attachments = keepAttachmentCopies(store, services, userId);
 
   return {
     userId,
     live,
     outbox,
     unsent,
+    attachments,
     reconnect: connection.reconnect,
     stop() {
-      [connection, outbox, live].forEach(part => part.stop());
+      [connection, outbox, live, attachments].forEach(part => part.stop());
       return stopPersisting();
     },
   };

@@ -1,11 +1,10 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_FILE_MEGABYTES } from '@models/media/StoredFile';
-import { TICKET_LIMITS } from '@models/tickets/TicketLimits';
 import { ChoiceDialog, glyphs, IconButton } from '@ui';
-import type {
-  AttachmentPicker,
-  AttachmentSource,
+import {
+  ATTACHMENT_LIMITS,
+  type AttachmentPicker,
+  type AttachmentSource,
 } from '@viewmodels/media/AttachmentPickerViewModel';
 import { SOURCE_LOOKS } from './sourceLooks';
 
@@ -37,10 +36,7 @@ export default function AttachButton({
       <ChoiceDialog
         visible={isAsking}
         title={t('attach')}
-        message={t('limits', {
-          limit: TICKET_LIMITS.files,
-          megabytes: MAX_FILE_MEGABYTES,
-        })}
+        message={t('limits', ATTACHMENT_LIMITS)}
         options={SOURCE_LOOKS.map(source => ({
           ...source,
           label: t(`source.${source.value}`),

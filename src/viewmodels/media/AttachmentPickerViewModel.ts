@@ -5,13 +5,18 @@ import { refusalText } from '@i18n/messages';
 import type { QueuedFile } from '@models/common/OutboxEntry';
 import { Refusal } from '@models/common/Refusal';
 import type { LocalFile } from '@models/media/LocalFile';
-import { checkFileSize } from '@models/media/StoredFile';
+import { checkFileSize, MAX_FILE_MEGABYTES } from '@models/media/StoredFile';
 import { TICKET_LIMITS } from '@models/tickets/TicketLimits';
 import { CameraAccessError } from '@services/device/errors';
 import { filePicker } from '@services/device/filePicker';
 import { mediaPicker } from '@services/device/mediaPicker';
 import { systemSettings } from '@services/device/systemSettings';
 import { newId } from '@services/server/api';
+
+export const ATTACHMENT_LIMITS = {
+  limit: TICKET_LIMITS.files,
+  megabytes: MAX_FILE_MEGABYTES,
+};
 
 const PICKERS = {
   photo: () => mediaPicker.takePhoto(),
@@ -39,10 +44,14 @@ interface Problem {
   isDenied?: boolean;
 }
 
-/** Picks files into a draft. They are copied to disk at once, and belong to the outbox once sent. */
+/**
+ * Picks files into a draft. They are copied to disk at once, and deleted when removed,
+ * unless they are `borrowed` from an outbox entry that still needs them.
+ */
 export function useAttachmentPicker(
   files: readonly QueuedFile[],
   update: (change: (current: readonly QueuedFile[]) => QueuedFile[]) => void,
+  borrowed: readonly QueuedFile[] = [],
 ): AttachmentPicker {
   const { t, i18n } = useTranslation('media');
   const { unsent } = useUserSession();
@@ -73,7 +82,7 @@ export function useAttachmentPicker(
 
   async function keepAll(picked: LocalFile[]): Promise<void> {
     if (picked.length > room) {
-      setProblems([{ text: t('tooMany', { limit: TICKET_LIMITS.files }) }]);
+      setProblems([{ text: t('tooMany', ATTACHMENT_LIMITS) }]);
     }
     setBusy(true);
     for (const file of picked.slice(0, room)) {
@@ -91,7 +100,9 @@ export function useAttachmentPicker(
     remove(file) {
       setProblems([]);
       update(current => current.filter(({ key }) => key !== file.key));
-      unsent.dropFiles([file]).catch(() => undefined);
+      if (!borrowed.some(({ key }) => key === file.key)) {
+        unsent.dropFiles([file]).catch(() => undefined);
+      }
     },
     busy,
     isFull: room <= 0,

@@ -1,11 +1,8 @@
-import { useCallback, useEffect, useReducer, useState } from 'react';
+import { useEffect, useEffectEvent, useReducer, useState } from 'react';
 import { useServices, useUserSession } from '@context/ServicesContext';
 import type { QueuedFile } from '@models/common/OutboxEntry';
-import { Refusal } from '@models/common/Refusal';
-import { extensionOf } from '@models/media/LocalFile';
 import { displayKind, type StoredFile } from '@models/media/StoredFile';
 import { fileSharing } from '@services/device/fileSharing';
-import { cacheFolder } from '@services/offline/userFolders';
 import type { LoadPhase } from '@viewmodels/common/LiveViewModel';
 import { type Task, useTask } from '@viewmodels/common/OperationViewModel';
 import { useIsOnline } from '@viewmodels/common/SessionViewModel';
@@ -21,66 +18,41 @@ export interface AttachmentAddress {
 
 function useLocator(): (file: Attachment, streams: boolean) => Promise<string> {
   const { files, media } = useServices();
-  const { userId } = useUserSession();
-  return useCallback(
-    async ({ key, name, path }, streams) => {
-      const copy = `${cacheFolder(userId)}/attachments/${key}${extensionOf(
-        name,
-      )}`;
-      const atHand =
-        (path && (await files.uriOf(path))) || (await files.uriOf(copy));
-      if (atHand) {
-        return atHand;
-      }
-      const url = await media.getUrl(key);
-      if (streams) {
-        return url;
-      }
-      await files.download(url, copy);
-      const uri = await files.uriOf(copy);
-      if (!uri) {
-        throw new Refusal('storageFailed');
-      }
-      return uri;
-    },
-    [files, media, userId],
-  );
+  const { attachments } = useUserSession();
+  return async (file, streams) =>
+    (file.path && (await files.uriOf(file.path))) ||
+    (streams
+      ? (await attachments.find(file)) ?? media.getUrl(file.key)
+      : attachments.fetch(file));
 }
 
-/** Where a photo or video can be shown from. Photos are kept on the device; video streams. */
-export function useAttachmentAddress({
-  key,
-  name,
-  contentType,
-  size,
-  path,
-}: Attachment): AttachmentAddress {
-  const locate = useLocator();
+/** Where a file can be shown from. Photos are kept on the device; video streams. Key the caller by the file. */
+export function useAttachmentAddress(file: Attachment): AttachmentAddress {
+  const locator = useLocator();
+  const locate = useEffectEvent(() =>
+    locator(file, displayKind(file.contentType) === 'video'),
+  );
   const isOnline = useIsOnline();
   const [attempt, retry] = useReducer((count: number) => count + 1, 0);
-  const [found, setFound] = useState<{
-    key: string;
-    attempt: number;
-    uri: string | null;
-  }>();
-  const uri = found?.key === key ? found.uri : null;
+  const [failedAttempt, setFailedAttempt] = useState<number | null>(null);
+  const [uri, setUri] = useState<string | null>(null);
 
   useEffect(() => {
     let isCurrent = true;
     if (!uri) {
-      const file = { key, name, contentType, size, path };
-      void locate(file, displayKind(contentType) === 'video')
-        .catch(() => null)
-        .then(answer => isCurrent && setFound({ key, attempt, uri: answer }));
+      setFailedAttempt(null);
+      locate().then(
+        found => isCurrent && setUri(found),
+        () => isCurrent && setFailedAttempt(attempt),
+      );
     }
     return () => {
       isCurrent = false;
     };
-  }, [locate, uri, key, name, contentType, size, path, isOnline, attempt]);
+  }, [uri, isOnline, attempt]);
 
   const failure = isOnline ? 'error' : 'offline';
-  const hasFailed = found?.key === key && found.attempt === attempt;
-  const unanswered = hasFailed ? failure : 'loading';
+  const unanswered = failedAttempt === attempt ? failure : 'loading';
   return { uri, phase: uri ? 'ready' : unanswered, retry };
 }
 
