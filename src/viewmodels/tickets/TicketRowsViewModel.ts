@@ -15,6 +15,7 @@ import { useCount } from '@viewmodels/common/CountViewModel';
 import { type LiveList, useList } from '@viewmodels/common/LiveViewModel';
 import { useMember, useNow } from '@viewmodels/common/SessionViewModel';
 import { type Queued, useQueued } from '@viewmodels/outbox/QueuedViewModel';
+import { passesFilters } from './ticketFilters';
 
 export type QueuedTicket = Queued<typeof openTicket>;
 
@@ -75,7 +76,7 @@ function useQueue(
 }
 
 /** Tickets written on this device whose record has not arrived, newest first. */
-export function useUnsentTickets(filters: TicketFilters): TicketRow[] {
+function useUnsentTickets(filters: TicketFilters): TicketRow[] {
   const queued = useQueued(openTicket);
   const arrived = useStoreSelector(state => selectTable(state, tickets.name));
   const known = useStoreSelector(state =>
@@ -100,15 +101,6 @@ export function useUnsentTickets(filters: TicketFilters): TicketRow[] {
       queued: entry,
     }));
 }
-
-export const passesFilters = (
-  filters: TicketFilters,
-  ticket: TicketFilters,
-): boolean =>
-  Object.entries(filters).every(
-    ([field, wanted]) =>
-      wanted === undefined || ticket[field as keyof TicketFilters] === wanted,
-  );
 
 /** A queue by next deadline. Unsent tickets lead the queues that they will join. */
 export function useTicketRows({

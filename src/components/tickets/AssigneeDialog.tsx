@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceDialog, glyphs } from '@ui';
+import {
+  NOBODY,
+  personOrNull,
+  useAssigneeChoices,
+} from '@viewmodels/tickets/PeopleViewModel';
+
+interface Props {
+  visible: boolean;
+  /** The present assignee; leave it out where there are several. */
+  value?: string | null;
+  onChange(assigneeId: string | null): void;
+  onClose(): void;
+}
+
+export default function AssigneeDialog({
+  value,
+  onChange,
+  ...dialog
+}: Props): ReactElement {
+  const { t } = useTranslation('tickets');
+  return (
+    <ChoiceDialog
+      {...dialog}
+      title={t('assign.title')}
+      options={useAssigneeChoices().map(choice => ({
+        ...choice,
+        icon: choice.value === NOBODY ? 'account-off-outline' : glyphs.person,
+      }))}
+      value={value === null ? NOBODY : value}
+      onChange={chosen => onChange(personOrNull(chosen))}
+    />
+  );
+}
