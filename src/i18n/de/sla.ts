@@ -77,7 +77,7 @@ const strings: typeof english = {
     target: 'Zielzeit',
     rule: {
       response:
-        'Diese Uhr stoppt, wenn der Service dem Kunden antwortet oder ihn telefonisch erreicht. Zuweisungen, interne Notizen und automatische E-Mails stoppen sie nicht.',
+        'Diese Uhr stoppt, wenn der Service dem Kunden antwortet. Zuweisungen, interne Notizen und automatische E-Mails stoppen sie nicht.',
       nextReply:
         'Diese Uhr läuft ab der ältesten unbeantworteten Kundennachricht, bis der Service antwortet.',
       resolve:

@@ -75,7 +75,7 @@ export default {
     target: 'Target',
     rule: {
       response:
-        'This clock stops when the service team replies to the customer or reaches them by phone. Assignments, internal notes and automatic mail do not stop it.',
+        'This clock stops when the service team replies to the customer. Assignments, internal notes and automatic mail do not stop it.',
       nextReply:
         'This clock runs from the oldest unanswered customer message until the service team replies.',
       resolve:
@@ -86,7 +86,7 @@ export default {
     shownIn: 'Times are shown in {{zone}} time.',
   },
   newTicketsOnly:
-    'Changes apply to new tickets only. Existing tickets keep the terms they were opened with.',
+    'Changes apply to new tickets only. Existing tickets keep their terms.',
   module: {
     manuals: 'Manuals and manual chat',
     knowledge: 'Knowledge base',
@@ -123,7 +123,7 @@ export default {
     add: 'Add a period',
     remove: 'Remove period {{number}}',
     overnight: 'Ends the next day',
-    hint: 'For a night shift, end earlier than you start. 00:00 to 00:00 is the whole day.',
+    hint: 'For a night shift, end earlier than you start. Midnight to midnight is the whole day.',
     copy: 'Use for Monday to Friday',
   },
   holiday: {
@@ -200,7 +200,7 @@ export default {
     },
     machines: 'Machines on this plan',
     noMachines: 'No machines yet',
-    noMachinesHint: 'Choose a machine above to put it on this plan.',
+    noMachinesHint: 'Choose one above to put it on this plan.',
     assign: 'Add a machine',
     joining: {
       title: 'Put {{serial}} on {{plan}}?',

@@ -98,9 +98,10 @@ export function usePlanForm(plan: Subscription | null): PlanForm {
   );
   const values = useWatch({ control });
   const guard = useLeaveGuard(formState.isDirty);
-  const { revision, run, ...saving } = useRevisedSave(savePlan, plan, () =>
-    reset(starting),
-  );
+  const { revision, run, ...saving } = useRevisedSave(savePlan, plan, {
+    isTouched: formState.isDirty,
+    startOver: () => reset(starting),
+  });
 
   const tickOf = (
     field: 'coveredModules' | 'withdrawn',

@@ -63,12 +63,13 @@ export function usePolicyEditor(policy: SlaPolicy): PolicyEditor {
     () => draftOf(policy, Intl.DateTimeFormat().resolvedOptions().timeZone),
     [policy],
   );
-  const [draft, setDraft] = useState(stored);
+  const [edited, setEdited] = useState<PolicyDraft | null>(null);
+  const draft = edited ?? stored;
   const [refusedDraft, setRefusedDraft] = useState<PolicyDraft | null>(null);
   const { revision, run, error, ...saving } = useRevisedSave(
     savePolicy,
     policy,
-    () => setDraft(stored),
+    { isTouched: edited !== null, startOver: () => setEdited(null) },
   );
   const parsed = useMemo(
     () => editedRulesSchema.safeParse(rulesOf(draft)),
@@ -98,7 +99,8 @@ export function usePolicyEditor(policy: SlaPolicy): PolicyEditor {
   return {
     ...saving,
     draft,
-    change: fields => setDraft(current => ({ ...current, ...fields })),
+    change: fields =>
+      setEdited(current => ({ ...(current ?? stored), ...fields })),
     problemAt,
     rules: parsed.data ?? null,
     lists: useCalendarLists(draft),

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { InputOf, Operation, ResultOf } from '@models/common/Operation';
 import type { Revised } from '@models/plans/Subscription';
 import {
@@ -22,11 +22,11 @@ interface RevisedSave<O extends Operation> {
   error: string | undefined;
 }
 
-/** Saves an edit of `latest`, which keeps following the server meanwhile. */
+/** Saves an edit of `latest`, which follows the server. So does the form, until it is touched. */
 export function useRevisedSave<O extends Operation>(
   operation: O,
   latest: Revised | null,
-  startOver: () => void,
+  { isTouched, startOver }: { isTouched: boolean; startOver(): void },
 ): RevisedSave<O> {
   const { run, busy, error, clearError } = useOperation(operation);
   const newest = latest?.revision ?? null;
@@ -42,9 +42,14 @@ export function useRevisedSave<O extends Operation>(
   };
   // The user's own save can arrive through the listener before its answer does.
   const hasRival = revision !== newest && !busy && !isSaved;
+  useEffect(() => {
+    if (hasRival && !isTouched) {
+      takeTheirs();
+    }
+  });
   return {
     revision,
-    rival: hasRival ? { keepMine, takeTheirs } : null,
+    rival: hasRival && isTouched ? { keepMine, takeTheirs } : null,
     async run(payload) {
       const outcome = await run(payload);
       setSaved(outcome.ok);

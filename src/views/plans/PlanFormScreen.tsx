@@ -13,7 +13,6 @@ import {
   corners,
   DetailFrame,
   Divider,
-  FieldRow,
   FormCard,
   FormFrame,
   FormSelect,
@@ -38,7 +37,7 @@ export default function PlanFormScreen(): ReactElement {
     banner: <ConnectionBanner />,
   };
   return isNew || plan.record ? (
-    <Form {...frame} plan={plan.record} />
+    <Form key={plan.record?.id} {...frame} plan={plan.record} />
   ) : (
     <DetailFrame {...frame}>
       <AbsentRecord {...plan} />
@@ -65,23 +64,21 @@ function Form({
           name="name"
           label={t('plan.name')}
         />
-        <FieldRow>
-          <FormText
-            required
-            control={control}
-            name="monthlyFee"
-            inputMode="decimal"
-            label={t('plan.fee')}
-            hint={t('plan.feeHint')}
-          />
-          <FormSelect
-            searchable
-            control={control}
-            name="currency"
-            label={t('plan.currency')}
-            options={form.currencies}
-          />
-        </FieldRow>
+        <FormText
+          required
+          control={control}
+          name="monthlyFee"
+          inputMode="decimal"
+          label={t('plan.fee')}
+          hint={t('plan.feeHint')}
+        />
+        <FormSelect
+          searchable
+          control={control}
+          name="currency"
+          label={t('plan.currency')}
+          options={form.currencies}
+        />
         <ListsFailed retry={form.retryCurrencies} />
       </FormCard>
       <FormCard
