@@ -11,6 +11,7 @@ import {
   useMember,
   useOrganization,
 } from '@viewmodels/common/SessionViewModel';
+import { useCopyReview } from '@viewmodels/documents/CopiesViewModel';
 import type { Route } from './Route';
 import { type RouteParams, routes } from './routes';
 
@@ -34,6 +35,7 @@ const THEME = {
 
 /** Mounted only after sign-in, so the link that opened the app is followed then. */
 export default function MemberStack(): ReactElement {
+  useCopyReview();
   const { role } = useMember();
   const enabledModules = useOrganization()?.enabledModules;
   const isOpen = ({ roles, module }: Route): boolean =>

@@ -41,7 +41,7 @@ export function useCount(name: string, wanted: Query | null): number | null {
     };
     const timer = setTimeout(
       recount,
-      Math.min(SECOND, countedAt.current + SECOND - Date.now()),
+      Math.max(0, Math.min(SECOND, countedAt.current + SECOND - Date.now())),
     );
     return () => {
       isCurrent = false;
