@@ -43,7 +43,7 @@ export async function connectDevice(
   const clients = {
     auth: getAuth(app),
     db: getFirestore(app),
-    functions: getFunctions(app),
+    functions: getFunctions(app, functionsUrl),
     functionsUrl,
   };
   connectAuthEmulator(clients.auth, authUrl, { disableWarnings: true });

@@ -13,7 +13,7 @@ export function openFirebase({
   return {
     auth: openAuth(app),
     db: getFirestore(app),
-    functions: getFunctions(app),
+    functions: getFunctions(app, functionsUrl),
     functionsUrl,
   };
 }

@@ -105,6 +105,7 @@ function OpenChoices<Value extends string>({
   return (
     <Dialog
       {...dialog}
+      cancelLabel={role === 'checkbox' ? null : undefined}
       header={
         searchable && <SearchField value={query} onChangeText={setQuery} />
       }

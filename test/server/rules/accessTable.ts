@@ -102,6 +102,8 @@ export const ACCESS: Record<string, Row> = {
   rateWindows: SERVER_ONLY,
   receipts: SERVER_ONLY,
   signInChallenges: SERVER_ONLY,
+  ticketCounters: SERVER_ONLY,
+  ticketWords: SERVER_ONLY,
   uniqueKeys: SERVER_ONLY,
   uploadParts: SERVER_ONLY,
   uploads: SERVER_ONLY,
