@@ -71,22 +71,25 @@ export function useAttachmentPicker(
           : t('notAdded'),
     };
   }
-  const report = (error: unknown): void =>
-    setProblems(earlier => [...earlier, describe(error)]);
-
-  async function keep(file: LocalFile): Promise<void> {
-    checkFileSize(file);
-    const kept = await unsent.keepFile({ ...file, key: newId() });
-    update(current => [...current, kept]);
-  }
+  const note = (problem: Problem): void =>
+    setProblems(earlier => [...earlier, problem]);
 
   async function keepAll(picked: LocalFile[]): Promise<void> {
-    if (picked.length > room) {
-      setProblems([{ text: t('tooMany', ATTACHMENT_LIMITS) }]);
-    }
     setBusy(true);
-    for (const file of picked.slice(0, room)) {
-      await keep(file).catch(report);
+    let added = 0;
+    for (const file of picked) {
+      if (added >= room) {
+        note({ text: t('tooMany', ATTACHMENT_LIMITS) });
+        break;
+      }
+      try {
+        checkFileSize(file);
+        const kept = await unsent.keepFile({ ...file, key: newId() });
+        update(current => [...current, kept]);
+        added += 1;
+      } catch (error) {
+        note(describe(error));
+      }
     }
     setBusy(false);
   }
@@ -95,7 +98,7 @@ export function useAttachmentPicker(
     files,
     add(source) {
       setProblems([]);
-      PICKERS[source]().then(keepAll, report);
+      PICKERS[source]().then(keepAll, error => note(describe(error)));
     },
     remove(file) {
       setProblems([]);

@@ -73,7 +73,7 @@ export function useNewTicket(): NewTicket {
     refused,
   );
   const [isRestored, setIsRestored] = useState(draft.hasContent);
-  const guard = useLeaveGuard(Boolean(refused) && draft.hasContent);
+  const guard = useLeaveGuard(draft.isAtRisk);
   const blank = blankFields(params.machineId);
   const { control, handleSubmit, reset, setValue, subscribe } = useSchemaForm(
     ticketFieldsSchema,

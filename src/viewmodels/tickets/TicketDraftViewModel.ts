@@ -22,6 +22,8 @@ export interface TicketDraft {
   setFields(fields: TicketInput): void;
   picker: AttachmentPicker;
   hasContent: boolean;
+  /** Leaving now would lose changes. */
+  isAtRisk: boolean;
   /** Deletes the files that only the draft holds. */
   discard(): void;
   /** Ends the draft once the outbox holds its files. */
@@ -66,6 +68,7 @@ export function useTicketDraft(
         draft?.fields?.description ||
         draft?.files?.length,
     ),
+    isAtRisk: Boolean(refused && draft),
     discard: () => end(borrowed),
     handOver: () => end(files),
   };
