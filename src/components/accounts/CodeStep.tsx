@@ -29,6 +29,7 @@ export default function CodeStep({ signIn, sent }: Props): ReactElement {
         onSubmitEditing={entry.submit}
         inputMode="numeric"
         autoComplete="one-time-code"
+        autoCorrect={false}
         maxFontSizeMultiplier={1.3}
         style={styles.code}
       />

@@ -106,7 +106,7 @@ const strings: typeof english = {
     revoke: 'Widerrufen',
     revokeCode: '{{code}} widerrufen',
     revokeTitle: 'Einladung widerrufen?',
-    revokeMessage: 'Mit {{code}} kann dann niemand mehr beitreten.',
+    revokeMessage: '{{code}} wird ungültig.',
   },
   refusals: {
     wrongSignInCode:

@@ -100,7 +100,7 @@ export default {
     revoke: 'Revoke',
     revokeCode: 'Revoke {{code}}',
     revokeTitle: 'Revoke this invitation?',
-    revokeMessage: 'Nobody will be able to join with {{code}}.',
+    revokeMessage: '{{code}} will stop working.',
   },
   refusals: {
     wrongSignInCode:

@@ -16,6 +16,16 @@ interface CodeEntry {
   submit(): void;
 }
 
+/** Digits typed or pasted behind a complete code replace it. */
+function digitsAfterTyping(before: string, text: string): string {
+  const digits = text.replace(/\D/g, '');
+  const added =
+    before.length === SIGN_IN_CODE.digits && digits.startsWith(before)
+      ? digits.slice(before.length)
+      : '';
+  return (added || digits).slice(0, SIGN_IN_CODE.digits);
+}
+
 export function useCodeEntry(challengeId: string): CodeEntry {
   const { t } = useTranslation('accounts');
   const { api, identity } = useServices();
@@ -48,7 +58,7 @@ export function useCodeEntry(challengeId: string): CodeEntry {
     busy,
     error: isTooShort ? t('validation.signInCode') : signIn.error,
     type(text) {
-      const digits = text.replace(/\D/g, '').slice(0, SIGN_IN_CODE.digits);
+      const digits = digitsAfterTyping(code, text);
       if (busy || digits === code) {
         return;
       }

@@ -4,6 +4,7 @@ import { createInvite, revokeInvite } from '@models/accounts/AccountOperations';
 import { invitesByExpiry } from '@models/accounts/AccountQueries';
 import { type Invite, isOpen } from '@models/accounts/Invite';
 import type { Role } from '@models/accounts/User';
+import { idSchema } from '@models/common/Fields';
 import type { InputOf } from '@models/common/Operation';
 import { MINUTE } from '@models/common/Time';
 import { useNavigator, useParams } from '@navigation/hooks';
@@ -39,9 +40,10 @@ export interface Invites {
 }
 
 function useNewInvite(onCreated: (invite: InviteTerms) => void): NewInvite {
+  const { customerId } = useParams<'Invites'>();
   const { control, handleSubmit } = useSchemaForm(createInvite.payload, {
     role: 'customer',
-    customerId: useParams<'Invites'>().customerId ?? null,
+    customerId: idSchema.safeParse(customerId).data ?? null,
   });
   const { run, busy, error } = useOperation(createInvite);
   return {

@@ -34,6 +34,10 @@ export default function WelcomeScreen(): ReactElement {
     autoComplete: 'name',
     autoCapitalize: 'words',
   } as const;
+  const lastField = {
+    enterKeyHint: 'go',
+    onSubmitEditing: welcome.busy ? undefined : submit,
+  } as const;
 
   return (
     <SignInFrame
@@ -77,8 +81,7 @@ export default function WelcomeScreen(): ReactElement {
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}
-            enterKeyHint="go"
-            onSubmitEditing={submit}
+            {...lastField}
           />
         </>
       )}
@@ -90,8 +93,7 @@ export default function WelcomeScreen(): ReactElement {
             name="name"
             label={t('welcome.organizationName')}
             autoCapitalize="words"
-            enterKeyHint="go"
-            onSubmitEditing={submit}
+            {...lastField}
           />
         </>
       )}

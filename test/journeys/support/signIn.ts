@@ -29,18 +29,16 @@ export async function codeSentBy(
   send: Locator,
   email: string,
 ): Promise<string> {
-  const [response] = await Promise.all([
+  const [request] = await Promise.all([
     send
       .page()
-      .waitForResponse(
-        sent =>
-          sent.request().method() === 'POST' && sent.url().endsWith('/signIn'),
-        FIRST_LOAD,
+      .waitForRequest(
+        sent => sent.method() === 'POST' && sent.url().endsWith('/signIn'),
       ),
     send.click(),
   ]);
-  const reply = await response.json();
-  expect(reply.error).toBeUndefined();
+  const reply = await (await request.response())?.json();
+  expect(reply, 'the answer to asking for a code').toHaveProperty('result');
   const { challengeId } = reply.result.result;
   const mailedCode = async () =>
     (await mailsTo(email))
