@@ -6,7 +6,9 @@ import { type Pin, pinnedLead } from './answer/pins';
 import { type SynonymGroup, withCompanyWords } from './question/companyWords';
 import { readingsOf } from './question/followUp';
 import { parseQuestion, type Question } from './question/Question';
-import { FITTED_WEIGHTS, rank, type Search, search } from './ranking/rank';
+import { passageAt } from './ranking/Place';
+import { Ranking } from './ranking/Ranking';
+import { search } from './ranking/search';
 import { Library, type Source } from './segment/Library';
 
 export interface Enquiry {
@@ -38,23 +40,23 @@ function readings({
   return readingsOf(parseQuestion(question, language), previous);
 }
 
-function searchFor(
+function rankingFor(
   question: Question,
   { sources, glossary = [], modelName = '' }: Enquiry,
-): Search {
-  return search(
-    withCompanyWords(question, glossary),
-    new Library(sources),
-    modelName,
+): Ranking {
+  return new Ranking(
+    search(
+      withCompanyWords(question, glossary),
+      new Library(sources),
+      modelName,
+    ),
   );
 }
 
 function answerReading(question: Question, enquiry: Enquiry): Answer {
   const { sources, pins = [] } = enquiry;
-  const found = searchFor(question, enquiry);
   return answerFrom(
-    found,
-    rank(found, FITTED_WEIGHTS),
+    rankingFor(question, enquiry),
     pinnedLead(question, pins, sources),
   );
 }
@@ -71,11 +73,10 @@ export function answerQuestion(enquiry: Enquiry): Answer {
 /** The passages that best fit a question or a ticket's text, whether or not they answer it. Ignores pins. */
 export function rankPassages(enquiry: Enquiry, limit: number): RankedPassage[] {
   const [question] = readings(enquiry);
-  return rank(searchFor(question, enquiry), FITTED_WEIGHTS)
-    .slice(0, limit)
-    .map(({ source, passageNumber, confidence }) => ({
-      passage: source.segment.passage(passageNumber),
-      citation: citationOf(source, passageNumber),
-      confidence,
-    }));
+  const ranking = rankingFor(question, enquiry);
+  return ranking.candidates.slice(0, limit).map(candidate => ({
+    passage: passageAt(candidate),
+    citation: citationOf(candidate.source, candidate.passageNumber),
+    confidence: ranking.confidence(candidate),
+  }));
 }

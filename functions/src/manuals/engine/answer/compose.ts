@@ -2,108 +2,106 @@ import { uniqWith } from 'es-toolkit';
 import type {
   Answer,
   AnswerBlock,
-  Citation,
   SpellingCorrection,
 } from '@models/manuals/Answer';
-import type { Passage } from '@models/manuals/Passage';
 import {
   onSamePage,
-  type RankedCandidate,
-  type Search,
-} from '@server/manuals/engine/ranking/rank';
+  passageAt,
+  type Place,
+} from '@server/manuals/engine/ranking/Place';
+import type { Ranking } from '@server/manuals/engine/ranking/Ranking';
+import { sceneOf } from '@server/manuals/engine/ranking/Scene';
+import type { Search } from '@server/manuals/engine/ranking/search';
 import { citationOf } from './citations';
-import { contextOf, type Lead } from './excerpt';
+import { type Quotation, quotationsFor } from './quotations';
 import { forModel } from './variants';
 
 const CITED_PAGES = 3;
-/** The confidence from which a passage is given as the answer. */
-const ANSWER_FROM = 0.5;
+/** The confidence from which a passage is the answer. Above a half, as a wrong answer costs more than none. */
+export const ANSWER_FROM = 0.58;
 
-function citedPages(leads: Lead[]): Citation[] {
-  return uniqWith(leads, onSamePage)
-    .slice(0, CITED_PAGES)
-    .map(lead => citationOf(lead.source, lead.passageNumber));
-}
+const bestPages = (places: Place[]): Place[] =>
+  uniqWith(places, onSamePage).slice(0, CITED_PAGES);
 
-function correctionsOf({ matches }: Search): SpellingCorrection[] {
-  return matches.flatMap(({ need }) =>
-    need.correction ? { typed: need.text, used: need.correction } : [],
+/** Only those that led to the answer. */
+function correctionsAt(lead: Place, { matches }: Search): SpellingCorrection[] {
+  const met = new Set(
+    sceneOf(lead, matches).nearHits.map(hit => hit.match.need),
+  );
+  return [...met].flatMap(({ text, correction }) =>
+    correction ? { typed: text, used: correction } : [],
   );
 }
 
-function warningBlock(text: string): AnswerBlock {
-  return {
-    role: 'warning',
-    kind: 'warning',
-    heading: null,
-    text,
-    cells: [],
-    citation: 0,
-  };
+function blocksOf(
+  quotations: Quotation[],
+  cited: Place[],
+  { question, modelName }: Search,
+): AnswerBlock[] {
+  return quotations.map(({ role, kind, headings, text, cells, place }, at) => {
+    const heading = headings.at(-1);
+    return {
+      role,
+      kind,
+      heading:
+        heading === quotations[at - 1]?.headings.at(-1)
+          ? null
+          : heading ?? null,
+      text: cells.length > 0 ? '' : text,
+      cells: forModel(cells, question.text, modelName).cells,
+      citation: cited.findIndex(page => onSamePage(page, place)),
+    };
+  });
 }
 
-function composeRefusal(ranked: RankedCandidate[]): Answer {
+function refusal({ candidates, search }: Ranking): Answer {
   return {
     answered: false,
     blocks: [],
-    citations: citedPages(ranked),
+    citations: bestPages(candidates).map(({ source, passageNumber }) =>
+      citationOf(source, passageNumber),
+    ),
     corrections: [],
     variants: [],
-    subject: null,
+    subject: { question: search.question.text },
   };
 }
 
-function composeAnswer(
-  lead: Lead,
-  search: Search,
-  ranked: RankedCandidate[],
-): Answer {
-  const { question, modelName } = search;
-  const leading = lead.source.segment.passage(lead.passageNumber);
-  const context = contextOf(
-    lead,
-    ranked,
-    search.matches.some(match => match.need.required),
-  ).filter(passage => !leading.warnings.includes(passage.text));
-
-  const blockOf = (passage: Passage, before?: Passage): AnswerBlock => ({
-    role: before ? 'context' : 'lead',
-    kind: passage.kind,
-    heading:
-      passage.headings.at(-1) === before?.headings.at(-1)
-        ? null
-        : passage.headings.at(-1) ?? null,
-    text: passage.cells.length > 0 ? '' : passage.text,
-    cells: forModel(passage.cells, question.text, modelName).cells,
-    citation: 0,
+function answerWith(lead: Place, ranking: Ranking): Answer {
+  const { search, candidates } = ranking;
+  const quotations = quotationsFor(lead, ranking);
+  const leading = quotations.filter(({ role }) => role === 'lead');
+  const cited = uniqWith(
+    [...bestPages([lead, ...candidates]), ...leading.map(({ place }) => place)],
+    onSamePage,
+  );
+  const citations = cited.map(page => {
+    const shown = leading.filter(({ place }) => onSamePage(place, page));
+    const { source, passageNumber } = shown[0]?.place ?? page;
+    const citation = citationOf(source, passageNumber);
+    return shown.length > 1
+      ? { ...citation, boxes: shown.flatMap(({ boxes }) => boxes) }
+      : citation;
   });
-
   return {
     answered: true,
-    blocks: [
-      blockOf(leading),
-      ...leading.warnings
-        .filter(text => text !== leading.text)
-        .map(warningBlock),
-      ...context.map((passage, at) =>
-        blockOf(passage, context[at - 1] ?? leading),
-      ),
-    ],
-    citations: citedPages([lead, ...ranked]),
-    corrections: correctionsOf(search),
-    variants: forModel(leading.cells, question.text, modelName).variants,
-    subject: { question: question.text },
+    blocks: blocksOf(quotations, cited, search),
+    citations,
+    corrections: correctionsAt(lead, search),
+    variants: forModel(
+      passageAt(lead).cells,
+      search.question.text,
+      search.modelName,
+    ).variants,
+    subject: { question: search.question.text },
   };
 }
 
 /** Answers with the pinned passage, else with the best one if it is trusted; else refuses. */
-export function answerFrom(
-  search: Search,
-  ranked: RankedCandidate[],
-  pinned?: Lead,
-): Answer {
-  const [best] = ranked;
+export function answerFrom(ranking: Ranking, pinned?: Place): Answer {
+  const [best] = ranking.candidates;
   const lead =
-    pinned ?? (best && best.confidence >= ANSWER_FROM ? best : undefined);
-  return lead ? composeAnswer(lead, search, ranked) : composeRefusal(ranked);
+    pinned ??
+    (best && ranking.confidence(best) >= ANSWER_FROM ? best : undefined);
+  return lead ? answerWith(lead, ranking) : refusal(ranking);
 }

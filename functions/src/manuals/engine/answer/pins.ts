@@ -7,7 +7,7 @@ import {
   SAME_QUESTION,
 } from '@server/manuals/engine/question/similarity';
 import type { Source } from '@server/manuals/engine/segment/Library';
-import type { Lead } from './excerpt';
+import type { Place } from '@server/manuals/engine/ranking/Place';
 
 /** Staff's choice of the passage that answers a question. */
 export interface Pin {
@@ -21,7 +21,7 @@ export function pinnedLead(
   question: Question,
   pins: Pin[],
   sources: Source[],
-): Lead | undefined {
+): Place | undefined {
   const key = keyOf(question);
   const leads = pins.flatMap(({ passageNumber, ...pin }) => {
     const source = sources.find(({ id }) => id === pin.sourceId);

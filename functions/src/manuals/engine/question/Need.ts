@@ -10,7 +10,7 @@ export interface Wording {
 /** A word or code of the question that a passage should meet. */
 export interface Need {
   text: string;
-  sort: 'word' | 'number' | 'code';
+  sort: 'word' | 'property' | 'number' | 'code';
   /** How much it matters before the manuals' statistics are known, up to 1. */
   weight: number;
   /** A word of the trade, so its absence from the manuals says something. */

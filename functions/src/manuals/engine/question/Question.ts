@@ -1,47 +1,33 @@
-import { isFunctionWord } from '@server/manuals/engine/text/functionWords';
 import {
   type Language,
   languageOfTag,
-  withoutAccents,
 } from '@server/manuals/engine/text/languages';
 import {
   plainForm,
   withoutContractions,
 } from '@server/manuals/engine/text/words';
-import {
-  type Cue,
-  cues,
-  quantityCues,
-} from '@server/manuals/engine/vocabulary/cues';
-import {
-  type Concept,
-  glossary,
-} from '@server/manuals/engine/vocabulary/glossary';
-import type { PhraseMatch } from '@server/manuals/engine/vocabulary/Phrasebook';
+import type { Cue } from '@server/manuals/engine/vocabulary/cues';
 import { type AskedCode, askedCodes } from './askedCodes';
-import { questionLanguage, questionWords } from './questionWords';
+import { announcesCode, letterCodes } from './letterCodes';
+import { describeWords, type QuestionWord } from './QuestionWord';
+import { questionLanguage, questionWords } from './splitQuestion';
 
 /** Bounds the work for a pasted mail; a typed question is far shorter. */
 const LONGEST_QUESTION = 600;
-
-export interface QuestionWord {
-  text: string;
-  position: number;
-  /** False for function words and chatter. */
-  meaningful: boolean;
-  /** The glossary phrases that it is part of. */
-  concepts: PhraseMatch<Concept>[];
-  /** The quantities that it asks for. */
-  quantities: string[];
-  cues: Cue[];
-}
 
 /** What a question says, before any manual is looked at. */
 export interface Question {
   text: string;
   language: Language;
   codes: AskedCode[];
+  /** Everything but `codes`. */
   words: QuestionWord[];
+  /** Those of the words that are codes without a digit. */
+  letterCodes: string[];
+  /** Those of the words that an answer must have. */
+  essentials: string[];
+  cues: Set<Cue>;
+  quantities: string[];
 }
 
 function withoutCodes(text: string, codes: AskedCode[]): string {
@@ -51,43 +37,16 @@ function withoutCodes(text: string, codes: AskedCode[]): string {
   );
 }
 
-/** Different words can share a stem. Where the glossary lists the very word, only that counts. */
-function closestReadings(
-  matches: PhraseMatch<Concept>[],
-  word: string,
-): PhraseMatch<Concept>[] {
-  const isExact = ({ phrase }: PhraseMatch<Concept>): boolean =>
-    withoutAccents(phrase.text) === withoutAccents(word);
-  return matches.some(isExact)
-    ? matches.filter(match => isExact(match) || match.phrase.terms.length > 1)
-    : matches;
-}
-
-export function describeWords(
-  words: string[],
-  language: Language,
-): QuestionWord[] {
-  const conceptMatches = glossary.find(words, language);
-  const cueMatches = cues.find(words, language);
-  const quantityMatches = quantityCues.find(words, language);
-
-  return words.map((text, position) => {
-    const spansWord = ({ start, end }: PhraseMatch<unknown>): boolean =>
-      start <= position && position < end;
-    const concepts = closestReadings(conceptMatches.filter(spansWord), text);
-    const wordCues = cueMatches.filter(spansWord).map(match => match.meaning);
-    const isChatter = wordCues.includes('filler') && concepts.length === 0;
-    return {
-      text,
-      position,
-      meaningful: !isFunctionWord(text, language) && !isChatter,
-      concepts,
-      quantities: quantityMatches
-        .filter(spansWord)
-        .map(match => match.meaning.name),
-      cues: wordCues,
-    };
-  });
+function cuesOf({ cues, concepts, quantities }: QuestionWord): Cue[] {
+  const sorts = new Set(
+    concepts
+      .filter(match => !match.phrase.loose)
+      .map(match => match.meaning.sort),
+  );
+  // The "wie" of "wie oft" asks for no procedure.
+  const asksValue = quantities.length > 0 || cues.includes('amount');
+  const said = cues.filter(cue => cue !== 'procedure' || !asksValue);
+  return sorts.size === 1 && sorts.has('symptom') ? [...said, 'trouble'] : said;
 }
 
 /** `languageHint` is the asker's app language, which decides where the words do not. */
@@ -101,12 +60,24 @@ export function parseQuestion(typed: string, languageHint: string): Question {
     questionWords(withoutCodes(text, codes), language),
     language,
   );
-  return { text, language, codes, words };
+  const inLetters = letterCodes(text, words, language);
+  const hasCode =
+    inLetters.length > 0 ||
+    codes.some(code => code.family !== null && code.family !== 'terminal');
+  const codeCues: Cue[] = codes.some(code => code.family === 'fault')
+    ? ['trouble']
+    : [];
+
+  return {
+    text,
+    language,
+    codes,
+    words: words.map(word =>
+      hasCode && announcesCode(word) ? { ...word, meaningful: false } : word,
+    ),
+    letterCodes: inLetters,
+    essentials: [],
+    cues: new Set([...words.flatMap(cuesOf), ...codeCues]),
+    quantities: [...new Set(words.flatMap(word => word.quantities))],
+  };
 }
-
-export const hasCue = (question: Question, cue: Cue): boolean =>
-  question.words.some(word => word.cues.includes(cue));
-
-export const quantitiesAsked = (question: Question): string[] => [
-  ...new Set(question.words.flatMap(word => word.quantities)),
-];

@@ -24,7 +24,7 @@ export interface AskedCode {
 
 const PLAIN_NUMBER = /^\d+(?:[.,]\d+)?$/;
 const LONG_NUMBER = /^\d{4,}[1-9]$|^\d{6,}$/;
-const ORDINAL_OR_COUNT = /^\d+(?:st|nd|rd|th|x|d|ph|x\d+|-[a-z]{3,})$/i;
+const ORDINAL_OR_COUNT = /^[1-9]\d*(?:st|nd|rd|th|x|d|ph|x\d+|-[a-z]{3,})$/i;
 
 function isMeasure(question: string, mention: CodeMention): boolean {
   const number = /^\d[\d.,-]*/.exec(mention.text)?.[0];

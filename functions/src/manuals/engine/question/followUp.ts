@@ -1,10 +1,6 @@
 import type { AnswerSubject } from '@models/manuals/Answer';
-import {
-  hasCue,
-  parseQuestion,
-  type Question,
-  type QuestionWord,
-} from './Question';
+import { parseQuestion, type Question } from './Question';
+import type { QuestionWord } from './QuestionWord';
 
 /** Says something about a subject, as "torque" and "replace" do, without being one. */
 function isAspect(word: QuestionWord): boolean {
@@ -40,9 +36,10 @@ export function readingsOf(
   const now = partsOf(question);
   const asksSomething =
     now.subject.length + now.aspects.length > 0 ||
-    hasCue(question, 'trouble') ||
-    hasCue(question, 'procedure');
-  if (!previous || !asksSomething) {
+    question.cues.has('trouble') ||
+    (question.cues.has('procedure') &&
+      (question.cues.has('pronoun') || question.words.length <= 2));
+  if (!previous || !asksSomething || question.cues.has('machine')) {
     return [question];
   }
   const earlier = parseQuestion(previous.question, question.language);
@@ -52,8 +49,20 @@ export function readingsOf(
     parseQuestion(texts.join(' '), question.language);
 
   if (now.subject.length === 0) {
-    const withSubject = joined(question.text, ...before.subject);
-    return continues || hasCue(question, 'pronoun')
+    // Otherwise the subject alone would find the last answer again. Any entry on a fault is about its remedy.
+    const essentials = question.words
+      .filter(
+        word =>
+          word.meaningful &&
+          !word.cues.includes('remedy') &&
+          !word.cues.includes('amount'),
+      )
+      .map(word => word.text);
+    const withSubject = {
+      ...joined(question.text, ...before.subject),
+      essentials,
+    };
+    return continues || question.cues.has('pronoun')
       ? [withSubject]
       : [withSubject, question];
   }

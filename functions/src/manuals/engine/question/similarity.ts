@@ -1,6 +1,7 @@
 import { codeKey } from '@server/manuals/engine/text/codes';
 import { codeTerm, termOf } from '@server/manuals/engine/text/terms';
-import { parseQuestion, type Question, type QuestionWord } from './Question';
+import { parseQuestion, type Question } from './Question';
+import type { QuestionWord } from './QuestionWord';
 
 const SEPARATOR = '|';
 

@@ -47,3 +47,9 @@ export function importanceMet(hits: Hit[]): number {
   }
   return best.reduce((sum, value) => sum + value, 0);
 }
+
+/** The importance of the most telling need that none of the hits meets. */
+export function greatestUnmet(matches: WeighedMatch[], hits: Hit[]): number {
+  const unmet = matches.filter(match => !hits.some(hit => hit.match === match));
+  return Math.max(0, ...unmet.map(match => match.importance));
+}

@@ -1,62 +1,33 @@
 import { sumBy } from 'es-toolkit';
-import {
-  hasCue,
-  quantitiesAsked,
-  type Question,
-} from '@server/manuals/engine/question/Question';
-import {
-  entryTerm,
-  isContentTerm,
-  markTerm,
-  SENTENCE_BREAK,
-} from '@server/manuals/engine/text/terms';
+import type { Question } from '@server/manuals/engine/question/Question';
+import type { PassageSpan } from '@server/manuals/engine/segment/format';
+import { isFunctionTerm, markTerm } from '@server/manuals/engine/text/terms';
 import { isNumber } from '@server/manuals/engine/text/words';
-import { type Hit, hitsBetween, importanceMet, within } from './hits';
+import { greatestUnmet, type Hit, importanceMet, within } from './hits';
 import type { Candidate, WeighedMatch } from './retrieve';
+import { opensEntry, type Scene, shareAsked, type Stretch } from './Scene';
+
+/** Measures of about 0 to 1 that mean the same in every manual. Those that speak against are negative. */
+export type Features = Record<string, number>;
 
 /** Terms this close together are read as one phrase. */
 const PHRASE_REACH = 3;
-const NEIGHBOURS = 2;
+/** Where a value stands from its name: "Weight (kg) 88", "88 kg weight". */
+const VALUE_OFFSETS = [-2, -1, 1, 2, 3, 4];
+/** Running text has at least this share of function words; a list of titles has few. */
+const PROSE_SHARE = 0.25;
+const LONG_PASSAGE_TERMS = 150;
 
-interface Sentence {
-  start: number;
-  terms: string[];
-  hits: Hit[];
-}
-
-function sentencesBetween(
-  { source }: Candidate,
-  hits: Hit[],
-  start: number,
-  end: number,
-): Sentence[] {
-  const terms = source.segment.termsBetween(start, end);
-  const sentences: Sentence[] = [];
-  for (let from = 0; from < terms.length; ) {
-    const to = terms.indexOf(SENTENCE_BREAK, from);
-    sentences.push({
-      start: start + from,
-      terms: terms.slice(from, to),
-      hits: within(hits, start + from, start + to),
-    });
-    from = to + 1;
-  }
-  return sentences;
-}
-
-/** The share of a sentence's own words that the question has. */
-function shareAsked({ start, terms, hits }: Sentence): number {
-  const strengths = terms.flatMap((term, offset) => {
-    const spanning = hits.filter(
-      hit =>
-        hit.position <= start + offset &&
-        start + offset < hit.position + hit.wording.terms.length,
-    );
-    return isContentTerm(term) && !isNumber(term)
-      ? Math.max(0, ...spanning.map(hit => hit.wording.strength))
-      : [];
-  });
-  return sumBy(strengths, strength => strength) / Math.max(strengths.length, 1);
+/** A scene, with the means to measure it against the question. */
+interface Gauge extends Scene {
+  span: PassageSpan;
+  question: Question;
+  matches: WeighedMatch[];
+  /** The share of the question that some hits meet, of what the manuals can meet at all. */
+  coverage: (hits: Hit[]) => number;
+  /** A sentence's coverage together with its headings; a cell's with its whole row. */
+  labelledCoverage: (sentence: Stretch) => number;
+  best: (measure: (sentence: Stretch) => number) => number;
 }
 
 /** The hits of needs that are neighbours both in the question and in the text. */
@@ -70,108 +41,130 @@ function phraseHits(hits: Hit[]): Hit[] {
   );
 }
 
-function opensEntry({ terms, hits }: Sentence): boolean {
-  return hits.some(
-    ({
-      match,
-      wording: {
-        terms: [term = ''],
-      },
-    }) =>
-      match.need.sort === 'code' &&
-      (terms[0] === term || terms.includes(entryTerm(term.slice(1)))),
-  );
-}
-
-export type Features = Record<string, number>;
-
-/** What speaks for a passage as the answer, in measures that mean the same in every manual. */
-export function passageFeatures(
-  candidate: Candidate,
-  question: Question,
-  matches: WeighedMatch[],
-): Features {
-  const {
-    source: { segment },
-    span,
-    passageNumber,
-  } = candidate;
-  const total = sumBy(matches, match => match.importance * match.presence);
-  const coverage = (some: Hit[]): number => importanceMet(some) / total;
-
-  const page = segment.pageOf(passageNumber);
-  const [first = passageNumber] = page;
-  const last = first + page.length - 1;
-  const pageHits = hitsBetween(
-    matches,
-    segment,
-    segment.span(first).start,
-    segment.span(last).end,
-  );
-  const nearHits = within(
-    pageHits,
-    segment.span(Math.max(first, passageNumber - NEIGHBOURS)).start,
-    segment.span(Math.min(last, passageNumber + NEIGHBOURS)).end,
-  );
-  const hits = within(nearHits, span.start, span.end);
-  const labelHits = within(hits, span.start, span.bodyStart);
-  const [heading] = sentencesBetween(
-    candidate,
-    hits,
-    span.headingStart,
-    span.headersStart,
-  );
-  const sentences = sentencesBetween(candidate, hits, span.bodyStart, span.end);
-  const best = (measure: (sentence: Sentence) => number): number =>
-    Math.max(0, ...sentences.map(measure));
-  const terms = segment.termsBetween(span.start, span.end);
-
-  const units = quantitiesAsked(question).map(markTerm);
-  const wantsNumber = units.length > 0 || hasCue(question, 'amount');
-  const rowOr = (sentence: Sentence): Hit[] =>
-    span.kind === 'row' ? hits : [...labelHits, ...sentence.hits];
-  const met = new Set(hits.map(hit => hit.match));
-  const unmet = matches.filter(match => match.presence > 0 && !met.has(match));
-
+function wordFeatures(gauge: Gauge): Features {
+  const { passage, heading, body, coverage, best } = gauge;
   return {
-    keywords: candidate.keywordScore / total,
-    coverage: coverage(hits),
-    typedCoverage: coverage(hits.filter(hit => hit.wording.origin === 'typed')),
-    technicalCoverage: coverage(hits.filter(hit => hit.match.need.technical)),
-    bodyCoverage: coverage(within(hits, span.bodyStart, span.end)),
+    coverage: coverage(passage.hits),
+    typedCoverage: coverage(
+      passage.hits.filter(hit => hit.wording.origin === 'typed'),
+    ),
+    technicalCoverage: coverage(
+      passage.hits.filter(hit => hit.match.need.technical),
+    ),
+    bodyCoverage: coverage(body.hits),
     sentenceCoverage: best(sentence => coverage(sentence.hits)),
-    labelledSentenceCoverage: best(sentence => coverage(rowOr(sentence))),
-    headingCoverage: coverage(heading?.hits ?? []),
-    nearCoverage: coverage(nearHits),
-    pageCoverage: coverage(pageHits),
-    phrases: coverage(phraseHits(hits)),
-    headingAsked: heading ? shareAsked(heading) : 0,
+    labelledCoverage: best(gauge.labelledCoverage),
+    headingCoverage: coverage(heading.hits),
+    nearCoverage: coverage(gauge.nearHits),
+    pageCoverage: coverage(gauge.pageHits),
+    phrases: coverage(phraseHits(passage.hits)),
+    headingAsked: shareAsked(heading),
     labelAsked: best(
       sentence => shareAsked(sentence) * coverage(sentence.hits),
     ),
-    greatestLack: Math.max(
-      0,
-      ...unmet.map(match => match.importance * match.presence),
+    unmet: -greatestUnmet(
+      gauge.matches.filter(match => match.presence > 0),
+      passage.hits,
     ),
-    unit: Number(units.some(unit => terms.includes(unit))),
-    unitInPlace: best(
-      sentence =>
-        Number(units.some(unit => sentence.terms.includes(unit))) *
-        coverage(rowOr(sentence)),
+  };
+}
+
+function valueFeatures(gauge: Gauge): Features {
+  const { question, passage, body, matches, coverage, labelledCoverage, best } =
+    gauge;
+  const units = question.quantities.map(markTerm);
+  const hasUnit = ({ terms }: Stretch): boolean =>
+    units.some(unit => terms.includes(unit));
+  const properties = matches.filter(match => match.need.sort === 'property');
+  const wantsNumber = units.length > 0 || question.cues.has('amount');
+  const isUnaskedNumber = (position: number): boolean =>
+    isNumber(body.terms[position - body.start] ?? '') &&
+    !body.hits.some(hit => hit.position === position);
+  const namesValue = ({ wording, position }: Hit): boolean =>
+    wording.origin !== 'unit' &&
+    VALUE_OFFSETS.some(offset => isUnaskedNumber(position + offset));
+
+  return {
+    unit: Number(hasUnit(passage)),
+    unitInPlace: best(sentence =>
+      hasUnit(sentence) ? labelledCoverage(sentence) : 0,
     ),
-    numberInPlace: best(
-      sentence =>
-        Number(wantsNumber && sentence.terms.some(isNumber)) *
-        coverage(rowOr(sentence)),
+    numberInPlace: best(sentence =>
+      wantsNumber && sentence.terms.some(isNumber)
+        ? labelledCoverage(sentence)
+        : 0,
     ),
-    codeEntry: Number([heading ?? [], sentences].flat().some(opensEntry)),
-    steps: Number(hasCue(question, 'procedure') && span.kind === 'steps'),
-    procedureRow: Number(hasCue(question, 'procedure') && span.kind === 'row'),
-    troubleshooting:
-      Number(terms.includes(markTerm('troubleshooting'))) *
-      (hasCue(question, 'trouble') ? 1 : -1),
+    namedValue:
+      wantsNumber || properties.length > 0
+        ? coverage(body.hits.filter(namesValue))
+        : 0,
+    propertyUnmet: -greatestUnmet(properties, passage.hits),
+  };
+}
+
+function formFeatures({
+  question,
+  span,
+  passage,
+  heading,
+  body,
+  sentences,
+  coverage,
+}: Gauge): Features {
+  const asksHow = Number(question.cues.has('procedure'));
+  const isTroubleshooting = Number(
+    passage.terms.includes(markTerm('troubleshooting')),
+  );
+  return {
+    codeEntry: Number([heading, ...sentences].some(opensEntry)),
+    steps: asksHow * Number(span.kind === 'steps'),
+    firstStep: asksHow * Number(body.terms[0] === '1'),
+    procedureHeading:
+      asksHow * coverage(within(passage.hits, span.start, span.headersStart)),
+    procedureRow: -asksHow * Number(span.kind === 'row'),
+    troubleshooting: question.cues.has('trouble')
+      ? isTroubleshooting
+      : -isTroubleshooting,
     row: Number(span.kind === 'row'),
-    length: Math.log(1 + span.end - span.bodyStart) / 5,
+    prose: Math.min(
+      1,
+      body.terms.filter(isFunctionTerm).length /
+        (PROSE_SHARE * body.terms.length + 1),
+    ),
+    length: Math.log1p(body.terms.length) / Math.log(LONG_PASSAGE_TERMS),
     sameLanguage: Number(span.language === question.language),
   };
+}
+
+/** What speaks for a passage as the answer. */
+export function passageFeatures(
+  { span, keywordScore }: Candidate,
+  scene: Scene,
+  question: Question,
+  matches: WeighedMatch[],
+): Features {
+  const attainable = sumBy(matches, match => match.importance * match.presence);
+  const coverage = (hits: Hit[]): number => importanceMet(hits) / attainable;
+  const { hits } = scene.passage;
+  const labelHits =
+    span.kind === 'row' ? hits : within(hits, span.start, span.bodyStart);
+  const gauge: Gauge = {
+    ...scene,
+    span,
+    question,
+    matches,
+    coverage,
+    labelledCoverage: sentence => coverage(labelHits.concat(sentence.hits)),
+    best: measure =>
+      scene.sentences.reduce(
+        (most, sentence) => Math.max(most, measure(sentence)),
+        0,
+      ),
+  };
+  return Object.assign(
+    { keywords: keywordScore / attainable },
+    wordFeatures(gauge),
+    valueFeatures(gauge),
+    formFeatures(gauge),
+  );
 }

@@ -1,8 +1,9 @@
 import type { Need } from '@server/manuals/engine/question/Need';
-import type { PassageSpan } from '@server/manuals/engine/segment/format';
+
 import type { Library, Source } from '@server/manuals/engine/segment/Library';
 import type { Segment } from '@server/manuals/engine/segment/Segment';
 import { type Match, matchNeed, type Occurrences } from './Match';
+import { type Place, placeIn } from './Place';
 
 const CANDIDATES = 40;
 // BM25's usual constants.
@@ -17,10 +18,7 @@ export interface WeighedMatch extends Match {
   importance: number;
 }
 
-export interface Candidate {
-  source: Source;
-  passageNumber: number;
-  span: PassageSpan;
+export interface Candidate extends Place {
   /** BM25 over the needs, each counted through any of its wordings. */
   keywordScore: number;
 }
@@ -82,9 +80,7 @@ function bestCandidates(
         const place =
           best.findLastIndex(other => other.keywordScore >= keywordScore) + 1;
         best.splice(place, 0, {
-          source,
-          passageNumber,
-          span: source.segment.span(passageNumber),
+          ...placeIn(source, passageNumber),
           keywordScore,
         });
         best.length = Math.min(best.length, CANDIDATES);

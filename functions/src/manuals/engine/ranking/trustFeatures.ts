@@ -1,39 +1,58 @@
 import { sumBy } from 'es-toolkit';
-import {
-  quantitiesAsked,
-  type Question,
-} from '@server/manuals/engine/question/Question';
+import { greatestUnmet } from './hits';
 import type { Features } from './passageFeatures';
-import type { WeighedMatch } from './retrieve';
+import { asksForCode, type MeasuredCandidate, type Search } from './search';
 
-/** What tells a passage that answers from one that is merely the closest. */
+const FEW_PAGES = 5;
+
+/**
+ * What tells a passage that answers from one that is merely the closest.
+ * `pageShare` is how much of the ranking's belief falls on its page.
+ */
 export function trustFeatures(
-  passage: Features,
-  /** The share of the ranking's belief that falls on the passage's page. */
+  { features, scene }: MeasuredCandidate,
   pageShare: number,
-  question: Question,
-  matches: WeighedMatch[],
+  search: Search,
 ): Features {
-  const total = sumBy(matches, match => match.importance);
-  const known = sumBy(matches, match => match.importance * match.presence);
-  const ofAll = (name: string): number =>
-    ((passage[name] ?? 0) * known) / total;
+  const { question, matches, pageCount } = search;
+  const asked = sumBy(matches, match => match.importance);
+  const attainable = sumBy(matches, match => match.importance * match.presence);
+  const measured = (name: string): number => features[name] ?? 0;
+  const ofWholeQuestion = (name: string): number =>
+    (measured(name) * attainable) / asked;
   const absent = matches.filter(match => match.presence === 0);
+  const needsMet = new Set(scene.passage.hits.map(hit => hit.match)).size;
+  const competition = pageCount / (pageCount + FEW_PAGES);
 
   return {
-    bias: 1,
-    coverage: ofAll('coverage'),
-    sentenceCoverage: ofAll('labelledSentenceCoverage'),
-    pageCoverage: ofAll('pageCoverage'),
-    phrases: ofAll('phrases'),
-    evidence: Math.log1p(ofAll('coverage') * total),
-    pageShare,
-    absent: sumBy(absent, match => match.importance) / total,
-    technicalAbsent: Number(absent.some(match => match.need.technical)),
-    greatestLack: passage.greatestLack ?? 0,
-    unitLacking: Number(quantitiesAsked(question).length > 0 && !passage.unit),
-    codeEntry: passage.codeEntry ?? 0,
-    code: Number(matches.some(match => match.need.required)),
-    translated: 1 - (passage.sameLanguage ?? 0),
+    bias: -1,
+    keywords: ofWholeQuestion('keywords'),
+
+    labelledCoverage: ofWholeQuestion('labelledCoverage'),
+    pageCoverage: ofWholeQuestion('pageCoverage'),
+    phrases: ofWholeQuestion('phrases'),
+    evidence: Math.log1p(measured('coverage') * attainable),
+    // Leading is easy among a few pages, or where most of the question is unknown.
+    lead:
+      ((competition * pageShare + (1 - competition) / 2) * attainable) / asked,
+    code: Number(asksForCode(search)),
+    codeEntry: measured('codeEntry'),
+    translated: 1 - measured('sameLanguage'),
+
+    technicalAbsent: -Number(absent.some(match => match.need.technical)),
+    unmet: -greatestUnmet(matches, scene.passage.hits),
+    troubleshooting: Math.max(0, measured('troubleshooting')),
+    loneWord: -Number(
+      needsMet === 1 && matches.length > 1 && !asksForCode(search),
+    ),
+    noUnit: question.quantities.length > 0 ? measured('unit') - 1 : 0,
+    noAmount: question.cues.has('amount') ? measured('numberInPlace') - 1 : 0,
+    noProcedure: question.cues.has('procedure')
+      ? Math.max(
+          measured('steps'),
+          measured('headingCoverage'),
+          measured('labelledCoverage') ** 2,
+        ) - 1
+      : 0,
   };
 }

@@ -59,8 +59,19 @@ export class Lexicon {
     this.byRoot = groupBy(entries, ({ word }) => rootOf(word));
   }
 
-  shapedLike(initial: string, length: number): LexiconEntry[] {
-    return this.byShape.get(shapeOf(initial, length)) ?? [];
+  /** Words that may be within a few slips of this unaccented one. They share its first letter. */
+  lookalikes(word: string, slips: number): LexiconEntry[] {
+    const letters = [...word];
+    return [-1, 0, 1]
+      .flatMap(
+        longer =>
+          this.byShape.get(shapeOf(word.charAt(0), word.length + longer)) ?? [],
+      )
+      .filter(
+        ({ unaccented }) =>
+          letters.filter(letter => !unaccented.includes(letter)).length <=
+          slips,
+      );
   }
 
   sharingRootWith(word: string): LexiconEntry[] {

@@ -24,6 +24,10 @@ export class Library {
     return this.segments.reduce((sum, segment) => sum + measure(segment), 0);
   }
 
+  has(terms: string[]): boolean {
+    return this.segments.some(segment => segment.find(terms).length > 0);
+  }
+
   count(term: string): number {
     return this.total(segment => segment.count(term));
   }

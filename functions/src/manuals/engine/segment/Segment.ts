@@ -10,6 +10,8 @@ import {
 import { Lexicon } from './Lexicon';
 import { Postings } from './Postings';
 
+const PAGE_REACH = 24;
+
 function noSuchPassage(number: number): never {
   throw new RangeError(`The source has no passage ${number}.`);
 }
@@ -25,7 +27,8 @@ export class Segment {
   private readonly ids: Map<string, number>;
   private readonly postings: Postings;
   private readonly passageNumbers: Uint32Array;
-  private unpacked = { number: -1, passages: [] as Passage[] };
+  /** Held weakly: they last while a question is answered, and are not kept beyond need. */
+  private readonly unpacked: WeakRef<Passage[]>[] = [];
 
   constructor(index: SegmentIndex, private readonly bundles: Uint8Array[]) {
     this.terms = index.terms;
@@ -48,32 +51,32 @@ export class Segment {
 
   /** Throws a RangeError where the source has no such passage. */
   passage(number: number): Passage {
-    const bundleNumber = Math.floor(number / PASSAGES_PER_BUNDLE);
-    const bundle = this.bundles[bundleNumber];
-    if (bundle && this.unpacked.number !== bundleNumber) {
-      this.unpacked = { number: bundleNumber, passages: unpackBundle(bundle) };
-    }
-    const passage =
-      bundle && this.unpacked.passages[number % PASSAGES_PER_BUNDLE];
-    return passage ?? noSuchPassage(number);
+    const at = Math.floor(number / PASSAGES_PER_BUNDLE);
+    const passages =
+      this.unpacked[at]?.deref() ??
+      unpackBundle(this.bundles[at] ?? noSuchPassage(number));
+    this.unpacked[at] = new WeakRef(passages);
+    return passages[number % PASSAGES_PER_BUNDLE] ?? noSuchPassage(number);
   }
 
   span(number: number): PassageSpan {
     return this.spans[number] ?? noSuchPassage(number);
   }
 
-  /** The numbers of the passages that share a page with this one, in reading order. */
-  pageOf(number: number): number[] {
+  /** The passages that share a page with this one. A long article is all one page, so the reach is bounded. */
+  pageAround(number: number): { first: number; last: number } {
     const { page } = this.span(number);
-    let first = number;
-    while (this.spans[first - 1]?.page === page) {
-      first--;
-    }
-    const numbers: number[] = [];
-    while (this.spans[first + numbers.length]?.page === page) {
-      numbers.push(first + numbers.length);
-    }
-    return numbers;
+    const edge = (step: number): number => {
+      let reach = 0;
+      while (
+        reach < PAGE_REACH &&
+        this.spans[number + (reach + 1) * step]?.page === page
+      ) {
+        reach++;
+      }
+      return number + reach * step;
+    };
+    return { first: edge(-1), last: edge(1) };
   }
 
   termsBetween(start: number, end: number): string[] {

@@ -1,8 +1,5 @@
 import type { Passage } from '@models/manuals/Passage';
-import {
-  type CodeFamily,
-  familyOfWord,
-} from '@server/manuals/engine/text/codes';
+import type { CodeFamily } from '@server/manuals/engine/text/codes';
 import type { Language } from '@server/manuals/engine/text/languages';
 import { markTerm, SENTENCE_BREAK } from '@server/manuals/engine/text/terms';
 import {
@@ -18,14 +15,10 @@ import {
 import { cues } from '@server/manuals/engine/vocabulary/cues';
 import { codeTerms } from './codeTerms';
 import type { PassageSpan } from './format';
+import { columnLists, sectionLists } from './listings';
 import type { TermTable } from './TermTable';
 
 const IDENTIFIER = /\b[A-Za-z][a-z]+(?:[A-Z]+[a-z]+)+\b/g;
-
-function familiesNamed(labels: string[]): CodeFamily[] {
-  const words = wordsOf(labels.join(' '));
-  return [...new Set(words.flatMap(word => familyOfWord(word) ?? []))];
-}
 
 /** "MaxFanSpeed" is also found by "fan speed". */
 function identifierParts(sentence: string): string[] {
@@ -95,15 +88,9 @@ export class StreamWriter {
     return ids;
   }
 
-  private rowIds({ cells, headings }: Passage, language: Language): number[][] {
-    const tableLabels = [
-      ...headings.slice(-2),
-      ...cells.map(cell => cell.header),
-    ];
-    return cells.flatMap((cell, column) => {
-      const listedAs = familiesNamed(
-        column === 0 ? tableLabels : [cell.header],
-      );
+  private rowIds(passage: Passage, language: Language): number[][] {
+    return passage.cells.flatMap((cell, column) => {
+      const listedAs = columnLists(passage, column);
       return sentencesOf(plainForm(cell.text)).map(sentence =>
         this.sentenceIds(
           sentence,
@@ -115,12 +102,9 @@ export class StreamWriter {
     });
   }
 
-  private proseIds(
-    { kind, text, headings }: Passage,
-    language: Language,
-  ): number[][] {
-    const listedAs = kind === 'steps' ? [] : familiesNamed(headings.slice(-2));
-    return sentencesOf(plainForm(text)).map(sentence =>
+  private proseIds(passage: Passage, language: Language): number[][] {
+    const listedAs = sectionLists(passage);
+    return sentencesOf(plainForm(passage.text)).map(sentence =>
       this.sentenceIds(sentence, language, listedAs, []),
     );
   }

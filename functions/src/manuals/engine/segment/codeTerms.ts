@@ -7,6 +7,7 @@ import {
   familyOfPrefix,
   familyOfWord,
   prefixedFamilyKey,
+  prefixKey,
   splitKey,
   unseparatedKey,
 } from '@server/manuals/engine/text/codes';
@@ -43,7 +44,11 @@ function keysOf(
   return [...new Set(keys)];
 }
 
-function opensEntry(sentence: string, mention: CodeMention): boolean {
+function opensEntry(
+  sentence: string,
+  mention: CodeMention,
+  listedAs: CodeFamily[],
+): boolean {
   const isIntroduced =
     DETACHED_PREFIX.test(mention.label) || familyOfWord(mention.label);
   const before = sentence.slice(
@@ -51,10 +56,12 @@ function opensEntry(sentence: string, mention: CodeMention): boolean {
     isIntroduced ? mention.labelStart : mention.start,
   );
   const after = sentence.slice(mention.end);
+  // The legend of a parts drawing is numbered like steps.
+  const isStep = /^[.)]/.test(after) && !listedAs.includes('part');
   const isStepOrValue =
     !isIntroduced &&
     /^[\d.,]+$/.test(mention.text) &&
-    (/^[.)]/.test(after) || leadingUnit(after) !== '');
+    (isStep || leadingUnit(after) !== '');
   return !/[\p{L}\d]/u.test(before) && !isStepOrValue;
 }
 
@@ -64,11 +71,14 @@ function opensEntry(sentence: string, mention: CodeMention): boolean {
  */
 export function codeTerms(sentence: string, listedAs: CodeFamily[]): string[] {
   return codeMentions(sentence).flatMap(mention => {
-    if (opensEntry(sentence, mention)) {
-      return keysOf(mention, listedAs).flatMap(key => [
-        codeTerm(key),
-        entryTerm(key),
-      ]);
+    if (opensEntry(sentence, mention, listedAs)) {
+      const keys = keysOf(mention, listedAs);
+      const { prefix } = splitKey(keys[0] ?? '');
+      return [
+        ...keys.map(codeTerm),
+        ...keys.map(entryTerm),
+        ...(familyOfPrefix(prefix) ? [entryTerm(prefixKey(prefix))] : []),
+      ];
     }
     const isPlainNumber =
       mention.label === '' && SHORT_NUMBER.test(mention.text);

@@ -15,9 +15,10 @@ export interface CodeMention {
 }
 
 const CODE =
-  /\b\d{1,4}(?: \d{3}){2,}\b|\$?(?<![\p{Script=Latin}\d])[a-z\d]+(?:[-_.][a-z\d]+|(?<=\d),\d+)*/giu;
+  /\b(?:\d{1,4}(?: \d{3}){2,}|\d{3} \d{3})\b(?![.,]\d)|\$?(?<![\p{Script=Latin}\d])[a-z\d]+(?:[-_.][a-z\d]+|(?<=\d),\d+)*/giu;
 const LABEL =
   /(\p{Script=Latin}[\p{Script=Latin}/]*)(?:[ .-]+(?:no|nr|n°|n|num|number|nummer|número|numéro|numero|code))?[ .:#°"'(-]{1,4}$/iu;
+const HEX_MARK = /^0x|(?<=^\d[\da-f]+)h$/;
 const LONGEST_LABEL = 32;
 
 function familiesBy(list: 'words' | 'prefixes'): Map<string, CodeFamily> {
@@ -64,6 +65,7 @@ export function codeMentions(text: string): CodeMention[] {
 export function codeKey(code: string): string {
   const pieces = code
     .toLowerCase()
+    .replace(HEX_MARK, '')
     .replace(/(?<=\d) (?=\d)/g, '')
     .match(/[a-z$]+|\d+/g);
   return (pieces ?? []).map(piece => piece.replace(/^0+(?=\d)/, '')).join('.');
@@ -79,6 +81,9 @@ export function splitKey(key: string): { prefix: string; number: string } {
   const [, prefix = '', number = key] = /^([a-z$]+)\.(\d.*)$/.exec(key) ?? [];
   return { prefix, number };
 }
+
+/** Present where a manual lists any code that begins with these letters. */
+export const prefixKey = (prefix: string): string => `${prefix}*`;
 
 /** "Alarm 4", or a plain 4 in a table of alarms. */
 export const familyKey = (family: CodeFamily, number: string): string =>

@@ -8,10 +8,20 @@ import { stemmer as spanish } from '@orama/stemmers/spanish';
 export const LANGUAGES = ['en', 'de', 'es', 'fr', 'it'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+/** The German stemmer leaves "blinkt" and "eingestellt" apart from "blinken" and "einstellen". */
+function withoutVerbEnding(germanStem: string): string {
+  return germanStem
+    .replace(
+      /^(ab|an|auf|aus|ein|nach|um|vor|zu|zuruck|)ge(.{3,}[^aeiouh]t)$/,
+      '$1$2',
+    )
+    .replace(/(?<=.{3}[dt])et$|(?<=.{3}(?:[bgklmnprz]|ss|ch))t$/, '');
+}
+
 const STEMMERS: Record<Language, (word: string) => string> = {
   en: english,
   // People without the keys type "ue" for "ü".
-  de: word => german(word.replace(/([aou])e/g, '$1')),
+  de: word => withoutVerbEnding(german(word.replace(/([aou])e/g, '$1'))),
   es: spanish,
   fr: french,
   it: italian,

@@ -24,6 +24,8 @@ export const markTerm = (name: string): string => `#${name}`;
 /** True for stems, numbers and ideographs. */
 export const isContentTerm = (term: string): boolean => !/^[_=^#.]/.test(term);
 
+export const isFunctionTerm = (term: string): boolean => term.startsWith('_');
+
 function numberTerm(number: string): string {
   return number
     .replace(/^([1-9]\d{0,2})[.,](\d00)$/, '$1$2')

@@ -29,7 +29,7 @@ const LETTER = 'a-zà-ÿ';
 const NUMBER_WORD =
   'one|two|three|four|five|six|ten|twelve|einer?|zwei|drei|vier|fünf|sechs|zehn|dos|tres|seis|deux|trois|due|tre';
 const MEASURE = new RegExp(
-  `(?:\\d[ -]?|\\b(?:${NUMBER_WORD}) (?=[${LETTER}]{3}))(${anyOf(
+  `(?:(?<![a-wyz\\d])\\d+[ -]?|\\b(?:${NUMBER_WORD}) (?=[${LETTER}]{3}))(${anyOf(
     UNITS.keys(),
   )})(?![${LETTER}\\d])`,
   'gi',

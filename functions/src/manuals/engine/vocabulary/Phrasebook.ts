@@ -63,6 +63,12 @@ export class Phrasebook<Meaning> {
     return listings;
   });
 
+  phrases(language: Language): Phrase[] {
+    return [...this.byFirstTerm(language).values()]
+      .flat()
+      .map(({ phrase }) => phrase);
+  }
+
   hasTerm(term: string, language: Language): boolean {
     const listings = this.byFirstTerm(language).get(term);
     return listings?.some(({ phrase }) => phrase.terms.length === 1) ?? false;

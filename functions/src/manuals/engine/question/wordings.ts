@@ -1,0 +1,104 @@
+import { range } from 'es-toolkit';
+import type { Library } from '@server/manuals/engine/segment/Library';
+import type { Language } from '@server/manuals/engine/text/languages';
+import {
+  isContentTerm,
+  markTerm,
+  termOf,
+} from '@server/manuals/engine/text/terms';
+import { isIdeographic, isNumber } from '@server/manuals/engine/text/words';
+import type { Wording } from './Need';
+import type { QuestionWord } from './QuestionWord';
+
+const STRENGTH = {
+  glossary: 0.9,
+  respaced: 0.9,
+  cognate: 0.7,
+  unit: 0.5,
+  falseFriend: 0.5,
+  relative: 0.5,
+};
+/** Factors for a lay or merely related word, in the question and in the manual. */
+const LOOSELY_ASKED = 0.85;
+const LOOSELY_WRITTEN = 0.7;
+/** Words that share a root and differ more in length are compounds, not relatives. */
+const LONGEST_ENDING = 4;
+const SHORTEST_HALF = 3;
+
+type WordingSource = (
+  word: QuestionWord,
+  asked: Language,
+  library: Library,
+) => Wording[];
+
+const asTyped: WordingSource = (word, asked, library) =>
+  library.languages
+    .map(language => ({ language, term: termOf(word.text, language) }))
+    .filter(({ term }) => isContentTerm(term))
+    .map(({ language, term }) => ({
+      terms: [term],
+      strength:
+        language === asked || word.concepts.length === 0
+          ? 1
+          : STRENGTH.falseFriend,
+      origin: 'typed',
+    }));
+
+const byGlossary: WordingSource = (word, _, library) =>
+  word.concepts.flatMap(({ meaning, phrase: said }) =>
+    library.languages.flatMap(meaning.phrases).map(written => ({
+      terms: written.terms,
+      strength:
+        STRENGTH.glossary *
+        (said.loose ? LOOSELY_ASKED : 1) *
+        (written.loose ? LOOSELY_WRITTEN : 1),
+      origin: 'glossary',
+    })),
+  );
+
+const byRoot: WordingSource = ({ text }, asked, library) =>
+  library.segments
+    .flatMap(segment => segment.lexicon.sharingRootWith(text))
+    .filter(
+      entry => Math.abs(entry.word.length - text.length) <= LONGEST_ENDING,
+    )
+    .map(({ term }) => ({
+      terms: [term],
+      strength: term.startsWith(asked) ? STRENGTH.relative : STRENGTH.cognate,
+      origin: 'root',
+    }));
+
+/** "Handwheel" for "hand wheel", and the other way round. */
+const respaced: WordingSource = ({ text, runTogether }, asked, library) => {
+  const halves = range(SHORTEST_HALF, Math.max(SHORTEST_HALF, text.length - 1))
+    .filter(cut => library.count(termOf(text.slice(0, cut), asked)) > 0)
+    .map(cut => [text.slice(0, cut), text.slice(cut)]);
+  return [...halves, ...runTogether.map(whole => [whole])]
+    .map(words => words.map(word => termOf(word, asked)))
+    .filter(terms => terms.some(isContentTerm))
+    .map(terms => ({ terms, strength: STRENGTH.respaced, origin: 'spelling' }));
+};
+
+const byUnit: WordingSource = ({ quantities }) =>
+  quantities.map(name => ({
+    terms: [markTerm(name)],
+    strength: STRENGTH.unit,
+    origin: 'unit',
+  }));
+
+const byCharacters: WordingSource = ({ text }) => [
+  { terms: [...text], strength: 1, origin: 'typed' },
+];
+
+function sourcesFor(text: string): WordingSource[] {
+  if (isIdeographic(text)) {
+    return [byCharacters, byGlossary];
+  }
+  return isNumber(text)
+    ? [asTyped, byGlossary]
+    : [asTyped, byGlossary, byRoot, respaced, byUnit];
+}
+
+/** Every way that the manuals may put a word of the question. */
+export const wordingsOf: WordingSource = (word, asked, library) =>
+  sourcesFor(word.text).flatMap(source => source(word, asked, library));

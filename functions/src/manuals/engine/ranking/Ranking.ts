@@ -1,0 +1,86 @@
+import { sumBy } from 'es-toolkit';
+import type { Features } from './passageFeatures';
+import { onSamePage } from './Place';
+import { opensEntry } from './Scene';
+import { asksForCode, type MeasuredCandidate, type Search } from './search';
+import { trustFeatures } from './trustFeatures';
+import fitted from './weights.json';
+
+/** Enough to decide between like passages for different models, and no more. */
+const OWN_MODEL_BONUS = 1;
+/** Where a code is explained outweighs where it is mentioned, and its own section a line in a list. */
+const ENTRY_BONUS = { section: 7, line: 5 };
+/** Softens the ranking's beliefs, so that a narrow lead does not look certain. */
+const BELIEF_SHARPNESS = 0.6;
+
+export interface Weights {
+  ranking: Features;
+  trust: Features;
+}
+
+/** Written by bench/manuals/fit.ts. */
+export const FITTED_WEIGHTS: Weights = fitted;
+
+export interface RankedCandidate extends MeasuredCandidate {
+  score: number;
+}
+
+function weigh(features: Features, weights: Features): number {
+  return sumBy(
+    Object.keys(weights),
+    name => (weights[name] ?? 0) * (features[name] ?? 0),
+  );
+}
+
+function entryBonus({ scene }: MeasuredCandidate): number {
+  if (opensEntry(scene.heading)) {
+    return ENTRY_BONUS.section;
+  }
+  return scene.sentences.some(opensEntry) ? ENTRY_BONUS.line : 0;
+}
+
+/** A search's candidates in order, and how far each can be trusted. */
+export class Ranking {
+  /** Best first. */
+  readonly candidates: RankedCandidate[];
+
+  constructor(
+    readonly search: Search,
+    private readonly weights: Weights = FITTED_WEIGHTS,
+  ) {
+    this.candidates = search.candidates
+      .map(candidate => ({
+        ...candidate,
+        score:
+          weigh(candidate.features, weights.ranking) +
+          (candidate.namesModel ? OWN_MODEL_BONUS : 0) +
+          (asksForCode(search) ? entryBonus(candidate) : 0),
+      }))
+      .sort((a, b) => b.score - a.score);
+  }
+
+  trustFeatures(candidate: RankedCandidate): Features {
+    const belief = (some: RankedCandidate[]): number =>
+      sumBy(some, ({ score }) => Math.exp(BELIEF_SHARPNESS * score));
+    const onPage = this.candidates.filter(other =>
+      onSamePage(other, candidate),
+    );
+    return trustFeatures(
+      candidate,
+      belief(onPage) / belief(this.candidates),
+      this.search,
+    );
+  }
+
+  /** The estimated chance that the candidate's page answers the question. */
+  confidence(candidate: RankedCandidate): number {
+    // The neighbour of a code is worse than no answer, however well the words fit.
+    if (this.search.lacksEssential) {
+      return 0;
+    }
+    return (
+      1 /
+      (1 + Math.exp(-weigh(this.trustFeatures(candidate), this.weights.trust)))
+    );
+  }
+}

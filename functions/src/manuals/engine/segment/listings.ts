@@ -1,0 +1,48 @@
+import type { Passage } from '@models/manuals/Passage';
+import {
+  type CodeFamily,
+  familyOfWord,
+} from '@server/manuals/engine/text/codes';
+import { wordsOf } from '@server/manuals/engine/text/words';
+
+const NUMBER_HEADER =
+  /^\P{L}*(?:n[or°º]?|num|number|nummer|n[uú]m[eé]ro|id)?\P{L}*$/iu;
+/** A section on these usually counts symptoms off, and the machine shows no such numbers. */
+const SYMPTOM_WORD = /^(?:faults?|störung|fallos?|falla|défauts?|guasto)$/;
+
+/** A longer one is a first row that was taken for the header. */
+const LONGEST_HEADER = 40;
+
+const familiesOf = (words: string[]): CodeFamily[] => [
+  ...new Set(words.flatMap(word => familyOfWord(word) ?? [])),
+];
+
+/** What the numbers that open a section's lines are numbers of. */
+export function sectionLists({ headings }: Passage): CodeFamily[] {
+  const words = wordsOf(headings.slice(-2).join(' '));
+  const all = familiesOf(words);
+  return all.includes('code')
+    ? all
+    : familiesOf(words.filter(word => !SYMPTOM_WORD.test(word)));
+}
+
+/** What the numbers in a column are numbers of. Under a bare "No." or "Code", the rest of the table tells. */
+export function columnLists(row: Passage, column: number): CodeFamily[] {
+  const headers = row.cells
+    .map(cell => cell.header)
+    .map(text => (text.length > LONGEST_HEADER ? '' : text));
+  const header = headers[column] ?? '';
+  const own = familiesOf(wordsOf(header));
+  const isBare =
+    own.join() === 'code'
+      ? wordsOf(header).length === 1
+      : column === 0 && NUMBER_HEADER.test(header);
+  return isBare
+    ? [
+        ...new Set([
+          ...familiesOf(wordsOf(headers.join(' '))),
+          ...sectionLists(row),
+        ]),
+      ]
+    : own;
+}
