@@ -58,7 +58,7 @@ function PlanRow({ machine }: Props): ReactElement {
       <ChoiceDialog
         visible={row.isChoosing}
         title={t('plan.one')}
-        message={t('newTicketsOnly')}
+        message={t('plan.joining.message')}
         value={machine.subscriptionId ?? NO_PLAN}
         options={[
           none,

@@ -28,7 +28,7 @@ const strings: typeof english = {
   used: 'Verbrauchter Anteil der Zielzeit',
   earlierMiss:
     'Eine frühere Frist wurde verfehlt ({{clock}}). Näheres steht im Verlauf.',
-  standardTerms: 'Standardbedingungen',
+  standardTerms: 'Standard\u00adbedingungen',
   serviceHours: 'Servicezeiten',
   always: 'Rund um die Uhr',
   timeZone: 'Zeitzone',
