@@ -62,7 +62,6 @@ const strings: typeof english = {
   },
   form: {
     edit: 'Dokument bearbeiten',
-    about: 'Das Handbuch',
     file: 'PDF-Datei',
     chooseFile: 'Datei wählen',
     fileHint: 'Bis 100 MB und 3.000 Seiten.',

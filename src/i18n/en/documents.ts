@@ -55,7 +55,6 @@ export default {
   },
   form: {
     edit: 'Edit document',
-    about: 'The manual',
     file: 'PDF file',
     chooseFile: 'Choose a file',
     fileHint: 'Up to 100 MB and 3,000 pages.',

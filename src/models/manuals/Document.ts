@@ -1,4 +1,5 @@
 import { defineCollection } from '@models/common/Collection';
+import { NAME_LENGTH } from '@models/common/Fields';
 import { defineQuery } from '@models/common/Query';
 import type { StoredFile } from '@models/media/StoredFile';
 import { EVERYONE, type SourceCard } from './Source';
@@ -120,3 +121,10 @@ export const cardOf = (
   preview: '',
   pdf: { file, pages },
 });
+
+export const titleFromFileName = (name: string): string =>
+  name
+    .replace(/\.pdf$/i, '')
+    .replace(/[_\s]+/g, ' ')
+    .trim()
+    .slice(0, NAME_LENGTH);

@@ -1,69 +1,16 @@
-import { expect } from 'vitest';
-import { answerText } from '@models/manuals/Answer';
-import { answerQuestion } from '@server/manuals/engine';
-import { type SourceScope, sourcesFor } from '@server/manuals/library/sources';
-import { openServer } from '@server/openServer';
-import type { Context } from '@server/pipeline/context';
-import { UnitOfWork } from '@server/pipeline/unitOfWork';
-import type { Actor } from '../../../dev/sample/actors';
-import type { PagePart } from '../../support/pdfs/manualPdf';
+import type { Workshop } from '../../support/workshop';
 
-export const TORQUE_QUESTION =
-  'What is the tightening torque for the flange bolts?';
-
-export const torqueManual = (newtonMetres: number): PagePart[][] => [
-  [
-    { heading: 'Transport' },
-    'Lift the press by its two eyes and keep it level.',
-  ],
-  [
-    { heading: 'Flange bolts' },
-    `Tighten the flange bolts crosswise to a torque of ${newtonMetres} Nm.`,
-  ],
-  [
-    { heading: 'Cleaning' },
-    'Wipe the guides with a dry cloth after each shift.',
-  ],
-];
-
-export function contextOf(caller: Actor): Context {
-  const server = openServer();
-  return {
-    server,
-    caller,
-    work: new UnitOfWork(server.db),
-    now: Date.now(),
-    channel: 'app',
-  };
-}
-
-export const titlesFor = async (caller: Actor, scope: SourceScope) =>
-  (await sourcesFor(contextOf(caller), scope)).map(({ title }) => title).sort();
-
-export async function ask(
-  caller: Actor,
-  scope: SourceScope,
-  question = TORQUE_QUESTION,
-) {
-  const sources = await sourcesFor(contextOf(caller), scope);
-  const answer = answerQuestion({ question, language: 'en', sources });
-  return { ...answer, text: answerText(answer) };
-}
-
-export const eventually = <T>(read: () => Promise<T>) =>
-  expect.poll(read, { timeout: 40_000, interval: 150 });
+export const NOTHING = {
+  docChunks: 0,
+  indexParts: 0,
+  uploads: 0,
+  listings: 0,
+  publishedSources: 0,
+};
 
 /** How many records of each kind the organisation's documents have on the server. */
-export async function holdings(orgId: string) {
-  const { db } = openServer();
-  const names = [
-    'docChunks',
-    'indexParts',
-    'uploads',
-    'listings',
-    'publishedSources',
-  ];
-  const counts = names.map(async name => [
+export async function holdings({ server: { db }, orgId }: Workshop) {
+  const counts = Object.keys(NOTHING).map(async name => [
     name,
     (await db.collection(name).where('orgId', '==', orgId).select().get()).size,
   ]);

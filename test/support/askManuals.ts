@@ -1,0 +1,49 @@
+import { answerText } from '@models/manuals/Answer';
+import { answerQuestion } from '@server/manuals/engine';
+import { type SourceScope, sourcesFor } from '@server/manuals/library/sources';
+import { openServer } from '@server/openServer';
+import type { Context } from '@server/pipeline/context';
+import { UnitOfWork } from '@server/pipeline/unitOfWork';
+import type { Actor } from '../../dev/sample/actors';
+import type { PagePart } from './pdfs/manualPdf';
+
+export const TORQUE_QUESTION =
+  'What is the tightening torque for the flange bolts?';
+
+export const torqueManual = (newtonMetres: number): PagePart[][] => [
+  [
+    { heading: 'Transport' },
+    'Lift the press by its two eyes and keep it level.',
+  ],
+  [
+    { heading: 'Flange bolts' },
+    `Tighten the flange bolts crosswise to a torque of ${newtonMetres} Nm.`,
+  ],
+  [
+    { heading: 'Cleaning' },
+    'Wipe the guides with a dry cloth after each shift.',
+  ],
+];
+
+export function contextOf(caller: Actor, server = openServer()): Context {
+  return {
+    server,
+    caller,
+    work: new UnitOfWork(server.db),
+    now: Date.now(),
+    channel: 'app',
+  };
+}
+
+export const titlesFor = async (caller: Actor, scope: SourceScope) =>
+  (await sourcesFor(contextOf(caller), scope)).map(({ title }) => title).sort();
+
+export async function ask(
+  caller: Actor,
+  scope: SourceScope,
+  question = TORQUE_QUESTION,
+) {
+  const sources = await sourcesFor(contextOf(caller), scope);
+  const answer = answerQuestion({ question, language: 'en', sources });
+  return { ...answer, text: answerText(answer) };
+}
