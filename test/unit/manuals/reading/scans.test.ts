@@ -75,9 +75,24 @@ describe('scanned pages', { timeout: 180_000 }, () => {
     );
   });
 
-  it('finds the language of the page', async () => {
-    const text =
-      'Vor dem Öffnen der Tür muss die Maschine abkühlen, damit sich das Öl nicht entzündet.';
+  it.each([
+    [
+      'German',
+      'Vor dem Öffnen der Tür muss die Maschine abkühlen, damit sich das Öl nicht entzündet.',
+    ],
+    [
+      'Spanish',
+      'Antes de la revisión, apague el motor y espere hasta que se enfríe para no dañar los sellos.',
+    ],
+    [
+      'French',
+      'Avant le contrôle, arrêtez la pompe et attendez que les pièces soient froides pour ne pas vous brûler.',
+    ],
+    [
+      'Italian',
+      'Se la velocità della pompa non è più costante, controllare che il filtro sia pulito e che gli ugelli siano liberi.',
+    ],
+  ])('finds that a page is in %s', async (_, text) => {
     expect((await read([await scannedPage([text])])).passages).toMatchObject([
       { text },
     ]);

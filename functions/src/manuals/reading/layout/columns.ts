@@ -166,7 +166,7 @@ function columnsIn(
 ): Sides[] {
   const size = typesetting.bodySize;
   const whole = sidesOf(stretch, gutter);
-  if (!hasBothSides(whole)) {
+  if (overlapY(around(whole.left), around(whole.right)) <= 0) {
     return [];
   }
   const levels = runsOf(

@@ -41,7 +41,7 @@ function foliosIn(text: string): Folio[] {
       },
     ];
   }
-  return PLACES.flatMap(place => {
+  return (/\d/.test(text) ? PLACES : []).flatMap(place => {
     const [, chapter = '', digits] = place.exec(text) ?? [];
     const series = chapter.replaceAll(' ', '');
     return digits

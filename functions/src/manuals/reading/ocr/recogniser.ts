@@ -63,7 +63,10 @@ function languageOf(page: tesseract.Page, expected: OcrLanguage): OcrLanguage {
   const hits = (language: OcrLanguage) =>
     countOf(words, word => COMMON_WORDS[language].includes(word));
   const best = bestOf(LANGUAGES, hits);
-  return hits(best) > 1.5 * hits(expected) + 2 ? best : expected;
+  // Misread fragments of a drawing hit a few short words of any language.
+  return hits(best) > Math.max(1.5 * hits(expected) + 2, 0.12 * words.length)
+    ? best
+    : expected;
 }
 
 function wordsOf(page: tesseract.Page, pixelsPerPoint: number): Word[] {

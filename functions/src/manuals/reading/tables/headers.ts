@@ -225,6 +225,9 @@ export function titlesOf(
 
 /** A cell merged across columns stands under all their headers: "Torque M1 / M2". */
 export function headerOf(cell: Cell, text: string, titles: string[][]): string {
+  if (cell.first === cell.last) {
+    return titles[cell.first]?.join(' ') ?? '';
+  }
   const covered = titles
     .slice(cell.first, cell.last + 1)
     .filter(column => column.length > 0)
