@@ -41,7 +41,7 @@ function useTermLines({
       ]
     : [{ label: t('serviceHours'), value: t('always') }];
   return [
-    ...(planName ? [{ label: t('plan.one'), value: planName }] : []),
+    { label: t('plan.one'), value: planName ?? t('plan.none') },
     {
       label: t('why.policy'),
       value: t(policyId === planId ? 'why.ownPolicy' : 'standardTerms'),
