@@ -13,6 +13,7 @@ import {
 } from '@models/machines/MachineOperations';
 import { handle } from '@server/pipeline/handler';
 import type { UnitOfWork } from '@server/pipeline/unitOfWork';
+import { restampTickets } from '@server/tickets/restamp';
 import { loadMachineWithLog, machineReads } from './loadMachine';
 import { recordMachine } from './recordMachine';
 import { saveMachine } from './saveMachine';
@@ -44,6 +45,7 @@ export const upkeepHandlers = [
         }
         await shareMachineEvents(context.work, after);
       }
+      await restampTickets(context, machine, after);
       await recordMachine(context, log, 'machine.edited', {
         before: machine,
         after,

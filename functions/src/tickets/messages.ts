@@ -2,13 +2,15 @@ import { isStaff } from '@models/accounts/Access';
 import { users } from '@models/accounts/User';
 import type { PayloadOf } from '@models/common/Operation';
 import { Refusal } from '@models/common/Refusal';
-import { sideOf } from '@models/tickets/Ticket';
+import { readersAt, sourceRefOf } from '@models/manuals/Source';
+import { sideOf, type Ticket } from '@models/tickets/Ticket';
 import {
   type TicketMessage,
   ticketMessages,
 } from '@models/tickets/TicketMessage';
 import { sendMessage } from '@models/tickets/TicketOperations';
 import type { ReplyStatus } from '@models/tickets/TicketStatus';
+import { loadReadableSource } from '@server/manuals/library/sources';
 import {
   type Desk,
   handleAtDesk,
@@ -110,10 +112,30 @@ function setStatusIfLegal(ticketCase: TicketCase, status: ReplyStatus): void {
   }
 }
 
+async function requireSharedSources(
+  desk: Desk,
+  { machineId, customerId }: Ticket,
+  { citations }: Draft,
+): Promise<void> {
+  const cards = await Promise.all(
+    citations.map(({ sourceId }) =>
+      loadReadableSource(desk, sourceRefOf(sourceId).recordId),
+    ),
+  );
+  const audience = readersAt({ id: machineId, customerId });
+  const hidden = cards.find(
+    ({ readers }) => !readers.some(reader => audience.includes(reader)),
+  );
+  if (hidden) {
+    throw new Refusal('sourceNotShared', { title: hidden.title });
+  }
+}
+
 async function addReply(desk: Desk, draft: Draft): Promise<TicketCase> {
   const { caller } = desk;
   const ticketCase = await continuationOf(desk, draft.ticketId);
   const progress = ticketCase.plan({ kind: `${sideOf(caller)}Reply` });
+  await requireSharedSources(desk, ticketCase.ticket, draft);
   await addMessage(desk, ticketCase, draft);
   ticketCase.advance(progress);
   if (draft.status) {

@@ -13,6 +13,8 @@ const strings: typeof english = {
     otherCustomer: 'Beide müssen zum selben Kunden gehören.',
     sameTicket: 'Wählen Sie ein anderes Ticket.',
     alreadyRated: 'Diese Lösung wurde bereits bewertet.',
+    sourceNotShared:
+      'Der Kunde kann „{{title}}“ nicht lesen. Zitieren Sie daraus in einer internen Notiz.',
     tooManyTags: 'Ein Ticket kann höchstens {{limit}} Schlagwörter haben.',
     tooManyFollowers:
       'Einem Ticket können höchstens {{limit}} Personen folgen.',

@@ -9,6 +9,8 @@ export default {
     otherCustomer: 'Both must belong to the same customer.',
     sameTicket: 'Choose another ticket.',
     alreadyRated: 'This resolution has already been rated.',
+    sourceNotShared:
+      'The customer cannot read “{{title}}”. Cite it in an internal note instead.',
     tooManyTags: 'A ticket can have at most {{limit}} tags.',
     tooManyFollowers: 'A ticket can have at most {{limit}} followers.',
     tooManyLinks: 'A ticket can be linked to at most {{limit}} others.',

@@ -8,7 +8,8 @@ import type { Side } from './TicketMoves';
 
 /** A passage of a manual that an agent inserted into a message. */
 export const messageCitationSchema = z.object({
-  sourceId: idSchema,
+  /** One revision of it, as `sourceIdOf` gives. */
+  sourceId: idSchema.regex(/.-r\d+$/),
   kind: z.enum(['document', 'article']),
   title: lineSchema(300).min(1),
   page: z.int().min(1),

@@ -20,6 +20,7 @@ export type TicketRefusal =
   | 'otherCustomer'
   | 'sameTicket'
   | 'alreadyRated'
+  | 'sourceNotShared'
   | 'tooManyTags'
   | 'tooManyFollowers'
   | 'tooManyLinks';

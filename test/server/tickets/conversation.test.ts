@@ -11,6 +11,7 @@ import {
 } from '@models/tickets/TicketOperations';
 import { bringIn } from '../../../dev/sample/actors';
 import { waitForMail } from '../../support/mailbox';
+import { giveManual } from '../../support/manuals';
 import {
   eventsOf,
   note,
@@ -90,6 +91,31 @@ test('a stale hint at the machine does no harm', async () => {
     shop.machineId,
     shop.machineId,
   ]);
+});
+
+test('a manual that the customer cannot read is cited in notes alone', async () => {
+  const { agent, operator } = shop;
+  const id = await open();
+  const citing = async (audience: 'everyone' | 'staff') => {
+    const pages = [['Tighten the bolts to 60 Nm.']];
+    const { sourceId } = await giveManual(shop, pages, { audience });
+    return {
+      citations: [
+        { sourceId, kind: 'document' as const, title: audience, page: 1 },
+      ],
+    };
+  };
+  const [shared, hidden] = await Promise.all([
+    citing('everyone'),
+    citing('staff'),
+  ]);
+  await reply(agent, id, '60 Nm', shared);
+  await note(agent, id, '60 Nm', hidden);
+
+  expect(await refusalOf(reply(agent, id, '60 Nm', hidden))).toBe(
+    'sourceNotShared',
+  );
+  expect(await threadOf(operator, id)).toMatchObject([shared]);
 });
 
 test('a queued reply keeps its text when its status is no longer possible', async () => {

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { beforeAll, expect, test } from 'vitest';
+import { editMachine } from '@models/machines/MachineOperations';
 import { tickets } from '@models/tickets/Ticket';
 import {
   moveTicket,
@@ -62,6 +63,21 @@ test.each([
 ])('"%s" finds %j for staff and %j for a customer', async (text, all, own) => {
   expect(await numbersFound(shop.agent, text)).toEqual(all);
   expect(await numbersFound(shop.operator, text)).toEqual(own);
+});
+
+test('a corrected serial finds the tickets opened before it', async () => {
+  const { agent, machineId, modelId, customerId } = await openWorkshop();
+  const id = await raise(agent, machineId);
+  await agent.run(editMachine, {
+    machineId,
+    modelId,
+    customerId,
+    serial: 'XK-9',
+  });
+
+  expect((await ticketOf(id)).serial).toBe('XK-9');
+  expect(await numbersFound(agent, 'xk-9')).toEqual([1]);
+  expect(await numbersFound(agent, 'sn-001')).toEqual([]);
 });
 
 test('pages hold every match once, newest first, and nothing of another organisation', async () => {
