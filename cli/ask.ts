@@ -1,67 +1,89 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 import { answerText } from '@models/manuals/Answer';
 import {
   answerQuestion,
-  buildSegment,
   openSegment,
   type Source,
 } from '@server/manuals/engine';
-import { readManual } from '@server/manuals/reading';
 import { printProgress, printResult } from './output';
-import { questionFileSchema, readQuestionFiles } from './questionFiles';
+import {
+  type FiledQuestion,
+  questionFileSchema,
+  readQuestionFiles,
+} from './questionFiles';
+import { withBuilt } from './withBuilt';
 
-const tenths = (ms: number): number => Math.round(ms * 10) / 10;
+interface AskOptions {
+  manuals: string;
+  questions: string;
+  ocr: boolean;
+}
+
+type Indexer = typeof import('./indexPdf');
+
+const msSince = (start: number): number =>
+  Math.round((performance.now() - start) * 10) / 10;
 
 async function indexManual(
-  folder: string,
+  { indexPdf }: Indexer,
   file: string,
-): Promise<{ source: Source; ms: number }> {
-  const bytes = await readFile(join(folder, file));
+  { manuals, ocr }: AskOptions,
+): Promise<Source> {
   printProgress(`Indexing ${file}`);
-  const started = performance.now();
-  const { passages } = await readManual(bytes);
-  const segment = openSegment(buildSegment(passages));
-  return {
-    source: { id: file, title: file, segment },
-    ms: performance.now() - started,
-  };
+  const bytes = await readFile(join(manuals, file));
+  const { segment, unsearchablePages } = await indexPdf(bytes, { ocr }).catch(
+    (error: Error) => {
+      throw new Error(`${file}: ${error.message}`);
+    },
+  );
+  if (unsearchablePages.length > 0) {
+    printProgress(
+      `  Pages that cannot be searched: ${unsearchablePages.join(', ')}`,
+    );
+  }
+  return { id: file, title: file, segment: openSegment(segment) };
+}
+
+function printAnswer(
+  { id, question, lang }: FiledQuestion,
+  sources: Source[],
+): void {
+  const start = performance.now();
+  const answer = answerQuestion({ question, language: lang, sources });
+  printResult({
+    id,
+    answered: answer.answered,
+    text: answerText(answer),
+    citations: answer.citations.map(({ sourceId, page }) => ({
+      file: sourceId,
+      page,
+    })),
+    ms: msSince(start),
+  });
 }
 
 /** Answers every question of a folder from the manuals that its file names. */
-export async function ask(folders: {
-  manuals: string;
-  questions: string;
-}): Promise<void> {
+export async function ask(options: AskOptions): Promise<void> {
   const machines = await readQuestionFiles(
-    folders.questions,
+    options.questions,
     questionFileSchema,
   );
 
-  const indexed: Source[] = [];
-  let indexMs = 0;
-  for (const file of new Set(machines.flatMap(machine => machine.files))) {
-    const { source, ms } = await indexManual(folders.manuals, file);
-    indexed.push(source);
-    indexMs += ms;
-  }
-
-  for (const { files, questions } of machines) {
-    const sources = indexed.filter(source => files.includes(source.id));
-    for (const { id, question, lang } of questions) {
-      const started = performance.now();
-      const answer = answerQuestion({ question, language: lang, sources });
-      printResult({
-        id,
-        answered: answer.answered,
-        text: answerText(answer),
-        citations: answer.citations.map(({ sourceId, page }) => ({
-          file: sourceId,
-          page,
-        })),
-        ms: tenths(performance.now() - started),
-      });
+  await withBuilt('cli/indexPdf.ts', async built => {
+    const indexer: Indexer = await import(pathToFileURL(built).href);
+    const start = performance.now();
+    const indexed: Source[] = [];
+    for (const file of new Set(machines.flatMap(machine => machine.files))) {
+      indexed.push(await indexManual(indexer, file, options));
     }
-  }
-  printResult({ indexMs: tenths(indexMs) });
+    const indexMs = msSince(start);
+
+    for (const { files, questions } of machines) {
+      const sources = indexed.filter(source => files.includes(source.id));
+      questions.forEach(question => printAnswer(question, sources));
+    }
+    printResult({ indexMs });
+  });
 }

@@ -26,7 +26,8 @@ program
     '--questions <folder>',
     'JSON question files; see docs/manual-answers.md',
   )
-  .action(async folders => (await import('./ask')).ask(folders));
+  .option('--no-ocr', 'skip scanned pages, which take seconds each')
+  .action(async options => (await import('./ask')).ask(options));
 
 program
   .command('sla')

@@ -11,6 +11,8 @@ export const questionSchema = z.object({
     .transform(lang => lang ?? 'en'),
 });
 
+export type FiledQuestion = z.infer<typeof questionSchema>;
+
 /** The questions on one machine, and the manuals to answer them from. */
 export const questionFileSchema = z.object({
   files: z.array(z.string()).min(1),

@@ -87,7 +87,7 @@ function looseWordings(code: AskedCode, library: Library): Wording[] {
 
 export function codeNeed(code: AskedCode, library: Library): Need {
   const keys = readings(code, library).find(reading =>
-    reading.some(key => library.count(codeTerm(key)) > 0),
+    reading.some(key => library.hasTerm(codeTerm(key))),
   );
   return {
     text: code.text,

@@ -83,7 +83,7 @@ function correctedNeed(
 }
 
 function partNeeds(compound: string, library: Library): Need[] {
-  const parts = germanParts(compound, term => library.count(term) > 0);
+  const parts = germanParts(compound, term => library.hasTerm(term));
   return describeWords(parts, 'de').map(part => plainNeed(part, 'de', library));
 }
 

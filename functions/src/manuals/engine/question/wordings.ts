@@ -1,8 +1,10 @@
 import { range } from 'es-toolkit';
+import { rootOf } from '@server/manuals/engine/segment/Lexicon';
 import type { Library } from '@server/manuals/engine/segment/Library';
 import type { Language } from '@server/manuals/engine/text/languages';
 import {
   isContentTerm,
+  languageOfTerm,
   markTerm,
   termOf,
 } from '@server/manuals/engine/text/terms';
@@ -56,22 +58,28 @@ const byGlossary: WordingSource = (word, _, library) =>
     })),
   );
 
-const byRoot: WordingSource = ({ text }, asked, library) =>
-  library.segments
-    .flatMap(segment => segment.lexicon.sharingRootWith(text))
-    .filter(
-      entry => Math.abs(entry.word.length - text.length) <= LONGEST_ENDING,
-    )
-    .map(({ term }) => ({
-      terms: [term],
-      strength: term.startsWith(asked) ? STRENGTH.relative : STRENGTH.cognate,
-      origin: 'root',
-    }));
+const byRoot: WordingSource = ({ text }, asked, library) => {
+  const root = rootOf(text);
+  const terms = new Set<string>();
+  for (const { lexicon } of library.segments) {
+    for (const { word, term } of lexicon.withRoot(root)) {
+      if (Math.abs(word.length - text.length) <= LONGEST_ENDING) {
+        terms.add(term);
+      }
+    }
+  }
+  return [...terms].map(term => ({
+    terms: [term],
+    strength:
+      languageOfTerm(term) === asked ? STRENGTH.relative : STRENGTH.cognate,
+    origin: 'root',
+  }));
+};
 
 /** "Handwheel" for "hand wheel", and the other way round. */
 const respaced: WordingSource = ({ text, runTogether }, asked, library) => {
   const halves = range(SHORTEST_HALF, Math.max(SHORTEST_HALF, text.length - 1))
-    .filter(cut => library.count(termOf(text.slice(0, cut), asked)) > 0)
+    .filter(cut => library.hasTerm(termOf(text.slice(0, cut), asked)))
     .map(cut => [text.slice(0, cut), text.slice(cut)]);
   return [...halves, ...runTogether.map(whole => [whole])]
     .map(words => words.map(word => termOf(word, asked)))

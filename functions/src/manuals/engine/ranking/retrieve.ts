@@ -1,21 +1,18 @@
+import { sumBy } from 'es-toolkit';
 import type { Need } from '@server/manuals/engine/question/Need';
-
 import type { Library, Source } from '@server/manuals/engine/segment/Library';
-import type { Segment } from '@server/manuals/engine/segment/Segment';
-import { type Match, matchNeed, type Occurrences } from './Match';
+import { type Match, matchNeed } from './Match';
 import { type Place, placeIn } from './Place';
+import { type Fits, Tally } from './Tally';
 
-const CANDIDATES = 40;
-// BM25's usual constants.
-const SATURATION = 1.2;
-const LENGTH_EFFECT = 0.5;
-const OUTER_HEADING_WEIGHT = 0.5;
+const CANDIDATES = 32;
 /** Counted in addition to the real pages, so that one short article has rare words too. */
 const IMAGINED_PAGES = 10;
 
 export interface WeighedMatch extends Match {
   /** How much the need tells passages apart, up to 1. */
   importance: number;
+  fitsBySource: Map<Source, Fits>;
 }
 
 export interface Candidate extends Place {
@@ -23,72 +20,71 @@ export interface Candidate extends Place {
   keywordScore: number;
 }
 
-/** How often and how surely each passage of a segment meets one need. */
-interface Tally {
-  passages: number[];
-  counts: Float32Array;
-  strengths: Float32Array;
-}
-
-function tally(segment: Segment, occurrences: Occurrences[]): Tally {
-  const passages: number[] = [];
-  const counts = new Float32Array(segment.passageCount);
-  const strengths = new Float32Array(segment.passageCount);
-  for (const { wording, positions } of occurrences) {
-    for (const position of positions) {
-      const number = segment.passageNumberAt(position);
-      const count = counts[number] ?? 0;
-      if (count === 0) {
-        passages.push(number);
-      }
-      counts[number] =
-        count +
-        (position < segment.span(number).headingStart
-          ? OUTER_HEADING_WEIGHT
-          : 1);
-      strengths[number] = Math.max(strengths[number] ?? 0, wording.strength);
+function weighMatch(
+  match: Match,
+  library: Library,
+  tally: Tally,
+): WeighedMatch {
+  const fitsBySource = new Map<Source, Fits>();
+  for (const source of library.sources) {
+    const occurrences = match.occurrences.get(source.segment);
+    if (occurrences) {
+      fitsBySource.set(source, tally.fits(source.segment, occurrences));
     }
   }
-  return { passages, counts, strengths };
+  const pages = library.pageCount + IMAGINED_PAGES;
+  const pagesWithNeed = Math.max(
+    1,
+    sumBy([...fitsBySource.values()], fits => fits.pages),
+  );
+  const rarity = Math.log(pages / pagesWithNeed) / Math.log(pages);
+  return { ...match, fitsBySource, importance: match.need.weight * rarity };
 }
 
-function pagesMeeting(
-  segment: Segment,
-  { passages, strengths }: Tally,
-): number {
-  const byPage = new Map<number, number>();
-  for (const number of passages) {
-    const { page } = segment.span(number);
-    byPage.set(page, Math.max(byPage.get(page) ?? 0, strengths[number] ?? 0));
+/** Fills `scores` for one source. Passages that lack a required need get none. */
+function scoreSource(
+  source: Source,
+  matches: WeighedMatch[],
+  scores: Float32Array,
+): void {
+  scores.fill(0);
+  for (const { fitsBySource, importance } of matches) {
+    const { passages = [], fits = [] } = fitsBySource.get(source) ?? {};
+    passages.forEach(
+      (number, at) =>
+        (scores[number] = (scores[number] ?? 0) + importance * (fits[at] ?? 0)),
+    );
   }
-  return [...byPage.values()].reduce((sum, strength) => sum + strength ** 2, 0);
-}
-
-function rarity(pagesWithNeed: number, pageCount: number): number {
-  const pages = pageCount + IMAGINED_PAGES;
-  return Math.log(pages / Math.max(pagesWithNeed, 1)) / Math.log(pages);
-}
-
-function bestCandidates(
-  scored: { source: Source; scores: Float32Array }[],
-): Candidate[] {
-  const best: Candidate[] = [];
-  let floor = 0;
-  for (const { source, scores } of scored) {
-    scores.forEach((keywordScore, passageNumber) => {
-      if (keywordScore > floor) {
-        const place =
-          best.findLastIndex(other => other.keywordScore >= keywordScore) + 1;
-        best.splice(place, 0, {
-          ...placeIn(source, passageNumber),
-          keywordScore,
-        });
-        best.length = Math.min(best.length, CANDIDATES);
-        floor = best[CANDIDATES - 1]?.keywordScore ?? 0;
-      }
-    });
+  for (const { fitsBySource } of matches.filter(
+    match => match.need.required && match.presence > 0,
+  )) {
+    const { passages = [] } = fitsBySource.get(source) ?? {};
+    const kept = passages.map(number => scores[number]);
+    scores.fill(0);
+    passages.forEach((number, at) => (scores[number] = kept[at] ?? 0));
   }
-  return best;
+}
+
+function admitBest(
+  best: Candidate[],
+  source: Source,
+  scores: Float32Array,
+): void {
+  let floor = best[CANDIDATES - 1]?.keywordScore ?? 0;
+  for (let number = 0; number < scores.length; number++) {
+    const keywordScore = scores[number] ?? 0;
+    if (keywordScore > floor) {
+      const rank =
+        best.findLastIndex(other => other.keywordScore >= keywordScore) + 1;
+      best.splice(
+        rank,
+        0,
+        Object.assign(placeIn(source, number), { keywordScore }),
+      );
+      best.splice(CANDIDATES);
+      floor = best[CANDIDATES - 1]?.keywordScore ?? 0;
+    }
+  }
 }
 
 /** The passages worth a closer look, and what the search learned about each need. */
@@ -96,46 +92,24 @@ export function retrieve(
   needs: Need[],
   library: Library,
 ): { matches: WeighedMatch[]; candidates: Candidate[] } {
-  const pageCount = library.total(segment => segment.pageCount);
+  const mostPassages = Math.max(
+    0,
+    ...library.segments.map(segment => segment.passageCount),
+  );
   const usualLength =
-    library.total(segment => segment.stream.length) /
+    library.total(segment => segment.termCount) /
     library.total(segment => segment.passageCount);
-  const scored = library.sources.map(source => ({
-    source,
-    scores: new Float32Array(source.segment.passageCount),
-  }));
+  const tally = new Tally(mostPassages, usualLength);
+  const matches = needs.map(need =>
+    weighMatch(matchNeed(need, library), library, tally),
+  );
 
-  const matches = needs.map(need => {
-    const match = matchNeed(need, library);
-    const tallies = scored.map(({ source: { segment }, scores }) => ({
-      segment,
-      scores,
-      ...tally(segment, match.occurrences.get(segment) ?? []),
-    }));
-    const pages = tallies.reduce(
-      (sum, each) => sum + pagesMeeting(each.segment, each),
-      0,
-    );
-    const importance = need.weight * rarity(pages, pageCount);
-
-    for (const { segment, scores, passages, counts, strengths } of tallies) {
-      for (const number of passages) {
-        const { start, end } = segment.span(number);
-        const count = counts[number] ?? 0;
-        const damping =
-          SATURATION *
-          (1 - LENGTH_EFFECT + (LENGTH_EFFECT * (end - start)) / usualLength);
-        scores[number] =
-          (scores[number] ?? 0) +
-          (importance * (strengths[number] ?? 0) * count) / (count + damping);
-      }
-      if (need.required && match.presence > 0) {
-        counts.forEach(
-          (count, number) => count === 0 && (scores[number] = -Infinity),
-        );
-      }
-    }
-    return { ...match, importance };
-  });
-  return { matches, candidates: bestCandidates(scored) };
+  const candidates: Candidate[] = [];
+  const room = new Float32Array(mostPassages);
+  for (const source of library.sources) {
+    const scores = room.subarray(0, source.segment.passageCount);
+    scoreSource(source, matches, scores);
+    admitBest(candidates, source, scores);
+  }
+  return { matches, candidates };
 }

@@ -45,7 +45,7 @@ export function search(
   return {
     question,
     modelName,
-    pageCount: library.total(segment => segment.pageCount),
+    pageCount: library.pageCount,
     matches,
     lacksEssential: matches.some(
       ({ need, presence }) =>

@@ -10,7 +10,7 @@ export interface LexiconEntry {
 const ROOT_LETTERS = 6;
 
 /** The start of a word, with the spellings that differ between languages levelled: "Kalibrierung", "calibration". */
-function rootOf(word: string): string {
+export function rootOf(word: string): string {
   return withoutAccents(word)
     .replace(/^e(?=s[cpt])/, '')
     .replaceAll('ph', 'f')
@@ -23,14 +23,22 @@ function rootOf(word: string): string {
     .slice(0, ROOT_LETTERS);
 }
 
-const shapeOf = (initial: string, length: number): string =>
-  `${initial}${length}`;
+const shapeOf = (word: string, length: number): number =>
+  length * 0x10000 + word.charCodeAt(0);
 
-function groupBy(
+function lettersLacking(word: string, other: string): number {
+  let lacking = 0;
+  for (let at = 1; at < word.length; at++) {
+    lacking += Number(!other.includes(word.charAt(at)));
+  }
+  return lacking;
+}
+
+function groupBy<Key>(
   entries: LexiconEntry[],
-  keyOf: (entry: LexiconEntry) => string,
-): Map<string, LexiconEntry[]> {
-  const groups = new Map<string, LexiconEntry[]>();
+  keyOf: (entry: LexiconEntry) => Key,
+): Map<Key, LexiconEntry[]> {
+  const groups = new Map<Key, LexiconEntry[]>();
   for (const entry of entries) {
     const key = keyOf(entry);
     const group = groups.get(key) ?? [];
@@ -42,7 +50,7 @@ function groupBy(
 
 /** The words of one source, arranged for finding those that look like another. */
 export class Lexicon {
-  private readonly byShape: Map<string, LexiconEntry[]>;
+  private readonly byShape: Map<number, LexiconEntry[]>;
   private readonly byRoot: Map<string, LexiconEntry[]>;
 
   constructor(terms: string[], spellings: string[][]) {
@@ -54,28 +62,26 @@ export class Lexicon {
       })),
     );
     this.byShape = groupBy(entries, ({ unaccented }) =>
-      shapeOf(unaccented.charAt(0), unaccented.length),
+      shapeOf(unaccented, unaccented.length),
     );
     this.byRoot = groupBy(entries, ({ word }) => rootOf(word));
   }
 
   /** Words that may be within a few slips of this unaccented one. They share its first letter. */
   lookalikes(word: string, slips: number): LexiconEntry[] {
-    const letters = [...word];
-    return [-1, 0, 1]
-      .flatMap(
-        longer =>
-          this.byShape.get(shapeOf(word.charAt(0), word.length + longer)) ?? [],
-      )
-      .filter(
-        ({ unaccented }) =>
-          letters.filter(letter => !unaccented.includes(letter)).length <=
-          slips,
+    const found: LexiconEntry[] = [];
+    for (const length of [word.length - 1, word.length, word.length + 1]) {
+      const entries = this.byShape.get(shapeOf(word, length)) ?? [];
+      found.push(
+        ...entries.filter(
+          entry => lettersLacking(word, entry.unaccented) <= slips,
+        ),
       );
+    }
+    return found;
   }
 
-  sharingRootWith(word: string): LexiconEntry[] {
-    const root = rootOf(word);
+  withRoot(root: string): LexiconEntry[] {
     return root.length === ROOT_LETTERS ? this.byRoot.get(root) ?? [] : [];
   }
 }

@@ -1,5 +1,6 @@
 import type { Passage } from '@models/manuals/Passage';
 import type { Language } from '@server/manuals/engine/text/languages';
+import { type Columns, columnsOf } from './columns';
 import {
   PASSAGES_PER_BUNDLE,
   type PassageSpan,
@@ -10,6 +11,7 @@ import {
 import { Lexicon } from './Lexicon';
 import { Postings } from './Postings';
 
+const NOWHERE = new Uint32Array();
 const PAGE_REACH = 24;
 
 function noSuchPassage(number: number): never {
@@ -18,15 +20,15 @@ function noSuchPassage(number: number): never {
 
 /** The opened index of one source. Its passages stay compressed until they are quoted. */
 export class Segment {
-  readonly terms: string[];
-  readonly stream: Uint32Array;
+  readonly columns: Columns;
   readonly spans: PassageSpan[];
   readonly languages: Language[];
   readonly pageCount: number;
   readonly lexicon: Lexicon;
   private readonly ids: Map<string, number>;
   private readonly postings: Postings;
-  private readonly passageNumbers: Uint32Array;
+  private readonly terms: string[];
+  private readonly stream: Uint32Array;
   /** Held weakly: they last while a question is answered, and are not kept beyond need. */
   private readonly unpacked: WeakRef<Passage[]>[] = [];
 
@@ -39,10 +41,11 @@ export class Segment {
     this.lexicon = new Lexicon(index.terms, index.spellings);
     this.ids = new Map(this.terms.map((term, id) => [term, id]));
     this.postings = new Postings(this.stream, this.terms.length);
-    this.passageNumbers = new Uint32Array(this.stream.length);
-    this.spans.forEach((span, number) =>
-      this.passageNumbers.fill(number, span.start, span.end),
-    );
+    this.columns = columnsOf(this.spans);
+  }
+
+  get termCount(): number {
+    return this.stream.length;
   }
 
   get passageCount(): number {
@@ -81,14 +84,10 @@ export class Segment {
 
   termsBetween(start: number, end: number): string[] {
     const terms: string[] = [];
-    this.stream
-      .subarray(start, end)
-      .forEach(id => terms.push(this.terms[id] ?? ''));
+    for (let position = start; position < end; position++) {
+      terms.push(this.terms[this.stream[position] ?? 0] ?? '');
+    }
     return terms;
-  }
-
-  passageNumberAt(position: number): number {
-    return this.passageNumbers[position] ?? 0;
   }
 
   count(term: string): number {
@@ -97,20 +96,24 @@ export class Segment {
   }
 
   /** The stream positions at which these terms follow one another, in rising order. */
-  find(terms: string[]): Uint32Array | number[] {
-    const ids: number[] = [];
-    for (const term of terms) {
-      const id = this.ids.get(term);
-      if (id === undefined) {
-        return [];
-      }
-      ids.push(id);
+  find(terms: string[]): Uint32Array {
+    const firstId = this.ids.get(terms[0] ?? '');
+    if (firstId === undefined) {
+      return NOWHERE;
+    }
+    return terms.length === 1
+      ? this.postings.of(firstId)
+      : this.findPhrase(terms);
+  }
+
+  private findPhrase(terms: string[]): Uint32Array {
+    const ids = terms
+      .map(term => this.ids.get(term))
+      .filter(id => id !== undefined);
+    if (ids.length < terms.length) {
+      return NOWHERE;
     }
     const lists = ids.map(id => this.postings.of(id));
-    if (lists.length < 2) {
-      return lists[0] ?? [];
-    }
-
     const rarest = lists.reduce((a, b) => (b.length < a.length ? b : a));
     const offset = lists.indexOf(rarest);
     const starts: number[] = [];
@@ -119,7 +122,7 @@ export class Segment {
         starts.push(position - offset);
       }
     }
-    return starts;
+    return starts.length > 0 ? new Uint32Array(starts) : NOWHERE;
   }
 
   private holdsAt(ids: number[], start: number): boolean {

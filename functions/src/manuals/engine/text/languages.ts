@@ -28,6 +28,10 @@ const STEMMERS: Record<Language, (word: string) => string> = {
 };
 
 export function withoutAccents(word: string): string {
+  if (/^[a-z]*$/.test(word)) {
+    return word;
+  }
+
   return word
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

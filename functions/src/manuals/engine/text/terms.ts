@@ -1,5 +1,5 @@
 import { isFunctionWord } from './functionWords';
-import { type Language, stem, withoutAccents } from './languages';
+import { type Language, LANGUAGES, stem, withoutAccents } from './languages';
 import {
   isIdeographic,
   isNumber,
@@ -25,6 +25,9 @@ export const markTerm = (name: string): string => `#${name}`;
 export const isContentTerm = (term: string): boolean => !/^[_=^#.]/.test(term);
 
 export const isFunctionTerm = (term: string): boolean => term.startsWith('_');
+
+export const languageOfTerm = (term: string): Language | undefined =>
+  LANGUAGES.find(language => term.startsWith(language));
 
 function numberTerm(number: string): string {
   return number

@@ -50,9 +50,13 @@ function namesIn(
   pattern: RegExp,
   names: Map<string, string[]>,
 ): string[] {
-  return [...text.matchAll(pattern)].flatMap(
-    ([, ...groups]) => names.get(spellingKey(groups.find(Boolean) ?? '')) ?? [],
-  );
+  const found: string[] = [];
+  // Not matchAll: it copies these long patterns on every call.
+  for (let match; (match = pattern.exec(text)); ) {
+    const spelling = match.slice(1).find(Boolean) ?? '';
+    found.push(...(names.get(spellingKey(spelling)) ?? []));
+  }
+  return found;
 }
 
 /** The quantities that a text gives a value for: "45 Nm" is a torque, "weekly" an interval. */
