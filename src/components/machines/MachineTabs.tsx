@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import ManualRow from '@components/documents/ManualRow';
 import TicketRowCard from '@components/tickets/TicketRowCard';
 import type { Stored } from '@models/common/Collection';
-import type { Machine } from '@models/machines/Machine';
+import { IN_SERVICE, type Machine } from '@models/machines/Machine';
 import {
   Button,
   ChipRow,
@@ -66,10 +66,16 @@ function contentOf<T extends Stored>(
 }
 
 function useTicketsTab(machine: Machine): TabContent {
+  const { t } = useTranslation('machines');
   const { list, count, open } = useMachineTickets(machine);
-  return contentOf(list, count, row => (
-    <TicketRowCard row={row} onPress={() => open(row)} />
-  ));
+  return {
+    ...contentOf(list, count, row => (
+      <TicketRowCard row={row} onPress={() => open(row)} />
+    )),
+    empty: IN_SERVICE.includes(machine.state)
+      ? {}
+      : { message: t('refusals.machineArchived') },
+  };
 }
 
 function useManualsTab(machine: Machine): TabContent {

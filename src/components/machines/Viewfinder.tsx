@@ -42,34 +42,36 @@ export default function Viewfinder({
         onState={onCamera}
         onTorchAvailable={setHasTorch}
       />
-      <SafeAreaView edges={['top', 'left', 'right']} style={styles.overlay}>
-        <View style={[layout.column, layout.stack, styles.top]}>
-          <View style={layout.row}>
-            <Text
-              role="heading"
-              variant="bar"
-              color={palette.white}
-              style={layout.fill}
-            >
-              {t('scanner.title')}
-            </Text>
-            {hasTorch && (
+      <View style={styles.overlay}>
+        <SafeAreaView edges={['top', 'left', 'right']} style={styles.band}>
+          <View style={[layout.column, layout.stack, styles.top]}>
+            <View style={layout.row}>
+              <Text
+                role="heading"
+                variant="bar"
+                color={palette.white}
+                style={layout.fill}
+              >
+                {t('scanner.title')}
+              </Text>
+              {hasTorch && (
+                <IconButton
+                  variant="overlay"
+                  icon={torch ? 'flashlight-off' : 'flashlight'}
+                  label={t(torch ? 'scanner.torchOff' : 'scanner.torchOn')}
+                  onPress={() => setTorch(!torch)}
+                />
+              )}
               <IconButton
                 variant="overlay"
-                icon={torch ? 'flashlight-off' : 'flashlight'}
-                label={t(torch ? 'scanner.torchOff' : 'scanner.torchOn')}
-                onPress={() => setTorch(!torch)}
+                icon={glyphs.close}
+                label={t('common:close')}
+                onPress={scanner.close}
               />
-            )}
-            <IconButton
-              variant="overlay"
-              icon={glyphs.close}
-              label={t('common:close')}
-              onPress={scanner.close}
-            />
+            </View>
+            <ConnectionBanner />
           </View>
-          <ConnectionBanner />
-        </View>
+        </SafeAreaView>
         {camera === 'denied' || camera === 'unavailable' ? (
           <View role="status" style={[layout.column, styles.middle]}>
             <Icon name="camera-off-outline" size={48} color={palette.onNavy} />
@@ -101,7 +103,7 @@ export default function Viewfinder({
             </Text>
           </View>
         )}
-      </SafeAreaView>
+      </View>
     </View>
   );
 }
@@ -116,6 +118,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   aim: { pointerEvents: 'none' },
+  band: { backgroundColor: palette.scrim },
   top: { paddingVertical: space.md },
   middle: {
     flex: 1,

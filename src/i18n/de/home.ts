@@ -5,7 +5,7 @@ const strings: typeof english = {
   account: 'Konto',
   seeAll: 'Alle anzeigen',
   figure: {
-    open: 'Offen',
+    open: 'Offene Tickets',
     atRisk: 'Gefährdet',
     unassigned: 'Nicht zugewiesen',
     waiting: 'Wartet auf Sie',

@@ -103,7 +103,8 @@ const strings: typeof english = {
     },
     serialPlaceholder: 'Laut Typenschild',
     sitePlaceholder: 'Werk, Halle oder Linie',
-    customerHint: 'Ohne Kunde sieht nur Ihr Team die Maschine.',
+    customerHint:
+      'Ohne Kunde sieht nur Ihr Team die Maschine. Der Kunde lässt sich später nicht ändern.',
     claimRefused:
       'Diese Seriennummer konnte nicht registriert werden. Vergleichen Sie sie mit dem Typenschild oder wenden Sie sich an den Hersteller.',
   },
@@ -149,7 +150,7 @@ const strings: typeof english = {
     archived:
       'Diese Maschine ist außer Betrieb. Tickets und Verlauf bleiben erhalten.',
     rejected:
-      'Der Hersteller hat diese Registrierung nicht bestätigt. Die Seriennummer ist wieder frei.',
+      'Diese Registrierung wurde nicht bestätigt. Die Seriennummer ist wieder frei.',
     confirm: 'Bestätigen',
     reject: 'Ablehnen',
     restore: 'Wiederherstellen',

@@ -3,7 +3,7 @@ export default {
   account: 'Account',
   seeAll: 'See all',
   figure: {
-    open: 'Open',
+    open: 'Open tickets',
     atRisk: 'At risk',
     unassigned: 'Unassigned',
     waiting: 'Waiting for you',
@@ -13,7 +13,7 @@ export default {
   tickets: {
     title: 'Open tickets',
     none: 'No open tickets',
-    hint: 'New ones appear here, next deadline first.',
+    hint: 'New ones appear here by deadline.',
   },
   shortcuts: 'Shortcuts',
   shortcut: {

@@ -59,7 +59,7 @@ export default {
     title: 'Machines',
     group: {
       inService: 'In service',
-      claims: 'Unconfirmed',
+      claims: 'Pending',
       archived: 'Archived',
     },
     filter: 'Filter',
@@ -68,7 +68,7 @@ export default {
     empty: {
       title: 'No machines yet',
       admin:
-        'Add your first machine. Its tickets, manuals and history all hang on its serial number.',
+        'Add your first machine. Its tickets, manuals and history are all tied to its serial number.',
       agent:
         'Machines appear here once an admin adds them or a customer registers one.',
       customer:
@@ -99,7 +99,8 @@ export default {
     },
     serialPlaceholder: 'As printed on the plate',
     sitePlaceholder: 'Plant, hall or line',
-    customerHint: 'Until it has a customer, only your staff see it.',
+    customerHint:
+      'Until it has a customer, only your staff see it. The customer cannot be changed later.',
     claimRefused:
       'This serial could not be registered. Check it against the plate, or contact the manufacturer.',
   },
@@ -129,7 +130,7 @@ export default {
       title: 'No history yet',
       message: 'Everything that happens to this machine is recorded here.',
     },
-    uploadHint: 'A manual serves every machine of this model.',
+    uploadHint: 'One upload serves the whole model.',
     manualsLocked: 'Manuals are not available',
     documents: 'All documents',
     articles: 'Knowledge base',
@@ -143,7 +144,7 @@ export default {
     archived:
       'This machine is out of service. Its tickets and history are kept.',
     rejected:
-      'The manufacturer did not confirm this registration, so the serial is free again.',
+      'This registration was not confirmed, so the serial is free again.',
     confirm: 'Confirm',
     reject: 'Reject',
     restore: 'Restore machine',

@@ -43,7 +43,7 @@ export function useMachineCount(
 export interface Machines extends DirectorySearch<Machine> {
   group: MachineGroup;
   setGroup(group: MachineGroup): void;
-  counts: Record<MachineGroup, number | null>;
+  counts: Partial<Record<MachineGroup, number | null>>;
   mayFilter: boolean;
   /** Null while the filters are put away. */
   filter: MachineFilter | null;
@@ -68,7 +68,6 @@ export function useMachines(): Machines {
     counts: {
       inService: useMachineCount('inService', applied),
       claims: useMachineCount('claims', applied),
-      archived: useMachineCount('archived', applied),
     },
     mayFilter: isStaff(useMember()),
     filter,

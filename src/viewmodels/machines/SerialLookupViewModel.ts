@@ -1,8 +1,10 @@
 import { useDebounce } from 'use-debounce';
 import { scopeOf } from '@models/accounts/Access';
 import { SECOND } from '@models/common/Time';
-import { serialSchema } from '@models/machines/Machine';
+import { type Machine, machines, serialSchema } from '@models/machines/Machine';
 import { machineWithSerial } from '@models/machines/MachineQueries';
+import { useStoreSelector } from '@store/hooks';
+import { selectTable } from '@store/selectors';
 import { useList } from '@viewmodels/common/LiveViewModel';
 import { useMember } from '@viewmodels/common/SessionViewModel';
 
@@ -30,11 +32,16 @@ const PATIENCE = 2 * SECOND;
 export function useSerialLookup(text: string | null): SerialLookup {
   const serial = serialSchema.safeParse(text).data ?? '';
   const scope = scopeOf(useMember());
-  const {
-    items: [machine],
-    phase,
-    retry,
-  } = useList(serial ? machineWithSerial(scope, serial) : null);
+  const { items, phase, retry } = useList(
+    serial ? machineWithSerial(scope, serial) : null,
+  );
+  // Of two cached machines with one serial, the one received earlier is out of date.
+  const cached = useStoreSelector(state =>
+    selectTable<Machine>(state, machines.name),
+  );
+  const machine = Object.values(cached)
+    .filter(each => items.includes(each))
+    .at(-1);
   const [waitedFor] = useDebounce(serial, PATIENCE);
 
   const lookup = { serial, machineId: null, retry };

@@ -128,7 +128,7 @@ function MachineSection({
       empty={
         <RowCard icon={glyphs.machine} title={title}>
           <Text>{message}</Text>
-          {action && <Button {...action} variant="outline" icon={glyphs.add} />}
+          {action && <Button {...action} icon={glyphs.add} />}
         </RowCard>
       }
     >

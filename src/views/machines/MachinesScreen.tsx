@@ -8,7 +8,6 @@ import { SERIAL_LENGTH } from '@models/machines/Machine';
 import {
   ChipRow,
   type EmptyStateProps,
-  FieldRow,
   glyphs,
   IconButton,
   ListFrame,
@@ -110,10 +109,10 @@ function Filters({ filter, setFilter }: Machines): ReactElement {
     onClear: () => setFilter({ ...filter, [field]: undefined }),
   });
   return (
-    <FieldRow>
+    <>
       <CustomerSelect {...filterBy('customerId')} />
       <ModelSelect {...filterBy('modelId')} />
-    </FieldRow>
+    </>
   );
 }
 
