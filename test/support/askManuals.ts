@@ -5,25 +5,8 @@ import { openServer } from '@server/openServer';
 import type { Context } from '@server/pipeline/context';
 import { UnitOfWork } from '@server/pipeline/unitOfWork';
 import type { Actor } from '../../dev/sample/actors';
-import type { PagePart } from './pdfs/manualPdf';
 
-export const TORQUE_QUESTION =
-  'What is the tightening torque for the flange bolts?';
-
-export const torqueManual = (newtonMetres: number): PagePart[][] => [
-  [
-    { heading: 'Transport' },
-    'Lift the press by its two eyes and keep it level.',
-  ],
-  [
-    { heading: 'Flange bolts' },
-    `Tighten the flange bolts crosswise to a torque of ${newtonMetres} Nm.`,
-  ],
-  [
-    { heading: 'Cleaning' },
-    'Wipe the guides with a dry cloth after each shift.',
-  ],
-];
+const TORQUE_QUESTION = 'What is the tightening torque for the flange bolts?';
 
 export function contextOf(caller: Actor, server = openServer()): Context {
   return {

@@ -8,7 +8,6 @@ import { DOCUMENT_AUDIENCES } from '@models/manuals/Document';
 import { FormChips } from '@ui';
 import type { DocumentForm } from '@viewmodels/documents/DocumentFormViewModel';
 import { machineDirectory } from '@viewmodels/machines/PickerViewModel';
-import { AUDIENCE_ICONS } from './audienceIcons';
 
 export default function AudienceFields({
   control,
@@ -29,7 +28,6 @@ export default function AudienceFields({
         options={DOCUMENT_AUDIENCES.map(value => ({
           value,
           label: t(`audience.${value}`),
-          icon: AUDIENCE_ICONS[value],
         }))}
       />
       {audience === 'customer' && (

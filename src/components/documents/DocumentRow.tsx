@@ -30,7 +30,7 @@ export default function DocumentRow({
   return (
     <RowCard
       icon={glyphs.document}
-      tone={indexState === 'failed' ? 'danger' : undefined}
+      tone={indexState === 'failed' && !published ? 'danger' : undefined}
       title={title}
       subtitle={useModelNames(document)}
       body={useFailureText(document) ?? extent}

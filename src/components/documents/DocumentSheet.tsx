@@ -124,13 +124,11 @@ function Facts(document: ManualDocument): ReactElement {
   const { t } = useTranslation('documents');
   const { date, fileSize } = useFormats();
   const { audience, published, fileName } = document;
-  const file = published
-    ? [
-        published.file.name,
-        t('pages', { count: published.pages }),
-        fileSize(published.file.size),
-      ]
-    : [fileName];
+  const extent =
+    published &&
+    `${t('pages', { count: published.pages })} · ${fileSize(
+      published.file.size,
+    )}`;
   const facts: Fact[] = [
     {
       icon: glyphs.machine,
@@ -142,7 +140,11 @@ function Facts(document: ManualDocument): ReactElement {
       label: t('audience.label'),
       value: useReaderNames(document),
     },
-    { icon: glyphs.document, label: t('detail.file'), value: file.join(' · ') },
+    {
+      icon: glyphs.document,
+      label: t('detail.file'),
+      value: published ? `${published.file.name}\n${extent}` : fileName,
+    },
   ];
   if (published) {
     facts.push({

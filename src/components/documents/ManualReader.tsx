@@ -31,7 +31,7 @@ export default function ManualReader({
 }): ReactElement {
   const { t } = useTranslation('documents');
   const { spot, sharing } = viewer;
-  const pdf = usePdfPage(edition, spot);
+  const pdf = usePdfPage(edition, spot, viewer.retry);
   const search = useManualSearch(pdf);
   const isSearching = search.text !== null;
   const warning = useWarning(viewer, pdf);

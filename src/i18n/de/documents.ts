@@ -156,7 +156,10 @@ const strings: typeof english = {
     indexStateChanged:
       'Dieses Dokument hat sich inzwischen geändert. Prüfen Sie seinen Stand.',
   },
-  validation: {},
+  validation: {
+    chooseOne: 'Wählen Sie einen Eintrag.',
+    chooseSome: 'Wählen Sie mindestens einen Eintrag.',
+  },
 };
 
 export default strings;

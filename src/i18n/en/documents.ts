@@ -147,5 +147,5 @@ export default {
     indexStateChanged:
       'This document has changed in the meantime. Check its state.',
   },
-  validation: {},
+  validation: { chooseOne: 'Choose one.', chooseSome: 'Choose at least one.' },
 };

@@ -24,18 +24,18 @@ const idsSchema = (most: number): z.ZodArray<z.ZodString> =>
 export const documentFieldsSchema = z
   .object({
     title: nameSchema,
-    modelIds: idsSchema(MAX_MODELS_PER_SOURCE).min(1),
+    modelIds: idsSchema(MAX_MODELS_PER_SOURCE).min(1, 'chooseSome'),
     audience: z.enum(DOCUMENT_AUDIENCES),
     customerId: idSchema.nullable().default(null),
     machineIds: idsSchema(MAX_LISTED_MACHINES).default([]),
   })
   .refine(fields => fields.audience !== 'customer' || fields.customerId, {
     path: ['customerId'],
-    error: 'required',
+    error: 'chooseOne',
   })
   .refine(fields => fields.audience !== 'machines' || fields.machineIds[0], {
     path: ['machineIds'],
-    error: 'required',
+    error: 'chooseSome',
   });
 export type DocumentFields = z.output<typeof documentFieldsSchema>;
 

@@ -8,6 +8,7 @@ import {
 } from '@models/manuals/DocumentCopy';
 import { findRevisions } from '@models/manuals/DocumentOperations';
 import { ManualFile } from '@services/documents/manualFile';
+import { loadPdfPage } from '@services/documents/pdfPage';
 import { useOfflineCopy } from '@viewmodels/common/KeptViewModel';
 import { useIsOnline, useMember } from '@viewmodels/common/SessionViewModel';
 
@@ -81,6 +82,8 @@ export function useCopyReview(): void {
         .call(findRevisions, { documentIds: joinedIds.split(' ') })
         .then(review, () => undefined);
     void ask();
+    // A browser could not fetch the page once it is offline, and the copies would be of no use.
+    loadPdfPage().catch(() => undefined);
     return onForeground(ask);
   }, [api, onForeground, review, isOnline, joinedIds]);
 }

@@ -1,4 +1,5 @@
 import { type RefObject, useEffect, useMemo, useRef, useState } from 'react';
+import { isWorthRetrying, reasonOf } from '@models/common/Refusal';
 import { SECOND } from '@models/common/Time';
 import type { Edition } from '@models/manuals/Document';
 import type {
@@ -11,7 +12,7 @@ import { loadPdfPage } from '@services/documents/pdfPage';
 import { useIsOnline } from '@viewmodels/common/SessionViewModel';
 import { useCopyKeeper } from './CopiesViewModel';
 
-/** Up to here the whole file arrives sooner than the ranges that one page needs. */
+/** A larger file's download would hold up the ranges of the first page, so it waits for that page. */
 const SMALL_FILE_BYTES = 4 * 2 ** 20;
 const RETRY_AFTER = 3 * SECOND;
 
@@ -46,8 +47,12 @@ function useKeeping(opened: Edition, mayStart: boolean): boolean {
   return hasFailed;
 }
 
-/** The app's side of the PDF page, for one file. */
-export function usePdfPage(edition: Edition, spot: Spot): PdfPage {
+/** The app's side of the PDF page, for one file. `onWithdrawn` hears that the server no longer gives it. */
+export function usePdfPage(
+  edition: Edition,
+  spot: Spot,
+  onWithdrawn: () => void,
+): PdfPage {
   const { key, size } = edition.file;
   const { fileOf } = useCopyKeeper();
   const file = useMemo(() => fileOf(key), [fileOf, key]);
@@ -73,7 +78,10 @@ export function usePdfPage(edition: Edition, spot: Spot): PdfPage {
     try {
       tell({ type: 'bytes', start, base64: await file.readBase64(start, end) });
       setInterrupted(false);
-    } catch {
+    } catch (error) {
+      if (!isWorthRetrying(reasonOf(error))) {
+        onWithdrawn();
+      }
       setInterrupted(true);
       setTimeout(() => handle.current && supply(start, end), RETRY_AFTER);
     }

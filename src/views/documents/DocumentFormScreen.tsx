@@ -96,12 +96,16 @@ function FileField({
   const { fileSize } = useFormats();
   const field = { label: t('form.file'), error: fileError };
   return (
-    <Field {...field} required hint={t('form.fileHint')}>
+    <Field
+      {...field}
+      required
+      hint={file ? fileSize(file.size) : t('form.fileHint')}
+    >
       <PickerButton
         {...field}
         icon={glyphs.upload}
         placeholder={t('form.chooseFile')}
-        text={file && `${file.name} · ${fileSize(file.size)}`}
+        text={file?.name}
         disabled={busy}
         onPress={pickFile}
       />

@@ -1,6 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { Citation } from '@models/manuals/Answer';
+import type { ManualDocument } from '@models/manuals/Document';
 import { viewerParamsOf } from '@models/manuals/DocumentPlace';
+import { savedPassages } from '@server/manuals/library/indexing/chunks';
+import { openServer } from '@server/openServer';
 import { button } from '../support/signIn';
 import { t } from '../support/strings';
 
@@ -33,7 +35,13 @@ export const position = (page: Page, at: number, pages: number) =>
 export const expectPage = (page: Page, at: number, pages: number) =>
   expect(position(page, at, pages)).toBeEnabled(SLOW);
 
-export function pathOf(citation: Citation) {
-  const { documentId, ...rest } = viewerParamsOf(citation);
+/** The link that a citation of the passage with these words opens. */
+export async function pathToPassage(
+  { document, sourceId }: { document: ManualDocument; sourceId: string },
+  words: string,
+) {
+  const passages = await savedPassages(openServer().db, document.runId);
+  const passage = passages.find(({ text }) => text.includes(words))!;
+  const { documentId, ...rest } = viewerParamsOf({ ...passage, sourceId });
   return `/manuals/${documentId}?${new URLSearchParams(rest)}`;
 }

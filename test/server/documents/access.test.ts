@@ -21,7 +21,8 @@ import { listingsAt, listingsByTitle } from '@models/manuals/Listing';
 import { linkToMedia } from '@models/media/MediaOperations';
 import { assignPlan, setModuleFree } from '@models/plans/PlanOperations';
 import type { Actor } from '../../../dev/sample/actors';
-import { titlesFor, torqueManual } from '../../support/askManuals';
+import { titlesFor } from '../../support/askManuals';
+import { torqueManual } from '../../support/pdfs/torqueManual';
 import { connectDevice } from '../../support/headlessApp';
 import { giveManual, reviseManual } from '../../support/manuals';
 import {

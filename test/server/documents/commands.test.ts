@@ -13,7 +13,7 @@ import {
 } from '@models/manuals/DocumentOperations';
 import { beginUpload } from '@models/media/MediaOperations';
 import { MAX_FILE_BYTES } from '@models/media/StoredFile';
-import { torqueManual } from '../../support/askManuals';
+import { torqueManual } from '../../support/pdfs/torqueManual';
 import { giveManual, submitManual, uploadPdf } from '../../support/manuals';
 import {
   openWorkshop,

@@ -8,7 +8,8 @@ import {
 } from '@models/manuals/DocumentOperations';
 import { linkToMedia } from '@models/media/MediaOperations';
 import { uploadParts } from '@server/media/firestoreParts';
-import { ask, torqueManual } from '../../support/askManuals';
+import { ask } from '../../support/askManuals';
+import { torqueManual } from '../../support/pdfs/torqueManual';
 import {
   giveManual,
   reviseManual,

@@ -9,12 +9,8 @@ import {
 } from '@server/manuals/library/sources';
 import { atomically } from '@server/pipeline/atomically';
 import type { UnitOfWork } from '@server/pipeline/unitOfWork';
-import {
-  ask,
-  contextOf,
-  titlesFor,
-  torqueManual,
-} from '../../support/askManuals';
+import { ask, contextOf, titlesFor } from '../../support/askManuals';
+import { torqueManual } from '../../support/pdfs/torqueManual';
 import { giveManual } from '../../support/manuals';
 import { openWorkshop, refusalOf, type Workshop } from '../../support/workshop';
 import { holdings, NOTHING } from './support';

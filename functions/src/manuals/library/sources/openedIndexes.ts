@@ -10,8 +10,8 @@ import {
   indexParts,
 } from './records';
 
-/** Counted as stored. An opened index takes about ten times as much memory. */
-const CACHED_BYTES = 40 * 2 ** 20;
+/** Counted as stored. An opened index takes about 14 times as much memory. */
+const CACHED_BYTES = 32 * 2 ** 20;
 
 async function readIndex(
   work: UnitOfWork,

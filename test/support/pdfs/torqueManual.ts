@@ -1,0 +1,16 @@
+import type { PagePart } from './manualPdf';
+
+export const torqueManual = (newtonMetres: number): PagePart[][] => [
+  [
+    { heading: 'Transport' },
+    'Lift the press by its two eyes and keep it level.',
+  ],
+  [
+    { heading: 'Flange bolts' },
+    `Tighten the flange bolts crosswise to a torque of ${newtonMetres} Nm.`,
+  ],
+  [
+    { heading: 'Cleaning' },
+    'Wipe the guides with a dry cloth after each shift.',
+  ],
+];
