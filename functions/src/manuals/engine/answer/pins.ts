@@ -1,4 +1,6 @@
 import { maxBy } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
+import { perLanguage } from '@server/manuals/engine/text/languages';
 import type { Question } from '@server/manuals/engine/question/Question';
 import {
   keyOf,
@@ -16,6 +18,15 @@ export interface Pin {
   passageNumber: number;
 }
 
+/** Every pin is compared with every question, so each is parsed only once. */
+const pinKeys = perLanguage(
+  language =>
+    new LRUCache<string, string>({
+      max: 5000,
+      memoMethod: pinned => questionKey(pinned, language),
+    }),
+);
+
 /** The passage pinned to the most similar question, among the sources that the asker may see. */
 export function pinnedLead(
   question: Question,
@@ -28,7 +39,7 @@ export function pinnedLead(
     const span = source?.segment.spans[passageNumber];
     const similarity = keySimilarity(
       key,
-      questionKey(pin.question, question.language),
+      pinKeys(question.language).memo(pin.question),
     );
     return source && span && similarity >= SAME_QUESTION
       ? { source, span, passageNumber, similarity }

@@ -60,7 +60,7 @@ export function parseQuestion(typed: string, languageHint: string): Question {
     questionWords(withoutCodes(text, codes), language),
     language,
   );
-  const inLetters = letterCodes(text, words, language);
+  const inLetters = letterCodes(text, words);
   const hasCode =
     inLetters.length > 0 ||
     codes.some(code => code.family !== null && code.family !== 'terminal');

@@ -7,7 +7,7 @@ function isAspect(word: QuestionWord): boolean {
   const sorts = word.concepts.map(match => match.meaning.sort);
   return sorts.length > 0
     ? sorts[0] !== 'thing'
-    : word.quantities.length > 0 || word.cues.length > 0;
+    : word.quantities.length > 0 || word.cues.some(cue => cue !== 'everyday');
 }
 
 function partsOf(question: Question): { subject: string[]; aspects: string[] } {

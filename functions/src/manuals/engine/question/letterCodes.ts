@@ -1,6 +1,5 @@
 import { familyOfWord } from '@server/manuals/engine/text/codes';
-import { isEverydayWord } from '@server/manuals/engine/text/functionWords';
-import type { Language } from '@server/manuals/engine/text/languages';
+
 import { wordsOf } from '@server/manuals/engine/text/words';
 import type { QuestionWord } from './QuestionWord';
 
@@ -17,18 +16,14 @@ export function announcesCode({ text, cues }: QuestionWord): boolean {
 }
 
 /** Words to match as exactly as a code: the "OCF" of "OCF fault", and names like "MaxFanSpeed". */
-export function letterCodes(
-  text: string,
-  words: QuestionWord[],
-  language: Language,
-): string[] {
+export function letterCodes(text: string, words: QuestionWord[]): string[] {
   const typedAs = (pattern: RegExp): string[] =>
     wordsOf(text.match(pattern)?.join(' ') ?? '');
   const displayed =
     /[a-z]/.test(text) || words.length === 1 ? typedAs(AS_DISPLAYED) : [];
-  const looksLikeCode = (word: string): boolean =>
-    displayed.includes(word) ||
-    (NO_REAL_WORD.test(word) && !isEverydayWord(word, language));
+  const looksLikeCode = (word: QuestionWord): boolean =>
+    displayed.includes(word.text) ||
+    (NO_REAL_WORD.test(word.text) && word.cues.length === 0);
   const isLabelled = (position: number): boolean =>
     [position - 1, position + 1].some(next =>
       ['fault', 'code'].includes(familyOfWord(words[next]?.text ?? '') ?? ''),
@@ -38,7 +33,7 @@ export function letterCodes(
   const codes = telling.filter(
     word =>
       word.concepts.length === 0 &&
-      looksLikeCode(word.text) &&
+      looksLikeCode(word) &&
       (telling.length === 1 || isLabelled(word.position)),
   );
   return [...typedAs(SETTING_NAME), ...codes.map(word => word.text)];

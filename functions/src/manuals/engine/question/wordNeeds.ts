@@ -1,5 +1,5 @@
 import type { Library } from '@server/manuals/engine/segment/Library';
-import { isEverydayWord } from '@server/manuals/engine/text/functionWords';
+
 import {
   type Language,
   withoutAccents,
@@ -13,18 +13,15 @@ import { wordingsOf } from './wordings';
 
 /** For "machine", for words like "until" that are rare in a manual and still say little, and for a found compound's parts. */
 const MINOR_WEIGHT = 0.4;
-/** For a word like "low" that is both everyday and of the trade. */
+/** For a word like "back" that is both everyday and of the trade. */
 const MIDDLING_WEIGHT = 0.75;
 const CORRECTED_STRENGTH = 0.9;
 
-function weightOf(
-  { text, cues, concepts }: QuestionWord,
-  asked: Language,
-): number {
+function weightOf({ cues, concepts }: QuestionWord): number {
   if (cues.includes('machine')) {
     return MINOR_WEIGHT;
   }
-  if (text.length === 1 || isNumber(text) || !isEverydayWord(text, asked)) {
+  if (!cues.includes('everyday')) {
     return 1;
   }
   return concepts.length > 0 ? MIDDLING_WEIGHT : MINOR_WEIGHT;
@@ -42,7 +39,7 @@ function plainNeed(
   return {
     text: word.text,
     sort: isNumber(word.text) ? 'number' : wordSort,
-    weight: weightOf(word, asked),
+    weight: weightOf(word),
     technical: sorts.some(sort => sort !== 'condition'),
     required: false,
     wordings: wordingsOf(word, asked, library),
@@ -53,7 +50,7 @@ const isInManuals = ({ wordings }: Need, library: Library): boolean =>
   wordings.some(({ origin, terms }) => origin !== 'root' && library.has(terms));
 
 function correctedNeed(
-  { text, concepts }: QuestionWord,
+  { text, concepts, cues }: QuestionWord,
   asked: Language,
   library: Library,
 ): Need | undefined {
@@ -61,7 +58,7 @@ function correctedNeed(
     concepts.length > 0 ||
     isNumber(text) ||
     isIdeographic(text) ||
-    isEverydayWord(text, asked);
+    cues.length > 0;
   const correction = isKnown
     ? undefined
     : correctSpelling(text, asked, library);

@@ -1,4 +1,3 @@
-import { sortedIndex } from 'es-toolkit/compat';
 import type { Wording } from '@server/manuals/engine/question/Need';
 import type { Segment } from '@server/manuals/engine/segment/Segment';
 import type { WeighedMatch } from './retrieve';
@@ -12,7 +11,24 @@ export interface Hit {
   position: number;
 }
 
-/** In reading order; `end` is excluded. */
+/** How many items of a sorted list pass a test that only its first ones can pass. */
+function countBefore<Item>(
+  items: ArrayLike<Item>,
+  isBefore: (item: Item) => boolean,
+): number {
+  let low = 0;
+  for (let high = items.length; low < high; ) {
+    const middle = Math.floor((low + high) / 2);
+    if (isBefore(items[middle] as Item)) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
+/** In reading order;  `end` is excluded. */
 export function hitsBetween(
   matches: WeighedMatch[],
   segment: Segment,
@@ -22,19 +38,21 @@ export function hitsBetween(
   const hits: Hit[] = [];
   matches.forEach((match, order) => {
     for (const { wording, positions } of match.occurrences.get(segment) ?? []) {
-      for (const position of positions.slice(
-        sortedIndex(positions, start),
-        sortedIndex(positions, end),
-      )) {
-        hits.push({ order, match, wording, position });
+      const first = countBefore(positions, position => position < start);
+      for (let at = first; (positions[at] ?? end) < end; at++) {
+        hits.push({ order, match, wording, position: positions[at] ?? start });
       }
     }
   });
   return hits.sort((a, b) => a.position - b.position);
 }
 
+/** The hits must be in reading order. */
 export const within = (hits: Hit[], start: number, end: number): Hit[] =>
-  hits.filter(({ position }) => start <= position && position < end);
+  hits.slice(
+    countBefore(hits, hit => hit.position < start),
+    countBefore(hits, hit => hit.position < end),
+  );
 
 /** The importance of the needs that the hits meet, each counted once at its best strength. */
 export function importanceMet(hits: Hit[]): number {

@@ -32,11 +32,9 @@ interface Gauge extends Scene {
 
 /** The hits of needs that are neighbours both in the question and in the text. */
 function phraseHits(hits: Hit[]): Hit[] {
-  return hits.filter(hit =>
-    hits.some(
-      other =>
-        Math.abs(other.order - hit.order) === 1 &&
-        Math.abs(other.position - hit.position) <= PHRASE_REACH,
+  return hits.filter(({ order, position }) =>
+    within(hits, position - PHRASE_REACH, position + PHRASE_REACH + 1).some(
+      other => Math.abs(other.order - order) === 1,
     ),
   );
 }
@@ -79,7 +77,7 @@ function valueFeatures(gauge: Gauge): Features {
   const wantsNumber = units.length > 0 || question.cues.has('amount');
   const isUnaskedNumber = (position: number): boolean =>
     isNumber(body.terms[position - body.start] ?? '') &&
-    !body.hits.some(hit => hit.position === position);
+    within(body.hits, position, position + 1).length === 0;
   const namesValue = ({ wording, position }: Hit): boolean =>
     wording.origin !== 'unit' &&
     VALUE_OFFSETS.some(offset => isUnaskedNumber(position + offset));

@@ -1,12 +1,6 @@
-import { createRequire } from 'node:module';
 import { deu, eng, fra, ita, spa } from 'stopword';
 
-import {
-  type Language,
-  LANGUAGES,
-  perLanguage,
-  withoutAccents,
-} from './languages';
+import { type Language, LANGUAGES, withoutAccents } from './languages';
 
 const STOP_LISTS: Record<Language, string[]> = {
   en: eng,
@@ -47,19 +41,6 @@ for (const language of LANGUAGES) {
 
 export function isFunctionWord(word: string, language: Language): boolean {
   return languagesByWord.get(word)?.includes(language) ?? false;
-}
-
-// The package is a JSON file, which a plain import cannot load in Node.
-const broadStopLists: Record<Language, string[]> = createRequire(
-  import.meta.url,
-)('stopwords-iso');
-const everydayWords = perLanguage(
-  language => new Set(broadStopLists[language]),
-);
-
-/** By lists too broad to drop words by: they hold "mill", "off" and "high". */
-export function isEverydayWord(word: string, language: Language): boolean {
-  return everydayWords(language).has(word);
 }
 
 export type LanguageVotes = Record<Language, number>;

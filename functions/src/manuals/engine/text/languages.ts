@@ -4,6 +4,8 @@ import { stemmer as german } from '@orama/stemmers/german';
 import { stemmer as italian } from '@orama/stemmers/italian';
 import { stemmer as spanish } from '@orama/stemmers/spanish';
 
+import { LRUCache } from 'lru-cache';
+
 /** In the order of the vocabulary files' columns. */
 export const LANGUAGES = ['en', 'de', 'es', 'fr', 'it'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -38,8 +40,17 @@ export function withoutAccents(word: string): string {
     .replaceAll('ß', 'ss');
 }
 
+/** Each word of a question is stemmed many times over. */
+const recentStems = perLanguage(
+  language =>
+    new LRUCache<string, string>({
+      max: 4000,
+      memoMethod: word => withoutAccents(STEMMERS[language](word)),
+    }),
+);
+
 export function stem(word: string, language: Language): string {
-  return withoutAccents(STEMMERS[language](word));
+  return recentStems(language).memo(word);
 }
 
 /** "de-CH" is German; a language that the engine does not know counts as English. */
