@@ -1,20 +1,27 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { type Action, Button, layout } from '@ui';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type Action, Button, layout, space } from '@ui';
 
 interface Props {
-  main: Action | null;
+  main: Action;
   second: Action | null;
 }
 
-/** Two buttons abreast, which stack where their labels do not fit. */
+const NARROWEST_WITH_ICONS = 390;
+
+/** Two buttons abreast. Short of room, they first drop their icons and then stack. */
 export default function ActionPair({ main, second }: Props): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= NARROWEST_WITH_ICONS;
+  const button = (action: Action, variant: 'primary' | 'outline'): ReactElement => (
+    <Button {...action} icon={hasIcons ? action.icon : undefined} variant={variant} style={styles.button} />
+  );
   return (
     <View style={layout.wrap}>
-      {second && <Button {...second} variant="outline" style={styles.button} />}
-      {main && <Button {...main} style={styles.button} />}
+      {second && button(second, 'outline')}
+      {button(main, 'primary')}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: space.sm } });

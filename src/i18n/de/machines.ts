@@ -3,12 +3,12 @@ import type english from '@i18n/en/machines';
 const strings: typeof english = {
   noCustomer: 'Noch kein Kunde',
   state: {
-    claimed: 'Bestätigung ausstehend',
+    claimed: 'Noch unbestätigt',
     archived: 'Archiviert',
     rejected: 'Registrierung abgelehnt',
   },
   picker: {
-    machine: { label: 'Maschine', search: 'Seriennummer suchen' },
+    machine: { label: 'Maschine', search: 'Seriennr. suchen' },
     model: { label: 'Modell', search: 'Modell suchen' },
     customer: { label: 'Kunde', search: 'Kunden suchen' },
     models: 'Modelle',

@@ -61,6 +61,8 @@ export default function ScannerScreen(): ReactElement {
               enterKeyHint="go"
               value={scanner.typed}
               onChangeText={scanner.type}
+              // Puts the last outcome away, which could push the field under the keyboard.
+              onFocus={() => scanner.type(scanner.typed)}
               onSubmitEditing={scanner.submitTyped}
               boxStyle={layout.fill}
             />
