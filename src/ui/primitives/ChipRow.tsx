@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { layout, useIsWide } from '../layout';
 import { space } from '../tokens';
 import { Chip } from './Chip';
@@ -22,23 +23,48 @@ export function ChipRow<Value extends string>({
 }: Props<Value>): ReactElement {
   // A mouse cannot swipe sideways, so wide screens wrap the chips.
   const wraps = useIsWide();
+  const scroller = useRef<ScrollView>(null);
+  const row = useRef<View>(null);
+  const chosen = useRef<View>(null);
+  const [room, setRoom] = useState(0);
+  const [rowWidth, setRowWidth] = useState(0);
+  const animated = !useReducedMotion();
+  // A link may choose a tab that lies past the edge, and counts that arrive later push it along.
+  useEffect(() => {
+    if (row.current && room > 0 && rowWidth > room) {
+      chosen.current?.measureLayout(row.current, (left, _top, width) =>
+        scroller.current?.scrollTo({
+          x: Math.max(0, space.gutter + left - (room - width) / 2),
+          animated,
+        }),
+      );
+    }
+  }, [value, room, rowWidth, animated]);
+
   const tabs = (
     <View
+      ref={row}
       role="tablist"
       aria-label={label}
       style={wraps ? layout.wrap : layout.row}
     >
       {options.map(option => (
-        <Chip
+        <View
           key={option.value}
-          role="tab"
-          label={option.label}
-          icon={option.icon}
-          count={option.count}
-          disabled={option.disabled}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+          ref={option.value === value ? chosen : undefined}
+          collapsable={false}
+          style={styles.tab}
+        >
+          <Chip
+            role="tab"
+            label={option.label}
+            icon={option.icon}
+            count={option.count}
+            disabled={option.disabled}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
     </View>
   );
@@ -47,7 +73,10 @@ export function ChipRow<Value extends string>({
   }
   return (
     <ScrollView
+      ref={scroller}
       horizontal
+      onLayout={event => setRoom(event.nativeEvent.layout.width)}
+      onContentSizeChange={width => setRowWidth(width)}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
@@ -59,6 +88,7 @@ export function ChipRow<Value extends string>({
 }
 
 const styles = StyleSheet.create({
+  tab: { maxWidth: '100%' },
   scroller: {
     flexGrow: 0,
     flexShrink: 0,

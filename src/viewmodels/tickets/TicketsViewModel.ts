@@ -73,8 +73,8 @@ export function useTickets(isSideBySide: boolean): TicketDesk {
     tabs: [
       ...useTab('open', values),
       ...useTab('mine', values),
-      ...useTab('unassigned', values),
       ...useTab('atRisk', values),
+      ...useTab('unassigned', values),
       ...useTab('waiting', values),
       ...useTab('finished', values),
     ],

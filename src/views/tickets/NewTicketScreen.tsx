@@ -1,11 +1,20 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import AbsentRecord from '@components/common/AbsentRecord';
 import ConnectionBanner from '@components/common/ConnectionBanner';
 import LeaveDialog from '@components/common/LeaveDialog';
 import TicketFieldList from '@components/tickets/TicketFieldList';
 import { refusalText } from '@i18n/messages';
-import { DetailFrame, FormCard, FormFrame, glyphs, Notice } from '@ui';
+import {
+  Button,
+  DetailFrame,
+  FormCard,
+  glyphs,
+  layout,
+  Notice,
+  Pill,
+} from '@ui';
 import { useMachineNames } from '@viewmodels/machines/MachineNamesViewModel';
 import { useNewTicket } from '@viewmodels/tickets/NewTicketViewModel';
 
@@ -33,16 +42,29 @@ export default function NewTicketScreen(): ReactElement {
     { icon: glyphs.company, label: showsCustomer ? customer : '' },
   ].filter(({ label }) => label && !form.chooseMachine);
   return (
-    <FormFrame
+    <DetailFrame
       {...frame}
-      context={context}
-      error={form.error}
-      submit={{
-        label: t('form.send'),
-        icon: glyphs.send,
-        onPress: form.send,
-        busy: form.busy,
-      }}
+      summary={
+        context.length > 0 && (
+          <View style={layout.wrap}>
+            {context.map(pill => (
+              <Pill key={pill.icon} {...pill} variant="onHeader" />
+            ))}
+          </View>
+        )
+      }
+      // Pinned, so that a title can be sent without closing the keyboard or scrolling.
+      footer={
+        <>
+          {!!form.error && <Notice tone="danger" message={form.error} />}
+          <Button
+            label={t('form.send')}
+            icon={glyphs.send}
+            busy={form.busy}
+            onPress={form.send}
+          />
+        </>
+      }
     >
       {refused?.refusal && (
         <Notice
@@ -65,6 +87,6 @@ export default function NewTicketScreen(): ReactElement {
         <Notice icon={glyphs.offline} message={t('form.sendsLater')} />
       )}
       <LeaveDialog guard={form.guard} />
-    </FormFrame>
+    </DetailFrame>
   );
 }
