@@ -16,9 +16,7 @@ import type { State, Store } from './store';
 type NamedFile = Pick<StoredFile, 'key' | 'name'>;
 
 export interface AttachmentCopies {
-  /** The URI of the device's copy, if it has one. */
-  find(file: NamedFile): Promise<string | null>;
-  /** Likewise, downloading the file first if need be. */
+  /** The URI of the device's copy, which is downloaded first if need be. */
   fetch(file: NamedFile): Promise<string>;
   stop(): void;
 }
@@ -60,7 +58,8 @@ export function keepAttachmentCopies(
 
   const pathOf = ({ key, name }: NamedFile): string =>
     `${cacheFolder(userId)}/attachments/${key}${extensionOf(name)}`;
-  const find: AttachmentCopies['find'] = file => files.uriOf(pathOf(file));
+  const find = (file: NamedFile): Promise<string | null> =>
+    files.uriOf(pathOf(file));
   const erase = (file: NamedFile): Promise<void> =>
     files.remove(pathOf(file)).catch(() => undefined);
 
@@ -100,7 +99,6 @@ export function keepAttachmentCopies(
   });
 
   return {
-    find,
     fetch: async file => (await find(file)) ?? downloadOnce(file),
     stop() {
       stopped = true;

@@ -4,7 +4,7 @@ import { WebView } from 'react-native-webview';
 import { palette } from '@ui';
 import type { MediaProps } from './MediaProps';
 
-/** Given a video's address, both systems' web views show their own player. No script runs. */
+/** Given a video's address, both systems' web views show their own player. */
 export function VideoPlayer({ uri, label }: MediaProps): ReactElement {
   const isOnDevice = uri.startsWith('file:');
   return (
@@ -13,7 +13,6 @@ export function VideoPlayer({ uri, label }: MediaProps): ReactElement {
       source={{ uri }}
       originWhitelist={isOnDevice ? ['file://*'] : undefined}
       allowFileAccess={isOnDevice}
-      javaScriptEnabled={false}
       allowsInlineMediaPlayback
       allowsFullscreenVideo
       mediaPlaybackRequiresUserAction={false}

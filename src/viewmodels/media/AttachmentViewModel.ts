@@ -21,9 +21,7 @@ function useLocator(): (file: Attachment, streams: boolean) => Promise<string> {
   const { attachments } = useUserSession();
   return async (file, streams) =>
     (file.path && (await files.uriOf(file.path))) ||
-    (streams
-      ? (await attachments.find(file)) ?? media.getUrl(file.key)
-      : attachments.fetch(file));
+    (streams ? media.getUrl(file.key) : attachments.fetch(file));
 }
 
 /** Where a file can be shown from. Photos are kept on the device; video streams. Key the caller by the file. */
