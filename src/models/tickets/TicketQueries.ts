@@ -2,10 +2,8 @@ import { scopeOf } from '@models/accounts/Access';
 import type { Member } from '@models/accounts/User';
 import { defineQuery, type Query } from '@models/common/Query';
 import { presence } from './Presence';
-import { readMarks } from './ReadMark';
 import { savedReplies } from './SavedReply';
 import { tickets } from './Ticket';
-import { ticketInternals } from './TicketInternals';
 import { type TicketMessage, ticketMessages } from './TicketMessage';
 
 const TICKET_FILTERS = [
@@ -49,19 +47,6 @@ export const threadQuery = (
   ticketId: string,
 ): Query<TicketMessage> =>
   messagesNewestFirst({ ...scopeOf(member), ticketId });
-
-/** Firestore matches a list of at most this many ids. */
-export const IDS_PER_QUERY = 30;
-
-export const internalsOfTickets = defineQuery(ticketInternals, {
-  where: ['orgId', 'id'],
-  pageSize: IDS_PER_QUERY,
-});
-
-export const readMarksOfUser = defineQuery(readMarks, {
-  where: ['orgId', 'userId', 'ticketId'],
-  pageSize: IDS_PER_QUERY,
-});
 
 export const presenceNewestFirst = defineQuery(presence, {
   where: ['orgId', 'ticketId'],

@@ -1,4 +1,4 @@
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { profiles } from '@models/accounts/User';
 import { linkToMedia } from '@models/media/MediaOperations';
 import { tickets } from '@models/tickets/Ticket';
@@ -82,6 +82,20 @@ test('messages of one instant, or from a server whose clock is behind, keep thei
       createdAt: at(5) + index,
     })),
   );
+});
+
+test('a reply that names its machine takes one round of reads', async () => {
+  const { server, agent, operator, machineId } = shop;
+  const ticketId = await open();
+  await agent.run(assignTicket, { ticketId, assigneeId: agent.id });
+  const rounds = vi.spyOn(server.db, 'getAll');
+  const queries = vi.spyOn(server.db, 'collection');
+  onTestFinished(() => [rounds, queries].forEach(spy => spy.mockRestore()));
+  await reply(agent, ticketId, 'Which oil?', { machineId, at: at(1) });
+  await reply(operator, ticketId, 'HLP 46', { machineId, at: at(2) });
+
+  expect(rounds).toHaveBeenCalledTimes(2);
+  expect(queries).not.toHaveBeenCalled();
 });
 
 test('a stale hint at the machine does no harm', async () => {

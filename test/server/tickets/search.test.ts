@@ -82,7 +82,9 @@ test('a corrected serial finds the tickets opened before it', async () => {
 
 test('pages hold every match once, newest first, and nothing of another organisation', async () => {
   const { server, agent, machineId } = await openWorkshop();
-  const pattern = await ticketOf(await raise(agent, machineId));
+  const first = await ticketOf(await raise(agent, machineId));
+  // The copies are only for finding, so the sweep must pass them by.
+  const pattern = { ...first, nextCheckAt: null };
   const numbers = range(400, 1, -1);
   const titleOf = (number: number) =>
     [
