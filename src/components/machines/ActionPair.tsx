@@ -13,8 +13,16 @@ const NARROWEST_WITH_ICONS = 390;
 export default function ActionPair({ main, second }: Props): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const hasIcons = width / fontScale >= NARROWEST_WITH_ICONS;
-  const button = (action: Action, variant: 'primary' | 'outline'): ReactElement => (
-    <Button {...action} icon={hasIcons ? action.icon : undefined} variant={variant} style={styles.button} />
+  const button = (
+    action: Action,
+    variant: 'primary' | 'outline',
+  ): ReactElement => (
+    <Button
+      {...action}
+      icon={hasIcons ? action.icon : undefined}
+      variant={variant}
+      style={styles.button}
+    />
   );
   return (
     <View style={layout.wrap}>
@@ -24,4 +32,6 @@ export default function ActionPair({ main, second }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: space.sm } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, paddingHorizontal: space.sm },
+});
