@@ -1,0 +1,154 @@
+import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
+import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  FrameContext,
+  IconButton,
+  layout,
+  LoadingState,
+  Notice,
+  type PagedListRef,
+  space,
+  Text,
+} from '@ui';
+import type { ThreadRow } from '@viewmodels/thread/threadRows';
+import type { Thread } from '@viewmodels/thread/ThreadViewModel';
+
+interface Props {
+  thread: Thread;
+  header: ReactNode;
+  renderRow(row: ThreadRow): ReactNode;
+  listRef: RefObject<PagedListRef<ThreadRow> | null>;
+}
+
+/** In heights of the list. Earlier pages come well before the gap does, so scrolling back never stops. */
+const NEAR = { start: 3, end: 0.2 };
+
+const HOLD_PLACE = {
+  autoscrollToBottomThreshold: NEAR.end,
+  animateAutoScrollToBottom: false,
+};
+
+const isNearEnd = ({
+  contentOffset,
+  contentSize,
+  layoutMeasurement: { height },
+}: NativeScrollEvent): boolean =>
+  contentSize.height - contentOffset.y - height <= NEAR.end * height;
+
+/** Opens at the newest message and follows new ones, unless the reader has scrolled back. */
+export default function ThreadList({
+  thread,
+  header,
+  renderRow,
+  listRef,
+}: Props): ReactElement {
+  const { rows, phase, newestId, justWrittenId, loadEarlier } = thread;
+  const { top } = useContext(FrameContext);
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const [seenId, setSeenId] = useState(newestId);
+  if (isAtEnd && seenId !== newestId) {
+    setSeenId(newestId);
+  }
+
+  const hasMessages = newestId !== null;
+  const isLoading = phase === 'loading';
+  useEffect(() => {
+    if (isLaidOut && hasMessages) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }, [listRef, isLaidOut, hasMessages, isLoading]);
+  useEffect(() => {
+    if (justWrittenId) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }, [listRef, justWrittenId]);
+
+  return (
+    <View style={layout.fill}>
+      <FlashList
+        ref={listRef}
+        testID="thread"
+        data={rows}
+        keyExtractor={row => row.id}
+        getItemType={row => row.kind}
+        renderItem={({ item }) => (
+          <View style={[layout.column, styles.row]}>{renderRow(item)}</View>
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {top}
+            {!!header && <View style={layout.column}>{header}</View>}
+          </View>
+        }
+        ListFooterComponent={<ThreadEnd {...thread} />}
+        onLoad={() => setIsLaidOut(true)}
+        onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
+        onStartReached={isAtEnd ? undefined : loadEarlier}
+        onStartReachedThreshold={NEAR.start}
+        maintainVisibleContentPosition={HOLD_PLACE}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+      />
+      {!isAtEnd && hasMessages && (
+        <WayDown
+          hasNews={seenId !== newestId}
+          onPress={() => listRef.current?.scrollToEnd({ animated: false })}
+        />
+      )}
+    </View>
+  );
+}
+
+function WayDown({
+  hasNews,
+  onPress,
+}: {
+  hasNews: boolean;
+  onPress(): void;
+}): ReactElement {
+  const { t } = useTranslation('thread');
+  const shared = { icon: 'arrow-down', onPress, style: styles.down } as const;
+  return hasNews ? (
+    <Button {...shared} compact label={t('thread.unseen')} />
+  ) : (
+    <IconButton {...shared} variant="overlay" label={t('thread.newest')} />
+  );
+}
+
+function ThreadEnd({ phase, newestId, retry }: Thread): ReactNode {
+  const { t } = useTranslation(['thread', 'ui', 'common']);
+  const state = {
+    ready: null,
+    loading: !newestId && <LoadingState />,
+    offline: (
+      <Text centered variant="caption">
+        {t('thread.notSaved')}
+      </Text>
+    ),
+    error: (
+      <Notice
+        tone="danger"
+        message={t('ui:error.stale')}
+        action={{ label: t('common:retry'), onPress: retry }}
+      />
+    ),
+  }[phase];
+  return state && <View style={[layout.column, styles.row]}>{state}</View>;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.lg, paddingBottom: space.md },
+  row: { paddingBottom: space.md },
+  down: { position: 'absolute', right: space.md, bottom: space.md },
+});

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { useNavigator, useParams } from '@navigation/hooks';
+import TicketPane from './TicketPane';
+
+export default function TicketScreen(): ReactElement {
+  const { ticketId } = useParams<'Ticket'>();
+  return <TicketPane ticketId={ticketId} onBack={useNavigator().goBack} />;
+}
