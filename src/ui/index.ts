@@ -35,6 +35,7 @@ export {
   ListFrame,
   type FrameProps,
 } from './frames/Frame';
+export { FrameContext } from './frames/FrameContext';
 export { LaunchView } from './frames/LaunchView';
 export { RecordCard } from './frames/RecordCard';
 export { SignInFrame } from './frames/SignInFrame';

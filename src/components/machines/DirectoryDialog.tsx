@@ -144,7 +144,7 @@ export default function DirectoryDialog<T extends Stored>({
   );
 }
 
-function ListEnd({
+export function ListEnd({
   matches: { items, phase, hasMore, loadMore },
   whyEmpty,
 }: {
