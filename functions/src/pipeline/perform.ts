@@ -9,9 +9,11 @@ import {
 } from '@models/common/Operation';
 import { Refusal } from '@models/common/Refusal';
 import { MINUTE } from '@models/common/Time';
+import { historyHeads } from '@models/history/HistoryEvent';
 import type { Server } from '@server/server';
 import { atomically } from './atomically';
 import type { Handler, Read, Sender } from './handler';
+import { inTurn } from './inTurn';
 import { type RateLimit, rateWindowOf, tryToSpend } from './rateLimit';
 import { receiptId, receipts } from './receipts';
 import { UnitOfWork } from './unitOfWork';
@@ -93,7 +95,11 @@ export async function perform<O extends Operation>(
     return twin.result;
   };
 
-  return (await atomically(server.db, applyOnce).catch(
+  // Commands on one machine would only make each other start over.
+  const machineId = handler
+    .reads(payload)
+    .find(([collection]) => collection === historyHeads)?.[1];
+  return (await inTurn(machineId, () => atomically(server.db, applyOnce)).catch(
     unlessTwinSucceeded,
   )) as ResultOf<O>;
 }
