@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { smtpMailer } from './mail/smtpMailer';
+import { httpModelServer } from './manuals/modelServer/httpModelServer';
 import type { Server } from './server';
 import { readSettings } from './settings';
 
@@ -13,6 +14,7 @@ export function openServer(adapters: Partial<Server> = {}): Server {
     db: getFirestore(app),
     auth: getAuth(app),
     mailer: smtpMailer(settings),
+    modelServer: httpModelServer(settings),
     now: Date.now,
     settings,
     ...adapters,

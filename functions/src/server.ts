@@ -1,6 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Mailer } from './mail/mailer';
+import type { ModelServer } from './manuals/modelServer/modelServer';
 import type { Settings } from './settings';
 
 /** Everything outside the process that the server's code uses. */
@@ -8,6 +9,8 @@ export interface Server {
   db: Firestore;
   auth: Auth;
   mailer: Mailer;
+  /** Null where the host has entered none. */
+  modelServer: ModelServer | null;
   settings: Settings;
   now: () => number;
 }

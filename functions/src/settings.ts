@@ -1,13 +1,38 @@
 import { z } from 'zod';
 
-const settingsSchema = z.object({
-  /** Where people open the app; mails link to it. */
-  APP_URL: z.url(),
-  MAIL_FROM: z.string().min(3),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  /** Signs media links and keys the hashes of sign-in codes. */
-  SIGNING_SECRET: z.string().min(32),
-});
+const LOOPBACK = /^(localhost|127\.0\.0\.1|\[::1\])$/;
+
+const modelServerUrl = z.union(
+  [
+    z.url({ protocol: /^https$/ }),
+    z.url({ protocol: /^http$/, hostname: LOOPBACK }),
+  ],
+  'Expected an https address',
+);
+
+const settingsSchema = z
+  .object({
+    /** Where people open the app; mails link to it. */
+    APP_URL: z.url(),
+    MAIL_FROM: z.string().min(3),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    /** Signs media links and keys the hashes of sign-in codes. */
+    SIGNING_SECRET: z.string().min(32),
+    /** The host's OpenAI-compatible server, up to and including `/v1`. */
+    MODEL_SERVER_URL: modelServerUrl.optional(),
+    MODEL_SERVER_KEY: z.string().min(1).optional(),
+    CHAT_MODEL: z.string().min(1).optional(),
+    EMBEDDING_MODEL: z.string().min(1).optional(),
+    /** How long a question waits for it. The limit leaves a conflicting commit time to start over. */
+    MODEL_TIMEOUT_MS: z.coerce.number().int().min(1).max(15_000).optional(),
+  })
+  .refine(
+    ({ MODEL_SERVER_URL, CHAT_MODEL, EMBEDDING_MODEL }) =>
+      [CHAT_MODEL, EMBEDDING_MODEL].every(
+        model => !model === !MODEL_SERVER_URL,
+      ),
+    'Set MODEL_SERVER_URL, CHAT_MODEL and EMBEDDING_MODEL together, or none of them',
+  );
 
 export type Settings = z.output<typeof settingsSchema>;
 

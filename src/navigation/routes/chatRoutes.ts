@@ -1,4 +1,5 @@
 import type { RouteTable } from '@navigation/Route';
+import ManualChatScreen from '@views/chat/ManualChatScreen';
 
 export type ChatParams = {
   ManualChat:
@@ -6,4 +7,6 @@ export type ChatParams = {
     | undefined;
 };
 
-export const chatRoutes: RouteTable<ChatParams> = {};
+export const chatRoutes: RouteTable<ChatParams> = {
+  ManualChat: { screen: ManualChatScreen, path: 'ask', module: 'manuals' },
+};

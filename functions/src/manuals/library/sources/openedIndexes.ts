@@ -13,7 +13,7 @@ import {
 /** Counted as stored. An opened index takes about 14 times as much memory. */
 const CACHED_BYTES = 32 * 2 ** 20;
 
-async function readIndex(
+export async function readIndex(
   work: UnitOfWork,
   address: IndexAddress,
 ): Promise<Uint8Array> {

@@ -4,6 +4,8 @@ import { Refusal } from '@models/common/Refusal';
 import { listings, listingsOf } from '@models/manuals/Listing';
 import type { Passage } from '@models/manuals/Passage';
 import { type SourceCard, sourceIdOf } from '@models/manuals/Source';
+import { withdrawLapsedPins } from '@server/manuals/chat/pinWithdrawal';
+import { requestVectors } from '@server/manuals/modelServer/vectorRecords';
 import type { UnitOfWork } from '@server/pipeline/unitOfWork';
 import {
   entriesIn,
@@ -70,6 +72,8 @@ async function applyChange(
   await Promise.all([
     ...modelIds.map(id => updateManifest(work, { id, orgId }, change)),
     updateListings(work, change),
+    change.before &&
+      withdrawLapsedPins(work, change.before.card, change.after?.card),
   ]);
 }
 
@@ -114,6 +118,7 @@ export async function publishStored(
   const after = { id: card.recordId, orgId: card.orgId, card, index };
   await applyChange(work, card.orgId, { before, after });
   work.put(publishedSources, after);
+  requestVectors(work, card.recordId);
 }
 
 /** Indexes a small source, such as an article, and publishes it in place of its earlier revision. */
@@ -140,5 +145,6 @@ export async function withdrawSource(
       applyChange(work, before.orgId, { before, after: null }),
     ]);
     work.remove(publishedSources, recordId);
+    requestVectors(work, recordId);
   }
 }
