@@ -24,6 +24,7 @@ import {
   type TicketDesk,
   useTickets,
 } from '@viewmodels/tickets/TicketsViewModel';
+import TicketPane from '@views/thread/TicketPane';
 
 export default function TicketsScreen(): ReactElement {
   const { t } = useTranslation('tickets');
@@ -32,11 +33,15 @@ export default function TicketsScreen(): ReactElement {
     <SplitView
       list={<TicketList desk={desk} />}
       detail={
-        <EmptyState
-          icon={glyphs.ticket}
-          title={t('list.noneOpen.title')}
-          message={t('list.noneOpen.message')}
-        />
+        desk.currentId ? (
+          <TicketPane ticketId={desk.currentId} />
+        ) : (
+          <EmptyState
+            icon={glyphs.ticket}
+            title={t('list.noneOpen.title')}
+            message={t('list.noneOpen.message')}
+          />
+        )
       }
     />
   );
