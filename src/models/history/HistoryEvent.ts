@@ -21,6 +21,9 @@ export const EVENT_TOPICS = [
 export type EventTopic = (typeof EVENT_TOPICS)[number];
 export type EventKind = `${EventTopic}.${string}`;
 
+export const topicOf = (kind: EventKind): EventTopic =>
+  kind.split('.')[0] as EventTopic;
+
 export type Changes = Record<string, { from: Scalar; to: Scalar }>;
 
 /** Free text or a file's fingerprint. Only `digest` is hashed, so the rest can be erased. */

@@ -1,0 +1,36 @@
+import { topicOf } from '@models/history/HistoryEvent';
+import type { Happening } from '@models/history/Voice';
+import { glyphs, type IconName, type Tone } from '@ui';
+
+interface Look {
+  icon: IconName;
+  tone: Tone;
+}
+
+/** By the status reached, by kind, or by topic. */
+const LOOKS: Record<string, Look> = {
+  resolved: { icon: glyphs.success, tone: 'success' },
+  closed: { icon: 'check-all', tone: 'success' },
+  machine: { icon: glyphs.machine, tone: 'neutral' },
+  'machine.confirmed': { icon: glyphs.success, tone: 'success' },
+  'machine.rejected': { icon: glyphs.error, tone: 'danger' },
+  'machine.claimContested': { icon: glyphs.warning, tone: 'warning' },
+  ticket: { icon: glyphs.ticket, tone: 'neutral' },
+  'ticket.opened': { icon: glyphs.ticket, tone: 'info' },
+  'ticket.assigned': { icon: glyphs.person, tone: 'neutral' },
+  'ticket.statusChanged': { icon: 'swap-horizontal', tone: 'neutral' },
+  'ticket.priorityChanged': { icon: 'flag-outline', tone: 'neutral' },
+  'ticket.rated': { icon: 'star-outline', tone: 'info' },
+  'ticket.redacted': { icon: 'eraser', tone: 'neutral' },
+  'ticket.tagged': { icon: 'tag-outline', tone: 'neutral' },
+  message: { icon: 'message-text-outline', tone: 'info' },
+  'message.noted': { icon: glyphs.locked, tone: 'warning' },
+  sla: { icon: 'clock-alert-outline', tone: 'warning' },
+  'sla.breach': { icon: glyphs.error, tone: 'danger' },
+  manual: { icon: glyphs.chat, tone: 'info' },
+};
+
+export const lookOf = ({ kind, changes }: Happening): Look =>
+  LOOKS[String(changes.status?.to)] ??
+  LOOKS[kind] ??
+  LOOKS[topicOf(kind)] ?? { icon: glyphs.history, tone: 'neutral' };
