@@ -1,20 +1,11 @@
 import { toByteArray } from 'base64-js';
 import {
   getDocument,
-  PDFDataRangeTransport,
   type PDFDocumentProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 // Loaded like this, pdf.js parses in the page itself and needs no worker address.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
-import { onCommand, report } from './host';
-
-const RANGE_BYTES = 128 * 2 ** 10;
-
-class BytesFromHost extends PDFDataRangeTransport {
-  override requestDataRange(start: number, end: number): void {
-    report({ type: 'needs', start, end });
-  }
-}
+import { BytesFromHost, CHUNK_BYTES } from './bytesFromHost';
 
 /** Hands pdf.js the character maps, fonts and decoders that the build put into the page. */
 class EmbeddedFiles {
@@ -28,13 +19,9 @@ class EmbeddedFiles {
 }
 
 export function loadPdf(size: number): Promise<PDFDocumentProxy> {
-  const range = new BytesFromHost(size, null);
-  onCommand('bytes', ({ start, base64 }) =>
-    range.onDataRange(start, toByteArray(base64)),
-  );
   return getDocument({
-    range,
-    rangeChunkSize: RANGE_BYTES,
+    range: new BytesFromHost(size),
+    rangeChunkSize: CHUNK_BYTES,
     disableAutoFetch: true,
     disableStream: true,
     BinaryDataFactory: EmbeddedFiles,

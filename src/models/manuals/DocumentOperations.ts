@@ -98,3 +98,22 @@ export const findRevisions = defineRequest({
   payload: z.object({ documentIds: idsSchema(MAX_COPIES) }),
   result: z.record(z.string(), z.int().nullable()),
 });
+
+export const SNIPPET_BYTES = 16 * 2 ** 10;
+export const SNIPPETS_PER_REQUEST = 500;
+
+/** Many small stretches of a published file in one round trip, where a link would need one each. */
+export const readSnippets = defineRequest({
+  type: 'document.readSnippets',
+  roles: ROLES,
+  module: 'manuals',
+  payload: z.object({
+    fileKey: idSchema,
+    ranges: z
+      .object({ start: z.int().nonnegative(), end: z.int() })
+      .refine(({ start, end }) => start < end && end - start <= SNIPPET_BYTES)
+      .array()
+      .max(SNIPPETS_PER_REQUEST),
+  }),
+  result: z.array(z.object({ start: z.int(), base64: z.string() })),
+});

@@ -12,12 +12,23 @@ export interface Matches {
   searching: boolean;
 }
 
+/** `end` is exclusive. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+export interface Snippet {
+  start: number;
+  base64: string;
+}
+
 export type FindMove = 'first' | 'next' | 'previous';
 
 /** What the app tells the PDF page. */
 export type ViewerCommand =
   | { type: 'open'; size: number; spot: Spot }
-  | { type: 'bytes'; start: number; base64: string }
+  | { type: 'bytes'; snippets: Snippet[] }
   | { type: 'goTo'; page: number }
   | { type: 'showPassage' }
   | { type: 'zoom'; factor: number }
@@ -26,7 +37,7 @@ export type ViewerCommand =
 /** What the PDF page tells the app. It has no network, so it asks for every byte. */
 export type ViewerReport =
   | { type: 'ready' }
-  | { type: 'needs'; start: number; end: number }
+  | { type: 'needs'; ranges: ByteRange[] }
   | { type: 'drawn' }
   | { type: 'at'; page: number }
   | { type: 'found'; matches: Matches }

@@ -1,12 +1,24 @@
 import { fromByteArray } from 'base64-js';
 import { Refusal } from '@models/common/Refusal';
+import {
+  readSnippets,
+  SNIPPET_BYTES,
+  SNIPPETS_PER_REQUEST,
+} from '@models/manuals/DocumentOperations';
+import type {
+  ByteRange,
+  Snippet,
+} from '@models/manuals/DocumentViewerMessages';
 import type { StoredFile } from '@models/media/StoredFile';
 import { cacheFolder } from '@services/offline/userFolders';
 import type { Services } from '@services/types';
 
-type Storage = Pick<Services, 'files' | 'media'>;
+type Storage = Pick<Services, 'api' | 'files' | 'media'>;
 
 const PART_OF_FILE = 206;
+
+const isSmall = ({ start, end }: ByteRange): boolean =>
+  end - start <= SNIPPET_BYTES;
 
 const downloads = new Map<string, Promise<void>>();
 
@@ -41,16 +53,28 @@ export class ManualFile {
     return this.storage.files.remove(this.path);
   }
 
-  async readBase64(start: number, end: number): Promise<string> {
+  async read(ranges: ByteRange[]): Promise<Snippet[]> {
     const uri = await this.uri();
     if (uri) {
-      return this.storage.files.readBase64(uri, start, end);
+      const { files } = this.storage;
+      return Promise.all(
+        ranges.map(async ({ start, end }) => ({
+          start,
+          base64: await files.readBase64(uri, start, end),
+        })),
+      );
     }
-    return this.fetchRange(start, end).catch(() => {
+    const snippets = await Promise.all([
+      ...this.fetchSnippets(ranges.filter(isSmall)),
+      ...ranges
+        .filter(range => !isSmall(range))
+        .map(range => this.fetchRange(range)),
+    ]).catch(error => {
       // The link may have expired.
       this.url = null;
-      return this.fetchRange(start, end);
+      throw error;
     });
+    return snippets.flat();
   }
 
   private async download(): Promise<void> {
@@ -64,7 +88,21 @@ export class ManualFile {
     }
   }
 
-  private async fetchRange(start: number, end: number): Promise<string> {
+  private fetchSnippets(ranges: ByteRange[]): Promise<Snippet[]>[] {
+    return Array.from(
+      { length: Math.ceil(ranges.length / SNIPPETS_PER_REQUEST) },
+      (_, batch) =>
+        this.storage.api.call(readSnippets, {
+          fileKey: this.key,
+          ranges: ranges.slice(
+            batch * SNIPPETS_PER_REQUEST,
+            (batch + 1) * SNIPPETS_PER_REQUEST,
+          ),
+        }),
+    );
+  }
+
+  private async fetchRange({ start, end }: ByteRange): Promise<Snippet> {
     this.url ??= this.storage.media.getUrl(this.key);
     const response = await fetch(await this.url, {
       headers: { Range: `bytes=${start}-${end - 1}` },
@@ -72,6 +110,7 @@ export class ManualFile {
     if (response.status !== PART_OF_FILE) {
       throw new Refusal('unreachable');
     }
-    return fromByteArray(new Uint8Array(await response.arrayBuffer()));
+    const bytes = new Uint8Array(await response.arrayBuffer());
+    return { start, base64: fromByteArray(bytes) };
   }
 }

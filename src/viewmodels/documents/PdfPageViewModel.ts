@@ -3,6 +3,7 @@ import { isWorthRetrying, reasonOf } from '@models/common/Refusal';
 import { SECOND } from '@models/common/Time';
 import type { Edition } from '@models/manuals/Document';
 import type {
+  ByteRange,
   Matches,
   Spot,
   ViewerCommand,
@@ -74,16 +75,19 @@ export function usePdfPage(
   const tell = (command: ViewerCommand): void =>
     handle.current?.post(JSON.stringify(command));
 
-  async function supply(start: number, end: number): Promise<void> {
+  async function supply(ranges: ByteRange[], isRetry = false): Promise<void> {
     try {
-      tell({ type: 'bytes', start, base64: await file.readBase64(start, end) });
+      tell({ type: 'bytes', snippets: await file.read(ranges) });
       setInterrupted(false);
     } catch (error) {
       if (!isWorthRetrying(reasonOf(error))) {
         onWithdrawn();
       }
-      setInterrupted(true);
-      setTimeout(() => handle.current && supply(start, end), RETRY_AFTER);
+      setInterrupted(was => was || isRetry);
+      setTimeout(
+        () => handle.current && supply(ranges, true),
+        isRetry ? RETRY_AFTER : 0,
+      );
     }
   }
 
@@ -93,7 +97,7 @@ export function usePdfPage(
       case 'ready':
         return tell({ type: 'open', size, spot });
       case 'needs':
-        return supply(report.start, report.end);
+        return supply(report.ranges);
       case 'at':
         return setPage(report.page);
       case 'found':

@@ -22,11 +22,12 @@ const ballast = (megabytes: number): PagePart[] => [
   pdf => pdf.file(randomBytes(megabytes * 2 ** 20), { name: 'drawing.bin' }),
 ];
 
+/** As in a scan, each page's entry in the file lies far from the next. */
 const stations = (count: number) =>
-  Array.from(
-    { length: count },
-    (_, index) => `Station ${index + 1} checks the blank.`,
-  );
+  Array.from({ length: count }, (_, index) => [
+    `Station ${index + 1} checks the blank.`,
+    ...ballast(1 / 32),
+  ]);
 
 const keptFiles = (page: Page) =>
   page.evaluate(
@@ -127,13 +128,17 @@ test('a large manual shows the cited passage before it is downloaded, and can be
   const manual = await giveManual(workshop, [
     ...stations(200),
     ...torqueManual(45),
-    ballast(5),
+    'Notes',
   ]);
+  let bytesLeft = 2 * 2 ** 20;
   await page.route('**/media/*/*/*', route => {
-    const [first, last] = route.request().headers().range?.match(/\d+/g) ?? [];
-    return Number(last) - Number(first) > 2 ** 20
-      ? route.abort()
-      : route.continue();
+    const [first, last] = route.request().headers().range.match(/\d+/g)!;
+    const length = Number(last) - Number(first);
+    if (length > bytesLeft) {
+      return route.abort();
+    }
+    bytesLeft -= length;
+    return route.continue();
   });
 
   await signIn(page, workshop.operator, await pathToPassage(manual, '45 Nm'));
@@ -145,6 +150,7 @@ test('a large manual shows the cited passage before it is downloaded, and can be
   expect(Math.hypot(marked.x - words.x, marked.y - words.y)).toBeLessThan(5);
   expect(await sheets(page).locator('canvas').count()).toBeLessThan(10);
   await expect(page.getByText(t('documents:viewer.notKept'))).toBeVisible();
+  bytesLeft = Infinity;
 
   const enlargement = async () =>
     ((await mark.boundingBox())?.width ?? 0) / marked.width;

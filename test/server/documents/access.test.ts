@@ -16,6 +16,7 @@ import {
   editDocument,
   findEdition,
   findRevisions,
+  readSnippets,
 } from '@models/manuals/DocumentOperations';
 import { listingsAt, listingsByTitle } from '@models/manuals/Listing';
 import { linkToMedia } from '@models/media/MediaOperations';
@@ -51,8 +52,15 @@ async function listedFor(
 const listedAt = async (user: Actor, machineId: string) =>
   listedFor(user, listingsAt((await stored(machines, machineId))!, 'document'));
 
-const fileRefusal = (user: Actor, { fileKey }: ManualDocument) =>
-  refusalOf(user.run(linkToMedia, { key: fileKey }));
+/** A file has two ways in, which must agree. */
+async function fileRefusal(user: Actor, { fileKey }: ManualDocument) {
+  const refusal = await refusalOf(user.run(linkToMedia, { key: fileKey }));
+  const ranges = [{ start: 0, end: 5 }];
+  expect(await refusalOf(user.run(readSnippets, { fileKey, ranges }))).toBe(
+    refusal,
+  );
+  return refusal;
+}
 
 describe('with a manual for each audience', () => {
   let workshop: Workshop;
