@@ -24,6 +24,21 @@ test('a procedure comes whole, over a page break, and then its warning', () => {
   ]);
 });
 
+test('a procedure begins at its first step, though a later one matched', () => {
+  const { blocks } = ask(mill, 'How do I fit the new belt?');
+  expect(blocks.map(block => block.text.slice(0, 2))).toEqual([
+    '1.',
+    '3.',
+    'WA',
+  ]);
+});
+
+test('the right unit alone is no answer', () => {
+  expect(
+    ask(leaflet(['The motor delivers 12 Nm.']), 'tightening torque').answered,
+  ).toBe(false);
+});
+
 describe('a long passage', () => {
   const opening =
     'The machine leaves the factory tested and adjusted, and needs little attention in its first year. '

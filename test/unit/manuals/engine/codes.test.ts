@@ -122,6 +122,33 @@ test('the numbering of a symptom table is not taken for codes', () => {
   expect(ask(manual, 'error 2').answered).toBe(false);
 });
 
+test("a size that a table lacks does not get another size's value", () => {
+  const manual = source([
+    table(1, 'Tightening torques', [
+      'Bolt | Torque',
+      'M6 | 10 Nm',
+      'M8 | 25 Nm',
+    ]),
+    text(2, 'Transport', 'The lifting eye has an M10 thread.'),
+  ]);
+  expect(ask(manual, 'tightening torque for M8 bolts').shown).toBe(
+    'Tightening torques\nBolt: M8\nTorque: 25 Nm',
+  );
+  expect(ask(manual, 'tightening torque for M10 bolts').answered).toBe(false);
+});
+
+test('a Japanese label makes a number a code', () => {
+  const manual = source([
+    table(1, 'アラーム一覧', [
+      'アラームコード | 種類',
+      '30h | 過負荷',
+      '22h | 過電圧',
+    ]),
+  ]);
+  expect(ask(manual, 'アラーム 30h').shown).toContain('過負荷');
+  expect(ask(manual, 'アラーム 39h').answered).toBe(false);
+});
+
 test('a value with a unit is not taken for a code', () => {
   expect(ask(mill, 'Is a clearance of 500mm to the wall enough?').page).toBe(2);
 });

@@ -16,21 +16,33 @@ const MOST_FURTHER_STEPS = 4;
 const inSameSection = (a: Place, b: Place): boolean =>
   isEqual(passageAt(a).headings, passageAt(b).headings);
 
-/** The rest of a procedure, over a page break too: half of one is not safe to follow. */
-export function furtherSteps(lead: Place): Place[] {
-  const { source, passageNumber, span } = lead;
-  const end = Math.min(
-    passageNumber + 1 + MOST_FURTHER_STEPS,
-    source.segment.passageCount,
+const isFirstStep = (place: Place): boolean =>
+  /^\D{0,8}1\b/.test(passageAt(place).text);
+
+function goesOn(before: Place, after: Place): boolean {
+  return (
+    [before, after].every(({ span }) => span.kind === 'steps') &&
+    inSameSection(before, after) &&
+    !isFirstStep(after)
   );
-  const following = range(passageNumber + 1, end).map(number =>
-    placeIn(source, number),
+}
+
+/** The steps after these (1) or before them (-1), over a page break too: half a procedure is not safe to follow. */
+export function adjoiningSteps(
+  { source, passageNumber }: Place,
+  direction: 1 | -1,
+): Place[] {
+  const numbers = range(1, MOST_FURTHER_STEPS + 1).map(
+    distance => passageNumber + direction * distance,
   );
-  const goesOn = (next: Place): boolean =>
-    next.span.kind === 'steps' &&
-    inSameSection(next, lead) &&
-    !/^\D{0,8}1\b/.test(passageAt(next).text);
-  return span.kind === 'steps' ? takeWhile(following, goesOn) : [];
+  const adjoining = takeWhile(numbers, number => {
+    const first = Math.min(number, number - direction);
+    return (
+      number in source.segment.spans &&
+      goesOn(placeIn(source, first), placeIn(source, first + 1))
+    );
+  });
+  return adjoining.sort((a, b) => a - b).map(number => placeIn(source, number));
 }
 
 function rivalsOf(lead: Place, { candidates }: Ranking): Place[] {

@@ -3,7 +3,7 @@ import type { Passage } from '@models/manuals/Passage';
 import { passageAt, type Place } from '@server/manuals/engine/ranking/Place';
 import type { Ranking } from '@server/manuals/engine/ranking/Ranking';
 import { opensEntry, sceneOf } from '@server/manuals/engine/ranking/Scene';
-import { contextOf, furtherSteps } from './excerpt';
+import { adjoiningSteps, contextOf } from './excerpt';
 import { cutAtAnswer, entryIn } from './paragraphs';
 
 /** A passage, or the part of it to show, and where it is from. */
@@ -59,14 +59,19 @@ export function quotationsFor(lead: Place, ranking: Ranking): Quotation[] {
         answer: isEntry && kind !== 'row' ? entryIn(text, scene) : text,
       };
 
-  const steps = isEntry ? [] : furtherSteps(lead);
-  const leading = [
-    quote('lead', lead, answer),
-    ...steps.map(place => quote('lead', place)),
+  const places = [
+    ...(question.cues.has('procedure') && !isEntry
+      ? adjoiningSteps(lead, -1)
+      : []),
+    lead,
+    ...(isEntry ? [] : adjoiningSteps(lead, 1)),
   ];
+  const leading = places.map(place =>
+    quote('lead', place, place === lead ? answer : undefined),
+  );
   const context = [
     ...(opening ? [quote('context', lead, opening)] : []),
-    ...contextOf(lead, [lead, ...steps], ranking, isEntry).map(place =>
+    ...contextOf(lead, places, ranking, isEntry).map(place =>
       quote('context', place),
     ),
   ];

@@ -70,7 +70,14 @@ export function readingsOf(
     const frame = earlier.words.filter(
       word => !word.meaningful || isAspect(word),
     );
-    return [joined(...frame.map(word => word.text), ...now.subject)];
+    const essentials = now.subject;
+    return [
+      {
+        ...joined(...frame.map(word => word.text), ...now.subject),
+        essentials,
+      },
+      { ...joined(question.text, ...before.subject), essentials },
+    ];
   }
   return [question];
 }

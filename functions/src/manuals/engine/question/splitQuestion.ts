@@ -16,7 +16,8 @@ import {
 import { glossary } from '@server/manuals/engine/vocabulary/glossary';
 
 const IDEOGRAPH_RUN = new RegExp(`([${IDEOGRAPHS}]+)`);
-const HIRAGANA = /[\u3041-\u3096]+/;
+/** Hiragana, which is left out, mostly spells endings and particles. */
+const KATAKANA_OR_HAN = /([\u30a1-\u30fc]+)|[\u3400-\u9fff]+/g;
 const ASKING_WORDS =
   '什么 什麼 多少 怎么 怎麼 怎样 如何 哪里 哪个 为什么 吗 嗎 呢 请问 应该 需要 意思 何 教 方法 意味';
 const IDEOGRAPHIC_FILLER = new Set([
@@ -31,10 +32,23 @@ const PARTICLES: Partial<Record<Language, RegExp>> = {
   de: /^(?:ab|an|auf|aus|ein|fest|hoch|nach|um|vor|zu|zurück)$/,
 };
 
+/** The segmenter breaks technical words that it does not know into single characters, so those are paired again. */
+function hanWords(run: string): string[] {
+  const words = [...segmenter.segment(run)].map(({ segment }) =>
+    IDEOGRAPHIC_FILLER.has(segment) ? '' : segment,
+  );
+  return (
+    words
+      .join(' ')
+      .replace(/(?<!\S)(\S) (\S)(?!\S)/g, '$1$2')
+      .match(/\S+/g) ?? []
+  );
+}
+
 function ideographicWords(run: string): string[] {
-  return [...segmenter.segment(run)]
-    .flatMap(({ segment }) => segment.split(HIRAGANA))
-    .filter(word => word !== '' && !IDEOGRAPHIC_FILLER.has(word));
+  return [...run.matchAll(KATAKANA_OR_HAN)].flatMap(
+    ([han, katakana]) => katakana ?? hanWords(han),
+  );
 }
 
 function joinedVerb(

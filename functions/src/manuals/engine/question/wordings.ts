@@ -53,7 +53,10 @@ const byGlossary: WordingSource = (word, _, library) =>
       strength:
         STRENGTH.glossary *
         (said.loose ? LOOSELY_ASKED : 1) *
-        (written.loose ? LOOSELY_WRITTEN : 1),
+        (written.loose
+          ? LOOSELY_WRITTEN **
+            Math.max(1, said.terms.filter(isContentTerm).length)
+          : 1),
       origin: 'glossary',
     })),
   );

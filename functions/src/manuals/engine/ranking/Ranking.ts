@@ -4,12 +4,14 @@ import { onSamePage } from './Place';
 import { opensEntry } from './Scene';
 import { asksForCode, type MeasuredCandidate, type Search } from './search';
 import { trustFeatures } from './trustFeatures';
+import { isAboutSibling, isVetoed } from './vetoes';
 import fitted from './weights.json';
 
 /** Enough to decide between like passages for different models, and no more. */
 const OWN_MODEL_BONUS = 1;
 /** Where a code is explained outweighs where it is mentioned, and its own section a line in a list. */
 const ENTRY_BONUS = { section: 7, line: 5 };
+const SIBLING_PENALTY = 4;
 /** Softens the ranking's beliefs, so that a narrow lead does not look certain. */
 const BELIEF_SHARPNESS = 0.6;
 
@@ -39,6 +41,15 @@ function entryBonus({ scene }: MeasuredCandidate): number {
   return scene.sentences.some(opensEntry) ? ENTRY_BONUS.line : 0;
 }
 
+/** What holds by rule, and is too rare among labelled questions to be learned. */
+function ruledScore(candidate: MeasuredCandidate, search: Search): number {
+  return (
+    (candidate.namesModel ? OWN_MODEL_BONUS : 0) +
+    (asksForCode(search) ? entryBonus(candidate) : 0) -
+    (isAboutSibling(candidate.scene, search.matches) ? SIBLING_PENALTY : 0)
+  );
+}
+
 /** A search's candidates in order, and how far each can be trusted. */
 export class Ranking {
   /** Best first. */
@@ -53,8 +64,7 @@ export class Ranking {
         ...candidate,
         score:
           weigh(candidate.features, weights.ranking) +
-          (candidate.namesModel ? OWN_MODEL_BONUS : 0) +
-          (asksForCode(search) ? entryBonus(candidate) : 0),
+          ruledScore(candidate, search),
       }))
       .sort((a, b) => b.score - a.score);
   }
@@ -74,8 +84,7 @@ export class Ranking {
 
   /** The estimated chance that the candidate's page answers the question. */
   confidence(candidate: RankedCandidate): number {
-    // The neighbour of a code is worse than no answer, however well the words fit.
-    if (this.search.lacksEssential) {
+    if (isVetoed(candidate.scene, this.search.matches)) {
       return 0;
     }
     return (

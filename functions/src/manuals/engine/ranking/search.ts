@@ -20,8 +20,7 @@ export interface Search {
   modelName: string;
   pageCount: number;
   matches: WeighedMatch[];
-  /** No source has one of the question's codes, or another need that is required. */
-  lacksEssential: boolean;
+
   candidates: MeasuredCandidate[];
 }
 
@@ -47,10 +46,6 @@ export function search(
     modelName,
     pageCount: library.pageCount,
     matches,
-    lacksEssential: matches.some(
-      ({ need, presence }) =>
-        presence === 0 && (need.required || need.sort === 'code'),
-    ),
     candidates: candidates.map(candidate => {
       const scene = sceneOf(candidate, matches);
       return {

@@ -2,8 +2,8 @@ import type { Passage } from '@models/manuals/Passage';
 import {
   type CodeFamily,
   familyOfWord,
+  labelWords,
 } from '@server/manuals/engine/text/codes';
-import { wordsOf } from '@server/manuals/engine/text/words';
 
 const NUMBER_HEADER =
   /^\P{L}*(?:n[or°º]?|num|number|nummer|n[uú]m[eé]ro|id)?\P{L}*$/iu;
@@ -19,7 +19,7 @@ const familiesOf = (words: string[]): CodeFamily[] => [
 
 /** What the numbers that open a section's lines are numbers of. */
 export function sectionLists({ headings }: Passage): CodeFamily[] {
-  const words = wordsOf(headings.slice(-2).join(' '));
+  const words = labelWords(headings.slice(-2).join(' '));
   const all = familiesOf(words);
   return all.includes('code')
     ? all
@@ -32,15 +32,15 @@ export function columnLists(row: Passage, column: number): CodeFamily[] {
     .map(cell => cell.header)
     .map(text => (text.length > LONGEST_HEADER ? '' : text));
   const header = headers[column] ?? '';
-  const own = familiesOf(wordsOf(header));
+  const own = familiesOf(labelWords(header));
   const isBare =
     own.join() === 'code'
-      ? wordsOf(header).length === 1
+      ? labelWords(header).length === 1
       : column === 0 && NUMBER_HEADER.test(header);
   return isBare
     ? [
         ...new Set([
-          ...familiesOf(wordsOf(headers.join(' '))),
+          ...familiesOf(labelWords(headers.join(' '))),
           ...sectionLists(row),
         ]),
       ]

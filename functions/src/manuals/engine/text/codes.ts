@@ -1,5 +1,6 @@
 import codeLabels from '@server/manuals/engine/vocabulary/codeLabels.json';
 import { withoutAccents } from './languages';
+import { isIdeographic } from './words';
 
 /** What a number is the number of. */
 export type CodeFamily = keyof typeof codeLabels;
@@ -35,6 +36,16 @@ function familiesBy(list: 'words' | 'prefixes'): Map<string, CodeFamily> {
 const FAMILY_BY_WORD = familiesBy('words').set('p/n', 'part');
 const FAMILY_BY_PREFIX = familiesBy('prefixes');
 
+const UNSPACED_LABELS = [...FAMILY_BY_WORD.keys()]
+  .filter(isIdeographic)
+  .join('|');
+const UNSPACED_LABEL = new RegExp(`(${UNSPACED_LABELS})[ :]{0,2}$`);
+const LABEL_WORD = new RegExp(`${UNSPACED_LABELS}|\\p{Script=Latin}+`, 'gu');
+
+/** The words of a heading or column header, with the labels among its Chinese or Japanese. */
+export const labelWords = (text: string): string[] =>
+  text.toLowerCase().match(LABEL_WORD) ?? [];
+
 export const familyOfWord = (word: string): CodeFamily | undefined =>
   FAMILY_BY_WORD.get(word.toLowerCase());
 
@@ -46,8 +57,9 @@ export function codeMentions(text: string): CodeMention[] {
   for (const { 0: found, index: start } of text.matchAll(CODE)) {
     if (/[\d_]/.test(found)) {
       const from = Math.max(mentions.at(-1)?.end ?? 0, start - LONGEST_LABEL);
+      const gap = text.slice(from, start);
       const [before = '', label = ''] =
-        LABEL.exec(text.slice(from, start)) ?? [];
+        LABEL.exec(gap) ?? UNSPACED_LABEL.exec(gap) ?? [];
       const labelStart = start - before.length;
       mentions.push({
         text: found,

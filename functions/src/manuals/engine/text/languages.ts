@@ -10,6 +10,13 @@ import { LRUCache } from 'lru-cache';
 export const LANGUAGES = ['en', 'de', 'es', 'fr', 'it'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+/** People without the keys type "ue" for "ü", and ask with "wechsle" about "Wechsel". */
+function levelledGerman(word: string): string {
+  return word
+    .replace(/([aou])e/g, '$1')
+    .replace(/(?<=.{2}[bcdfgkpstz])(?:le|eln)$/, 'el');
+}
+
 /** The German stemmer leaves "blinkt" and "eingestellt" apart from "blinken" and "einstellen". */
 function withoutVerbEnding(germanStem: string): string {
   return germanStem
@@ -22,8 +29,7 @@ function withoutVerbEnding(germanStem: string): string {
 
 const STEMMERS: Record<Language, (word: string) => string> = {
   en: english,
-  // People without the keys type "ue" for "ü".
-  de: word => withoutVerbEnding(german(word.replace(/([aou])e/g, '$1'))),
+  de: word => withoutVerbEnding(german(levelledGerman(word))),
   es: spanish,
   fr: french,
   it: italian,
