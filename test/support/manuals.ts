@@ -6,7 +6,7 @@ import {
 } from '@models/manuals/DocumentOperations';
 import { sourceIdOf } from '@models/manuals/Source';
 import { storeFile } from '@server/media/attachments';
-import { manualPdf, type PagePart } from './pdfs/manualPdf';
+import { manualPdf, type PagePart } from '../../dev/sample/manualPdf';
 import type { Workshop } from './workshop';
 
 type Library = Pick<Workshop, 'server' | 'admin' | 'modelId'>;

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { editDocument } from '@models/manuals/DocumentOperations';
 import { torqueManual } from '../../support/pdfs/torqueManual';
 import { giveManual, reviseManual } from '../../support/manuals';
-import { manualPdf, type PagePart } from '../../support/pdfs/manualPdf';
+import { manualPdf, type PagePart } from '../../../dev/sample/manualPdf';
 import { openWorkshop } from '../../support/workshop';
 import { button, field, signIn } from '../support/signIn';
 import { t } from '../support/strings';

@@ -15,7 +15,7 @@ import { t } from '../../journeys/support/strings';
 import { expect, test } from '../../journeys/support/test';
 import { torqueManual } from '../../support/pdfs/torqueManual';
 import { giveManual, reviseManual } from '../../support/manuals';
-import { manualPdf } from '../../support/pdfs/manualPdf';
+import { manualPdf } from '../../../dev/sample/manualPdf';
 import { openWorkshop, overwrite } from '../../support/workshop';
 
 const NOT_A_PDF = Buffer.from('Part;Price');

@@ -5,7 +5,7 @@ import { chunksByPage } from '@server/manuals/library/indexing/chunks';
 import { ask } from '../../support/askManuals';
 import { torqueManual } from '../../support/pdfs/torqueManual';
 import { giveManual, reviseManual, settled } from '../../support/manuals';
-import { manualPdf } from '../../support/pdfs/manualPdf';
+import { manualPdf } from '../../../dev/sample/manualPdf';
 import { photoPage } from '../../support/pdfs/photoPage';
 import { scannedPage } from '../../support/pdfs/scannedPage';
 import {

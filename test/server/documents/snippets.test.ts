@@ -6,7 +6,7 @@ import {
 } from '@models/manuals/DocumentOperations';
 import { PART_BYTES } from '@models/media/StoredFile';
 import { giveManual } from '../../support/manuals';
-import { manualPdf } from '../../support/pdfs/manualPdf';
+import { manualPdf } from '../../../dev/sample/manualPdf';
 import { torqueManual } from '../../support/pdfs/torqueManual';
 import { openWorkshop, refusalOf } from '../../support/workshop';
 

@@ -28,7 +28,7 @@ import { contextOf } from '../../support/askManuals';
 import { torqueManual } from '../../support/pdfs/torqueManual';
 import { isolatedDatabase } from '../../support/isolatedDatabase';
 import { submitManual, uploadPdf } from '../../support/manuals';
-import { manualPdf } from '../../support/pdfs/manualPdf';
+import { manualPdf } from '../../../dev/sample/manualPdf';
 import { openWorkshop } from '../../support/workshop';
 import { holdings, NOTHING } from './support';
 

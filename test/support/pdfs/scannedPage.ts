@@ -1,5 +1,5 @@
 import { openPdf } from '@server/manuals/reading/pdf/pdfFile';
-import { manualPdf, type PagePart } from './manualPdf';
+import { manualPdf, type PagePart } from '../../../dev/sample/manualPdf';
 
 const DPI = 150;
 

@@ -1,4 +1,4 @@
-import type { PagePart } from './manualPdf';
+import type { PagePart } from '../../../dev/sample/manualPdf';
 
 export const torqueManual = (newtonMetres: number): PagePart[][] => [
   [

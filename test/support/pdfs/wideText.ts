@@ -1,4 +1,4 @@
-import type { PagePart } from './manualPdf';
+import type { PagePart } from '../../../dev/sample/manualPdf';
 
 // PDF readers know these character collections by name, so no font file is needed.
 const FONTS = {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { readManual } from '@server/manuals/reading';
 import { openPdf } from '@server/manuals/reading/pdf/pdfFile';
-import { manualPdf } from '../../../support/pdfs/manualPdf';
+import { manualPdf } from '../../../../dev/sample/manualPdf';
 import { passagesOf, read } from './support';
 
 /** Where the first page, as displayed, has ink. */

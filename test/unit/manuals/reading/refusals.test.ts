@@ -5,7 +5,7 @@ import {
   openManual,
   readManual,
 } from '@server/manuals/reading';
-import { manualPdf } from '../../../support/pdfs/manualPdf';
+import { manualPdf } from '../../../../dev/sample/manualPdf';
 
 const refusal = (bytes: Uint8Array) =>
   openManual(bytes).catch(error => error.reason);

@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { openManual, readManual } from '@server/manuals/reading';
 import { openFunctionsBundle } from '../../../../scripts/functionsBundle';
-import { manualPdf } from '../../../support/pdfs/manualPdf';
+import { manualPdf } from '../../../../dev/sample/manualPdf';
 import { FAULT_HEADER, FAULTS } from './support';
 
 const longManual = () =>

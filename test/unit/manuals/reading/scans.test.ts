@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { readManual } from '@server/manuals/reading';
 import { surveyInk } from '@server/manuals/reading/ocr/inkSurvey';
 import { openPdf } from '@server/manuals/reading/pdf/pdfFile';
-import { manualPdf } from '../../../support/pdfs/manualPdf';
+import { manualPdf } from '../../../../dev/sample/manualPdf';
 import { scannedPage } from '../../../support/pdfs/scannedPage';
 import { wideText } from '../../../support/pdfs/wideText';
 import { FAULT_HEADER, FAULTS, read } from './support';

@@ -1,5 +1,5 @@
 import { readManual } from '@server/manuals/reading';
-import { manualPdf } from '../../../support/pdfs/manualPdf';
+import { manualPdf } from '../../../../dev/sample/manualPdf';
 
 export const read = async (...manual: Parameters<typeof manualPdf>) =>
   readManual(await manualPdf(...manual));

@@ -31,34 +31,42 @@ const TEXT_WIDTH = 451;
 const PADDING = 5;
 const HEADING_SIZES = { 1: 18, 2: 14, 3: 11 };
 
-function drawTable(pdf: PDFKit.PDFDocument, table: TablePart) {
+function drawTable(pdf: PDFKit.PDFDocument, table: TablePart): void {
   const { header, rules = 'grid' } = table;
   const rows = header ? [header, ...table.rows] : table.rows;
-  const line = (x1: number, y1: number, x2: number, y2: number) =>
+  const drawLine = (x1: number, y1: number, x2: number, y2: number): unknown =>
     pdf.moveTo(x1, y1).lineTo(x2, y2).lineWidth(0.5).stroke();
 
   rows.forEach((row, index) => {
     pdf.font(row === header ? 'Helvetica-Bold' : 'Helvetica');
-    const widths = table.widths ?? row.map(() => TEXT_WIDTH / row.length);
-    const inner = (column: number) => ({ width: widths[column] - 3 * PADDING });
+    const getWidth = (column: number): number =>
+      table.widths?.[column] ?? TEXT_WIDTH / row.length;
+    const getTextOptions = (column: number): { width: number } => ({
+      width: getWidth(column) - 3 * PADDING,
+    });
     const heights = row.map((text, column) =>
-      pdf.heightOfString(text || ' ', inner(column)),
+      pdf.heightOfString(text || ' ', getTextOptions(column)),
     );
     const top = pdf.y;
     const bottom = top + Math.max(...heights) + 2 * PADDING;
     let left = MARGIN;
     row.forEach((text, column) => {
-      const right = left + widths[column];
-      pdf.text(text ?? '', left + PADDING, top + PADDING, inner(column));
+      const right = left + getWidth(column);
+      pdf.text(
+        text ?? '',
+        left + PADDING,
+        top + PADDING,
+        getTextOptions(column),
+      );
       if (rules !== 'none' && text !== null) {
-        line(left, top, right, top);
+        drawLine(left, top, right, top);
       }
       if (rules !== 'none' && index === rows.length - 1) {
-        line(left, bottom, right, bottom);
+        drawLine(left, bottom, right, bottom);
       }
       if (rules === 'grid') {
-        line(left, top, left, bottom);
-        line(right, top, right, bottom);
+        drawLine(left, top, left, bottom);
+        drawLine(right, top, right, bottom);
       }
       left = right;
     });
@@ -66,7 +74,7 @@ function drawTable(pdf: PDFKit.PDFDocument, table: TablePart) {
   });
 }
 
-function drawPart(pdf: PDFKit.PDFDocument, part: PagePart) {
+function drawPart(pdf: PDFKit.PDFDocument, part: PagePart): void {
   pdf.font('Helvetica').fontSize(10);
   pdf.x = MARGIN;
   if (typeof part === 'string') {
@@ -99,7 +107,10 @@ export async function manualPdf(
     autoFirstPage: false,
     ...document,
   });
-  const inMargin = (text: string | null | undefined, y: number) =>
+  const drawMarginText = (
+    text: string | null | undefined,
+    y: number,
+  ): unknown =>
     text &&
     pdf
       .font('Helvetica')
@@ -108,8 +119,8 @@ export async function manualPdf(
 
   pages.forEach((parts, index) => {
     pdf.addPage();
-    inMargin(runningHead, 30);
-    inMargin(footer?.(index + 1), pdf.page.height - 40);
+    drawMarginText(runningHead, 30);
+    drawMarginText(footer?.(index + 1), pdf.page.height - 40);
     pdf.y = MARGIN;
     [parts].flat().forEach(part => drawPart(pdf, part));
   });
