@@ -96,9 +96,12 @@ export async function perform<O extends Operation>(
   };
 
   // Commands on one machine would only make each other start over.
-  const machineId = handler
-    .reads(payload)
-    .find(([collection]) => collection === historyHeads)?.[1];
+  // Requests are not serialised: one may block for seconds on the model server.
+  const commandReads =
+    operation.endpoint === 'command' ? handler.reads(payload) : [];
+  const machineId = commandReads.find(
+    ([collection]) => collection === historyHeads,
+  )?.[1];
   return (await inTurn(machineId, () => atomically(server.db, applyOnce)).catch(
     unlessTwinSucceeded,
   )) as ResultOf<O>;

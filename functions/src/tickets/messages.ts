@@ -2,7 +2,7 @@ import { isStaff } from '@models/accounts/Access';
 import { users } from '@models/accounts/User';
 import type { PayloadOf } from '@models/common/Operation';
 import { Refusal } from '@models/common/Refusal';
-import { readersAt, sourceRefOf } from '@models/manuals/Source';
+import { sourceRefOf } from '@models/manuals/Source';
 import { sideOf, type Ticket } from '@models/tickets/Ticket';
 import {
   type TicketMessage,
@@ -10,6 +10,7 @@ import {
 } from '@models/tickets/TicketMessage';
 import { sendMessage } from '@models/tickets/TicketOperations';
 import type { ReplyStatus } from '@models/tickets/TicketStatus';
+import { sharingOf } from '@server/manuals/chat/sharing';
 import { loadReadableSource } from '@server/manuals/library/sources';
 import {
   type Desk,
@@ -114,20 +115,21 @@ function setStatusIfLegal(ticketCase: TicketCase, status: ReplyStatus): void {
 
 async function requireSharedSources(
   desk: Desk,
-  { machineId, customerId }: Ticket,
+  ticket: Ticket,
   { citations }: Draft,
 ): Promise<void> {
-  const cards = await Promise.all(
-    citations.map(({ sourceId }) =>
+  if (citations.length === 0) {
+    return;
+  }
+  const [isShared, ...cards] = await Promise.all([
+    sharingOf(desk, ticket),
+    ...citations.map(({ sourceId }) =>
       loadReadableSource(desk, sourceRefOf(sourceId).recordId),
     ),
-  );
-  const audience = readersAt({ id: machineId, customerId });
-  const hidden = cards.find(
-    ({ readers }) => !readers.some(reader => audience.includes(reader)),
-  );
-  if (hidden) {
-    throw new Refusal('sourceNotShared', { title: hidden.title });
+  ]);
+  const unsharedCard = cards.find(card => !isShared(card));
+  if (unsharedCard) {
+    throw new Refusal('sourceNotShared', { title: unsharedCard.title });
   }
 }
 

@@ -10,6 +10,7 @@ import {
 } from '@models/tickets/TicketOperations';
 import { useNavigator, useParams } from '@navigation/hooks';
 import { newId } from '@services/server/api';
+import { useCarriedQuestion } from '@viewmodels/chat/CarriedQuestionViewModel';
 import {
   type LeaveGuard,
   useLeaveGuard,
@@ -74,7 +75,8 @@ export function useNewTicket(): NewTicket {
   );
   const [isRestored, setIsRestored] = useState(draft.hasContent);
   const guard = useLeaveGuard(draft.isAtRisk);
-  const blank = blankFields(params.machineId);
+  const chatPrefill = useCarriedQuestion(params.chatTurnId);
+  const blank = { ...blankFields(params.machineId), ...chatPrefill };
   const { control, handleSubmit, reset, setValue, subscribe } = useSchemaForm(
     ticketFieldsSchema,
     { ...blank, ...refused?.payload, ...(draft.hasContent && draft.fields) },
@@ -88,6 +90,16 @@ export function useNewTicket(): NewTicket {
       }),
     [subscribe],
   );
+  // The chat turn may load after the form has mounted.
+  const applyChatPrefill = useEffectEvent(
+    () => draft.hasContent || reset(blank),
+  );
+  const hasChatPrefill = chatPrefill !== null;
+  useEffect(() => {
+    if (hasChatPrefill) {
+      applyChatPrefill();
+    }
+  }, [hasChatPrefill]);
   const machine = useRecord(machines, useWatch({ control, name: 'machineId' }));
 
   const sending = useTask(async (fields: TicketFields) => {

@@ -89,6 +89,7 @@ export const ACCESS: Record<string, Row> = {
   pins: STAFF,
   glossaryTerms: STAFF,
 
+  chatSheets: SERVER_ONLY,
   docChunks: SERVER_ONLY,
   effects: SERVER_ONLY,
   entitlements: SERVER_ONLY,
@@ -107,4 +108,6 @@ export const ACCESS: Record<string, Row> = {
   uniqueKeys: SERVER_ONLY,
   uploadParts: SERVER_ONLY,
   uploads: SERVER_ONLY,
+  vectorJobs: SERVER_ONLY,
+  vectorParts: SERVER_ONLY,
 };
