@@ -14,6 +14,7 @@ export function contextOf(caller: Actor, server = openServer()): Context {
     caller,
     work: new UnitOfWork(server.db),
     now: Date.now(),
+    actorType: 'user',
     channel: 'app',
   };
 }

@@ -49,7 +49,7 @@ export async function openLog(
 
 /** For a machine that this command creates, which has no head to read. */
 export function newLog(
-  { work, caller, channel, now }: Context,
+  { work, caller, actorType, channel, now }: Context,
   machineId: string,
 ): MachineLog {
   const head = (): HistoryHead =>
@@ -70,7 +70,7 @@ export function newLog(
       kind: draft.kind,
       refId: draft.refId,
       actor: {
-        type: rule || caller.role === 'system' ? 'system' : 'user',
+        type: rule ? 'system' : actorType,
         id: rule ?? caller.id,
       },
       channel: rule ? 'system' : channel,

@@ -6,7 +6,7 @@ import {
 import type { Member } from '@models/accounts/User';
 import type { Collection, Stored } from '@models/common/Collection';
 import { Refusal } from '@models/common/Refusal';
-import type { HistoryEvent } from '@models/history/HistoryEvent';
+import type { Actor, HistoryEvent } from '@models/history/HistoryEvent';
 import type { Server } from '@server/server';
 import type { UnitOfWork } from './unitOfWork';
 
@@ -19,6 +19,7 @@ export interface Attempt {
 
 export interface Context extends Attempt {
   caller: Member;
+  actorType: Actor['type'];
   channel: HistoryEvent['channel'];
 }
 

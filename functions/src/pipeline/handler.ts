@@ -1,4 +1,10 @@
-import { memberOf, type User, users } from '@models/accounts/User';
+import {
+  type Member,
+  memberOf,
+  type Role,
+  type User,
+  users,
+} from '@models/accounts/User';
 import type { Collection } from '@models/common/Collection';
 import {
   mayRun,
@@ -7,13 +13,21 @@ import {
   type ResultOf,
 } from '@models/common/Operation';
 import { Refusal } from '@models/common/Refusal';
+import type { Channel } from '@models/history/HistoryEvent';
 import { type Attempt, type Context, loadOrganization } from './context';
+
+/** An actor with no account. Its entry point authenticates it and decides its role and scope. */
+export interface ExternalSender extends Member<Role> {
+  type: 'apiKey' | 'contact';
+  channel: Channel;
+}
 
 /** Who sent an operation. A system sender's id is the name of its rule. */
 export type Sender =
   | { type: 'visitor'; id: string }
-  | { type: 'user'; id: string }
-  | { type: 'system'; id: string; orgId: string };
+  | { type: 'user'; id: string; channel?: Channel }
+  | { type: 'system'; id: string; orgId: string }
+  | ExternalSender;
 
 export type Read = readonly [Collection, string];
 
@@ -59,26 +73,41 @@ async function loadUser({ work }: Attempt, sender: Sender): Promise<User> {
   return user;
 }
 
+type Identity = Pick<Context, 'caller' | 'actorType' | 'channel'>;
+
+async function identifySender(
+  attempt: Attempt,
+  sender: Sender,
+): Promise<Identity | null> {
+  switch (sender.type) {
+    case 'system': {
+      const { id, orgId } = sender;
+      const caller: Member = { id, orgId, role: 'system', customerId: null };
+      return { caller, actorType: 'system', channel: 'system' };
+    }
+    case 'apiKey':
+    case 'contact': {
+      const { type, channel, ...caller } = sender;
+      return { caller, actorType: type, channel };
+    }
+    case 'user': {
+      const caller = memberOf(await loadUser(attempt, sender));
+      const channel = sender.channel ?? 'app';
+      return caller && { caller, actorType: 'user', channel };
+    }
+    case 'visitor':
+      throw new Refusal('signedOut');
+  }
+}
+
 /** Handles an operation for members whose role it lists, while its module is on. */
 export const handle = handlerAdmitting<Context>(
   async (attempt, sender, operation) => {
-    const caller =
-      sender.type === 'system'
-        ? {
-            id: sender.id,
-            orgId: sender.orgId,
-            role: sender.type,
-            customerId: null,
-          }
-        : memberOf(await loadUser(attempt, sender));
-    if (!caller || !mayRun(caller, operation)) {
+    const identity = await identifySender(attempt, sender);
+    if (!identity || !mayRun(identity.caller, operation)) {
       throw new Refusal('forbidden');
     }
-    const context: Context = {
-      ...attempt,
-      caller,
-      channel: sender.type === 'system' ? 'system' : 'app',
-    };
+    const context: Context = { ...attempt, ...identity };
     if (
       operation.module &&
       !(await loadOrganization(context)).enabledModules.includes(

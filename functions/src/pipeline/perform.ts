@@ -15,14 +15,16 @@ import { atomically } from './atomically';
 import type { Handler, Read, Sender } from './handler';
 import { inTurn } from './inTurn';
 import { type RateLimit, rateWindowOf, tryToSpend } from './rateLimit';
-import { receiptId, receipts } from './receipts';
+import { receiptId, receipts, replayResult } from './receipts';
 import { UnitOfWork } from './unitOfWork';
 
 function rateLimitOf(
   { type, endpoint, perMinute }: Operation,
   sender: Sender,
 ): RateLimit | null {
-  if (sender.type !== 'user' || (!perMinute && endpoint !== 'command')) {
+  // The HTTP API counts every request of an API key itself, including refused ones.
+  const isPerson = sender.type === 'user' || sender.type === 'contact';
+  if (!isPerson || (!perMinute && endpoint !== 'command')) {
     return null;
   }
   return {
@@ -32,15 +34,20 @@ function rateLimitOf(
   };
 }
 
-/**
- * The pipeline: parse, admit the sender, apply the rule, and commit its writes with the receipt.
- * `id` is null only for system rules that change nothing when run twice.
- */
+export interface Invocation<O extends Operation> {
+  /** Null only where no receipt is needed, as for a system rule that is idempotent. */
+  id: string | null;
+  payload: InputOf<O>;
+  /** Stored in the receipt. Repeating `id` with a different hash is refused. */
+  requestHash?: string;
+}
+
+/** The pipeline: parse, admit the sender, apply the rule, and commit its writes with the receipt. */
 export async function perform<O extends Operation>(
   server: Server,
   handler: Handler<O>,
   sender: Sender,
-  { id, payload: input }: { id: string | null; payload: InputOf<O> },
+  { id, payload: input, requestHash }: Invocation<O>,
 ): Promise<ResultOf<O>> {
   const { operation } = handler;
   const payload = parseOrRefuse(operation.payload, input) as PayloadOf<O>;
@@ -64,7 +71,7 @@ export async function perform<O extends Operation>(
     }
     const earlier = receipt && work.current(receipts, receipt);
     if (earlier) {
-      return earlier.result;
+      return replayResult(earlier, requestHash);
     }
     if (limit && !(await tryToSpend(attempt, limit))) {
       throw new Refusal('rateLimited');
@@ -76,6 +83,7 @@ export async function perform<O extends Operation>(
         type: operation.type,
         result,
         at: attempt.now,
+        ...(requestHash && { requestHash }),
       });
     }
     return result;
@@ -92,7 +100,7 @@ export async function perform<O extends Operation>(
     if (!twin) {
       throw error;
     }
-    return twin.result;
+    return replayResult(twin, requestHash);
   };
 
   // Commands on one machine would only make each other start over.

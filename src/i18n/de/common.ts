@@ -70,6 +70,7 @@ const strings: typeof english = {
     notFound:
       'Dieser Eintrag existiert nicht mehr oder ist nicht für Sie freigegeben.',
     invalid: 'Der Server konnte diese Eingabe nicht annehmen ({{field}}).',
+    idempotencyKeyReused: 'Dies wurde bereits mit anderem Inhalt gesendet.',
     moduleOff: 'Diese Funktion ist in Ihrer Organisation ausgeschaltet.',
     notInPlan:
       'Der Servicevertrag dieser Maschine umfasst diese Funktion nicht.',

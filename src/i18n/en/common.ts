@@ -67,6 +67,7 @@ export default {
     forbidden: 'Your role does not allow this.',
     notFound: 'This no longer exists, or is not shared with you.',
     invalid: 'The server could not accept this entry ({{field}}).',
+    idempotencyKeyReused: 'This was already sent with different content.',
     moduleOff: 'This feature is switched off in your organisation.',
     notInPlan: "This machine's service plan does not include this feature.",
     claimUnconfirmed:

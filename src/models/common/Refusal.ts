@@ -24,6 +24,7 @@ type CommonRefusal =
   | 'forbidden'
   | 'notFound'
   | 'invalid'
+  | 'idempotencyKeyReused'
   | 'moduleOff'
   | 'notInPlan'
   | 'claimUnconfirmed';

@@ -5,9 +5,9 @@ import type { Scalar } from '@models/common/Query';
 export const CHANNELS = ['app', 'phone', 'email', 'iot', 'erp'] as const;
 export type Channel = (typeof CHANNELS)[number];
 
-/** A user's id, or the name of the system rule that acted. */
+/** The id of a user, contact or API key, or the name of the system rule that acted. */
 export interface Actor {
-  type: 'user' | 'system';
+  type: 'user' | 'contact' | 'apiKey' | 'system';
   id: string;
 }
 
