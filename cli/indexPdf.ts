@@ -6,7 +6,10 @@ export interface IndexedPdf {
   unsearchablePages: number[];
 }
 
-export async function indexPdf(bytes: Uint8Array, options: { ocr: boolean }): Promise<IndexedPdf> {
+export async function indexPdf(
+  bytes: Uint8Array,
+  options: { ocr: boolean },
+): Promise<IndexedPdf> {
   const { passages, unsearchablePages } = await readManual(bytes, options);
   return { segment: buildSegment(passages), unsearchablePages };
 }

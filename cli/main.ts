@@ -16,6 +16,7 @@ program
     'Run Serialwright on this computer, for trials. PORT sets the port and SERIALWRIGHT_DATA the data folder.',
   )
   .option('--watch', 'pick up changes to the sources')
+  .option('--sample', 'add a sample organisation, with a manual and tickets')
   .action(async options => (await import('./start')).start(options));
 
 program

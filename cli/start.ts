@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { z } from 'zod';
+import { SAMPLE_USERS } from '../dev/sample/addSample';
 import { startTrial } from '../dev/trial/startTrial';
 import { projectPath } from '../scripts/projectPath';
 import { printProgress } from './output';
@@ -9,8 +10,10 @@ const Port = z.coerce.number().int().min(0).max(65535);
 
 export async function start({
   watch = false,
+  sample = false,
 }: {
   watch?: boolean;
+  sample?: boolean;
 }): Promise<void> {
   const port = Port.safeParse(process.env.PORT || 8080);
   if (!port.success) {
@@ -21,7 +24,12 @@ export async function start({
   );
 
   printProgress('Starting Serialwright…');
-  const trial = await startTrial({ port: port.data, dataFolder, watch });
+  const trial = await startTrial({
+    port: port.data,
+    dataFolder,
+    watch,
+    sample,
+  });
   const { appUrl } = trial.addresses;
   const outcome = Promise.race([
     stopRequest().then(() => 'asked'),
@@ -33,6 +41,10 @@ export async function start({
       'This is for trials: the emulators trust unsigned tokens, so only this computer can connect.\n' +
       `Data is kept in ${dataFolder}. Press Ctrl-C to stop.\n`,
   );
+  if (sample) {
+    const addresses = Object.values(SAMPLE_USERS).map(({ email }) => email);
+    process.stdout.write(`Sign in to the sample as ${addresses.join(', ')}\n`);
+  }
 
   if ((await outcome) === 'crashed') {
     await trial.stop();

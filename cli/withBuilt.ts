@@ -5,7 +5,10 @@ import { openFunctionsBundle } from '../scripts/functionsBundle';
 import { projectPath } from '../scripts/projectPath';
 
 /** Lends a module built as the server is, since only the built reader uses several cores. */
-export async function withBuilt<Result>(entry: string, task: (builtFile: string) => Promise<Result>): Promise<Result> {
+export async function withBuilt<Result>(
+  entry: string,
+  task: (builtFile: string) => Promise<Result>,
+): Promise<Result> {
   const folder = projectPath(`functions/.cache/${randomUUID()}`);
   try {
     const bundle = await openFunctionsBundle(folder, projectPath(entry));

@@ -2,6 +2,7 @@ import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { openServer } from '@server/openServer';
 import { runSweep } from '@server/sweep/runSweep';
+import { addSample } from '../sample/addSample';
 import { withCleanup } from '../stack/cleanup';
 import type { Stack } from '../stack/startStack';
 import { writePhoneSettings } from '../web/appSettings';
@@ -14,6 +15,7 @@ export interface TrialOptions {
   port: number;
   dataFolder: string;
   watch: boolean;
+  sample: boolean;
 }
 
 const SAVE_EVERY_MS = 30_000;
@@ -24,6 +26,7 @@ export function startTrial({
   port,
   dataFolder,
   watch,
+  sample,
 }: TrialOptions): Promise<Stack> {
   return withCleanup(async onStop => {
     onStop(await claimDataFolder(dataFolder));
@@ -53,6 +56,9 @@ export function startTrial({
     // The emulators never fire a scheduled Function.
     Object.assign(process.env, stack.addresses.env);
     const server = openServer();
+    if (sample) {
+      await addSample(server);
+    }
     onStop(
       repeat(
         SWEEP_EVERY_MS,
