@@ -18,7 +18,7 @@ import { forModel } from './variants';
 
 const CITED_PAGES = 3;
 /** The confidence from which a passage is the answer. Above a half, as a wrong answer costs more than none. */
-export const ANSWER_FROM = 0.58;
+const ANSWER_FROM = 0.58;
 
 const bestPages = (places: Place[]): Place[] =>
   uniqWith(places, onSamePage).slice(0, CITED_PAGES);

@@ -93,7 +93,11 @@ export function wordNeeds(
   const need = plainNeed(word, asked, library);
   const parts = asked === 'de' ? partNeeds(word.text, library) : [];
   if (isInManuals(need, library)) {
-    return [need, ...parts.map(part => ({ ...part, weight: MINOR_WEIGHT }))];
+    const found =
+      word.concepts.length > 0
+        ? []
+        : parts.filter(part => isInManuals(part, library));
+    return [need, ...found.map(part => ({ ...part, weight: MINOR_WEIGHT }))];
   }
   const corrected = correctedNeed(word, asked, library);
   return corrected || parts.length === 0 ? [corrected ?? need] : parts;

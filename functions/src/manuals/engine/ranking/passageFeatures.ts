@@ -12,6 +12,8 @@ export type Features = Record<string, number>;
 
 /** Terms this close together are read as one phrase. */
 const PHRASE_REACH = 3;
+/** One word may stand for two, as "Netzteil" for "power supply", but not a merely related one. */
+const MIN_SYNONYM_STRENGTH = 0.7;
 /** Where a value stands from its name: "Weight (kg) 88", "88 kg weight". */
 const VALUE_OFFSETS = [-2, -1, 1, 2, 3, 4];
 /** Running text has at least this share of function words; a list of titles has few. */
@@ -32,9 +34,12 @@ interface Gauge extends Scene {
 
 /** The hits of needs that are neighbours both in the question and in the text. */
 function phraseHits(hits: Hit[]): Hit[] {
-  return hits.filter(({ order, position }) =>
+  return hits.filter(({ order, position, wording }) =>
     within(hits, position - PHRASE_REACH, position + PHRASE_REACH + 1).some(
-      other => Math.abs(other.order - order) === 1,
+      other =>
+        Math.abs(other.order - order) === 1 &&
+        (other.position !== position ||
+          wording.strength > MIN_SYNONYM_STRENGTH),
     ),
   );
 }

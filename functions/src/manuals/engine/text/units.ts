@@ -3,6 +3,8 @@ import quantities from '@server/manuals/engine/vocabulary/quantities.json';
 /** Short units differ by case: "A" is a current and "a" is a word. */
 const LONGEST_CASED_UNIT = 2;
 
+const MAX_LABEL_LENGTH = 60;
+
 const spellingKey = (unit: string): string =>
   unit.length > LONGEST_CASED_UNIT ? unit.toLowerCase() : unit;
 
@@ -35,7 +37,7 @@ const MEASURE = new RegExp(
   'gi',
 );
 const BRACKETED_OR_LAST =
-  /[[(]([^\s[\]()]{1,8})[\])]|(?:^|\s)(\S{2,8})$|^(\S)$/g;
+  /(?<!\S)[[(]([^\s[\]()]{1,8})[\])]|(?:^|\s)(\S{2,8})$|^(\S)$/g;
 const ALONE = new RegExp(
   `\\b(${anyOf(STANDING_ALONE.keys())})(?:e[nrs]?)?\\b`,
   'gi',
@@ -69,7 +71,9 @@ export function quantitiesStated(text: string): string[] {
 
 /** The quantities of units that stand apart from their values, as in "Weight [kg]". */
 export function quantitiesLabelled(label: string): string[] {
-  return namesIn(label, BRACKETED_OR_LAST, UNITS);
+  return label.length > MAX_LABEL_LENGTH
+    ? []
+    : namesIn(label, BRACKETED_OR_LAST, UNITS);
 }
 
 /** The unit that a text begins with, in any case, or nothing. */
