@@ -6,7 +6,8 @@ import type { Context } from '@server/pipeline/context';
 import { UnitOfWork } from '@server/pipeline/unitOfWork';
 import type { Actor } from '../../dev/sample/actors';
 
-const TORQUE_QUESTION = 'What is the tightening torque for the flange bolts?';
+export const TORQUE_QUESTION =
+  'What is the tightening torque for the flange bolts?';
 
 export function contextOf(caller: Actor, server = openServer()): Context {
   return {
