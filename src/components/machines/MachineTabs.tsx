@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import ManualRow from '@components/documents/ManualRow';
+import EventCard from '@components/history/EventCard';
 import TicketRowCard from '@components/tickets/TicketRowCard';
 import type { Stored } from '@models/common/Collection';
 import { IN_SERVICE, type Machine } from '@models/machines/Machine';
@@ -18,6 +19,10 @@ import {
 } from '@ui';
 import { countLabel } from '@viewmodels/common/CountViewModel';
 import { useMachineManuals } from '@viewmodels/documents/MachineManualsViewModel';
+import {
+  useMachineEventCount,
+  useMachineEvents,
+} from '@viewmodels/history/EventListViewModel';
 import {
   type MachineTab,
   useMachineTabs,
@@ -40,11 +45,13 @@ interface TabContent {
 const TAB_ICONS: Record<MachineTab, IconName> = {
   tickets: glyphs.ticket,
   manuals: glyphs.manual,
+  history: glyphs.history,
 };
 
 const LINKS = [
   { tab: 'manuals', name: 'articles', icon: glyphs.article },
   { tab: 'manuals', name: 'documents', icon: glyphs.document },
+  { tab: 'history', name: 'fullHistory', icon: glyphs.history },
 ] as const;
 
 /** A list that is all there counts itself; a longer one needs the server's `total`. */
@@ -104,6 +111,12 @@ function useManualsTab(machine: Machine): TabContent {
   return { ...content, empty: empty ?? undefined };
 }
 
+function useHistoryTab({ id }: Machine): TabContent {
+  return contentOf(useMachineEvents(id), useMachineEventCount(id), event => (
+    <EventCard event={event} />
+  ));
+}
+
 /** One list serves every tab, so that swapping keeps the page where it is. `children` go above the chips. */
 export default function MachineTabs({
   machine,
@@ -117,6 +130,7 @@ export default function MachineTabs({
   const contents: Record<MachineTab, TabContent> = {
     tickets: useTicketsTab(machine),
     manuals: useManualsTab(machine),
+    history: useHistoryTab(machine),
   };
   const { list, empty } = contents[tab];
   const chips = tabs.map(value => ({

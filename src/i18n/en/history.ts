@@ -1,1 +1,23 @@
-export default { refusals: {}, validation: {} };
+export default {
+  title: 'History',
+  entry: 'Entry\u00a0{{seq}}',
+  staffOnly: 'Staff only',
+  filter: {
+    all: 'All',
+    byKind: 'Kind of entry',
+    byDate: 'Filter by date',
+    lastDays: 'Last {{days}} days',
+    from: 'From',
+    to: 'To',
+    reversed: 'Choose a day on or after the first one.',
+    apply: 'Show entries',
+    since: 'From {{date}}',
+    until: 'Up to {{date}}',
+    remove: 'Remove filter: {{name}}',
+    clear: 'Show all entries',
+    noMatches: 'No entries match',
+    noMatchesHint: 'Choose another kind or other dates.',
+  },
+  refusals: {},
+  validation: {},
+};

@@ -7,7 +7,6 @@ export type AccountParams = {
   Home: undefined;
   Account: undefined;
   Invites: { customerId?: string } | undefined;
-  Alerts: undefined;
 };
 
 export const accountRoutes: RouteTable<AccountParams> = {

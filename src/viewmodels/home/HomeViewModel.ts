@@ -1,5 +1,4 @@
 import { isStaff, scopeOf } from '@models/accounts/Access';
-import { alertsNewestFirst } from '@models/alerts/Alert';
 import { mayRun } from '@models/common/Operation';
 import { IN_SERVICE, type Machine } from '@models/machines/Machine';
 import { decideClaim } from '@models/machines/MachineOperations';
@@ -8,7 +7,7 @@ import type { Queue } from '@models/tickets/TicketQueues';
 import { useNavigator } from '@navigation/hooks';
 import { useStoreSelector } from '@store/hooks';
 import { selectUser } from '@store/selectors';
-import { useCount } from '@viewmodels/common/CountViewModel';
+import { useUnreadAlertCount } from '@viewmodels/alerts/AlertsViewModel';
 import { type LiveList, useList } from '@viewmodels/common/LiveViewModel';
 import {
   useMember,
@@ -61,14 +60,6 @@ function useQueueFigure(queue: SummedQueue, isShown = true): QueueFigure[] {
   return isShown ? [{ queue, count }] : [];
 }
 
-function useUnreadAlerts(): number {
-  const { orgId, id: userId } = useMember();
-  const unread = alertsNewestFirst({ orgId, userId, read: false });
-  // Counts have no listener: following the newest alert has them taken again when one arrives.
-  useList({ ...unread, pageSize: 1 });
-  return useCount('home/alerts', unread) ?? 0;
-}
-
 export function useHome(): Home {
   const navigator = useNavigator();
   const member = useMember();
@@ -82,7 +73,7 @@ export function useHome(): Home {
   return {
     organizationName: useOrganization()?.name ?? '',
     userName: useStoreSelector(state => selectUser(state)?.displayName ?? ''),
-    unreadAlerts: useUnreadAlerts(),
+    unreadAlerts: useUnreadAlertCount(),
     figures: [
       ...useQueueFigure('open'),
       ...useQueueFigure('atRisk', isStaff(member)),

@@ -12,7 +12,7 @@ import {
 } from '@viewmodels/tickets/TicketRowsViewModel';
 import { useModuleBarrier } from './MachineViewModel';
 
-const TABS = ['tickets', 'manuals'] as const;
+const TABS = ['tickets', 'manuals', 'history'] as const;
 export type MachineTab = (typeof TABS)[number];
 
 export function useMachineTabs(machine: Machine): {
