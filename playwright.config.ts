@@ -19,6 +19,8 @@ export default defineConfig({
     locale: 'en',
     timezoneId: 'Europe/Berlin',
     actionTimeout: 20_000,
+    // page.route() does not see requests that a service worker handles.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
   projects: [

@@ -3,12 +3,13 @@ import { createTranslator } from '@i18n/translator';
 import type { Services } from '@services/types';
 import { createApp } from '../App';
 import { name } from '../app.json';
+import { loadSettings } from './loadSettings';
 
 /** Settings are read at start, so that one build serves any host. */
 export async function showApp(
   servicesFor: (settings: unknown) => Services,
 ): Promise<void> {
-  const settings: unknown = await (await fetch('/settings.json')).json();
+  const settings = await loadSettings();
   const translator = createTranslator();
   const declareLanguage = (): void => {
     document.documentElement.lang = translator.language;

@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
+import { createServiceWorkerPlugin } from './serviceWorkerPlugin.mjs';
 
 const load = createRequire(import.meta.url);
 const aliases: Record<string, string> = load('../aliases.js');
@@ -48,7 +49,7 @@ export default defineConfig(({ mode }) => {
   return {
     root: fromHere('.'),
     cacheDir: fromHere('../.cache/vite'),
-    plugins: [react(), worklets],
+    plugins: [react(), worklets, createServiceWorkerPlugin()],
     define: {
       ...define,
       'import.meta.env.VITE_APP_VERSION': JSON.stringify(version),
