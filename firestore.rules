@@ -138,6 +138,10 @@ service cloud.firestore {
       allow read: if staffOrCustomerFor(resource.data);
     }
 
+    match /contacts/{id} {
+      allow read: if staffFor(resource.data);
+    }
+
     match /machineModels/{id} {
       allow read: if memberFor(resource.data);
     }

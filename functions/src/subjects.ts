@@ -1,4 +1,5 @@
 import { accounts } from './accounts';
+import { contacts } from './contacts';
 import { effects } from './effects';
 import { history } from './history';
 import { knowledge } from './knowledge';
@@ -14,6 +15,7 @@ import { tickets } from './tickets';
 const features: Subject[] = [
   accounts,
   chat,
+  contacts,
   effects,
   history,
   knowledge,

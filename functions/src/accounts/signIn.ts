@@ -26,12 +26,15 @@ export const identities = defineCollection<{ id: string; userId: string }>(
   'identities',
 );
 
+export const getIdentityId = (email: string): string =>
+  createHash('sha256').update(`email:${email}`).digest('hex');
+
 /** The id of the user with this address, who is created on their first sign-in. */
 export async function findOrCreateUser(
   { work, now }: Attempt,
   { email, language }: Applicant,
 ): Promise<string> {
-  const id = createHash('sha256').update(`email:${email}`).digest('hex');
+  const id = getIdentityId(email);
   const known = await work.get(identities, id);
   if (known) {
     return known.userId;

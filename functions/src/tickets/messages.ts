@@ -144,7 +144,8 @@ async function addReply(desk: Desk, draft: Draft): Promise<TicketCase> {
     setStatusIfLegal(ticketCase, draft.status);
   }
   const { participantIds } = ticketCase.internals;
-  if (!isStaff(caller) && !participantIds.includes(caller.id)) {
+  const isCustomerUser = desk.actorType === 'user' && !isStaff(caller);
+  if (isCustomerUser && !participantIds.includes(caller.id)) {
     ticketCase.updateInternals({
       participantIds: [...participantIds, caller.id],
     });

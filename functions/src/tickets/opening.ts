@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isStaff } from '@models/accounts/Access';
-import { profiles, STAFF_ROLES } from '@models/accounts/User';
+import { STAFF_ROLES } from '@models/accounts/User';
 import { defineCollection } from '@models/common/Collection';
 import type { PayloadOf } from '@models/common/Operation';
 import { Refusal } from '@models/common/Refusal';
@@ -11,6 +11,7 @@ import { storedStanding, type Ticket, tickets } from '@models/tickets/Ticket';
 import type { TicketInternals } from '@models/tickets/TicketInternals';
 import { openTicket } from '@models/tickets/TicketOperations';
 import { idsWithRole, raiseAlert } from '@server/alerts/raiseAlert';
+import { loadCustomerPerson } from '@server/contacts/people';
 import { newLog } from '@server/history/machineLog';
 import { machineReads } from '@server/machines/loadMachine';
 import type { Context } from '@server/pipeline/context';
@@ -35,22 +36,19 @@ async function takeNumber({ work, caller }: Context): Promise<number> {
   return last;
 }
 
-async function requesterFor(
-  { work, caller }: Context,
+/** Defaults to the caller. Null only where no person is involved, as for a sensor's ticket. */
+async function resolveRequester(
+  context: Context,
   { customerId }: Machine,
   requesterId: string | null,
 ): Promise<Ticket['requester']> {
-  if (!isStaff(caller)) {
-    return { type: 'user', id: caller.id };
+  const { caller, actorType } = context;
+  if (requesterId && isStaff(caller)) {
+    const { type } = await loadCustomerPerson(context, requesterId, customerId);
+    return { type, id: requesterId };
   }
-  if (!requesterId) {
-    return null;
-  }
-  const profile = await work.get(profiles, requesterId);
-  if (!customerId || profile?.customerId !== customerId || !profile.active) {
-    throw new Refusal('notARequester');
-  }
-  return { type: 'user', id: requesterId };
+  const isPerson = actorType === 'user' || actorType === 'contact';
+  return isPerson ? { type: actorType, id: caller.id } : null;
 }
 
 async function draftTicket(
@@ -64,7 +62,7 @@ async function draftTicket(
     receive(context, tickets, id, opening),
     termsFor(context, machine),
     takeNumber(context),
-    requesterFor(context, machine, opening.requesterId),
+    resolveRequester(context, machine, opening.requesterId),
   ]);
   const course = { createdAt, priority, terms, steps: [] };
   const ticket: Ticket = {
@@ -97,14 +95,24 @@ async function draftTicket(
   return { ticket, fileTexts };
 }
 
-const newInternals = ({ id, orgId, requester }: Ticket): TicketInternals => ({
-  id,
-  orgId,
-  tags: [],
-  followerIds: [],
-  participantIds: requester?.type === 'user' ? [requester.id] : [],
-  lastNote: null,
-});
+function newInternals(
+  { caller }: Context,
+  { id, orgId, requester }: Ticket,
+): TicketInternals {
+  const isStaffRequest = isStaff(caller) && requester?.id === caller.id;
+  return {
+    id,
+    orgId,
+    tags: [],
+    followerIds: [],
+    participantIds:
+      requester?.type === 'user' && !isStaffRequest ? [requester.id] : [],
+    ccIds: [],
+    proposedCc: [],
+    mailReferences: [],
+    lastNote: null,
+  };
+}
 
 const openingFacts = (ticket: Ticket): HistoryEvent['facts'] => ({
   priority: ticket.priority,
@@ -128,7 +136,7 @@ export async function openCase(
     idsWithRole(desk, STAFF_ROLES),
   ]);
   const { title, description, channel } = ticket;
-  const internals = newInternals(ticket);
+  const internals = newInternals(desk, ticket);
   const opened = new TicketCase({ ...desk, channel }, ticket, internals);
   opened.update(ticket);
   opened.updateInternals(internals);
@@ -164,8 +172,8 @@ export async function openFollowUp(
     },
     origin.ticket,
   );
-  const { tags, followerIds } = origin.internals;
-  followUp.updateInternals({ tags, followerIds });
+  const { tags, followerIds, ccIds } = origin.internals;
+  followUp.updateInternals({ tags, followerIds, ccIds });
   indexTags(desk, followUp.ticket, tags);
   addLink(followUp, 'origin', origin.ticket);
   addLink(origin, 'followUp', followUp.ticket);

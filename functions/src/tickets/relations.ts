@@ -2,6 +2,7 @@ import { union } from 'es-toolkit';
 import { Refusal } from '@models/common/Refusal';
 import { changesBetween } from '@models/history/HistoryEvent';
 import type { Ticket } from '@models/tickets/Ticket';
+import { getMailRecipientIds } from '@models/tickets/TicketInternals';
 import { mergeMove } from '@models/tickets/TicketMoves';
 import {
   linkTickets,
@@ -79,6 +80,9 @@ function merge(desk: Desk, source: TicketCase, target: TicketCase): void {
     tags: union(kept.tags, brought.tags),
     followerIds: union(kept.followerIds, brought.followerIds),
     participantIds: union(kept.participantIds, brought.participantIds),
+    ccIds: union(kept.ccIds, getMailRecipientIds(source)).filter(
+      id => id !== target.ticket.requester?.id,
+    ),
   });
   indexTags(desk, target.ticket, target.internals.tags);
 }

@@ -10,6 +10,7 @@ import {
 const ICONS: Record<ShortcutScreen, IconName> = {
   Tickets: glyphs.ticket,
   Machines: glyphs.machine,
+  Contacts: 'card-account-mail-outline',
   ManualChat: glyphs.chat,
   Documents: glyphs.manual,
   Articles: glyphs.article,

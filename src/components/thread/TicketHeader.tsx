@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import RecipientProperties from '@components/contacts/RecipientProperties';
 import { PRIORITY_LOOKS } from '@components/tickets/ticketLooks';
 import { type Ticket, ticketLabel } from '@models/tickets/Ticket';
 import type { TicketInternals } from '@models/tickets/TicketInternals';
@@ -79,9 +80,7 @@ function Properties({ ticket, internals, actions }: Props): ReactElement {
           <Property label={t('facts.customer')} icon={glyphs.company}>
             {ticket.customerId ? names.customer : t('common:notSet')}
           </Property>
-          <Property label={t('facts.requester')} icon={glyphs.person}>
-            {ticket.requester ? names.requester : t('common:notSet')}
-          </Property>
+          <RecipientProperties ticket={ticket} internals={internals} />
         </>
       )}
       <Property

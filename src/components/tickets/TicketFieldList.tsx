@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import RequesterSelect from '@components/contacts/RequesterSelect';
 import MachineSelect from '@components/machines/MachineSelect';
 import AttachmentField from '@components/media/AttachmentField';
 import { PRIORITIES } from '@models/sla/SlaPolicy';
-import { FormChips, FormText, glyphs, SelectField } from '@ui';
+import { FormChips, FormText } from '@ui';
 import type { NewTicket } from '@viewmodels/tickets/NewTicketViewModel';
-import {
-  NOBODY,
-  personOrNull,
-  useRequesterChoices,
-} from '@viewmodels/tickets/PeopleViewModel';
+import { NOBODY, personOrNull } from '@viewmodels/tickets/PeopleViewModel';
 import OpenTicketHint from './OpenTicketHint';
 
 /** Sensors and the ERP open their tickets themselves. */
@@ -76,7 +73,6 @@ export default function TicketFieldList({
 /** How the request reached the desk, and from whom. */
 function IntakeFields({ control, machine }: NewTicket): ReactElement {
   const { t } = useTranslation(['tickets', 'common']);
-  const people = useRequesterChoices(machine?.customerId);
   const { field } = useController({ control, name: 'requesterId' });
   return (
     <>
@@ -89,12 +85,10 @@ function IntakeFields({ control, machine }: NewTicket): ReactElement {
           label: t(`common:channel.${value}`),
         }))}
       />
-      {(people.length > 0 || !!field.value) && (
-        <SelectField
-          label={t('form.requester')}
-          hint={t('form.requesterHint')}
-          icon={glyphs.person}
-          options={[{ value: NOBODY, label: t('form.noRequester') }, ...people]}
+      {!!machine?.customerId && (
+        <RequesterSelect
+          customerId={machine.customerId}
+          defaultOption={{ value: NOBODY, label: t('form.ownRequest') }}
           value={field.value ?? NOBODY}
           onChange={id => field.onChange(personOrNull(id))}
         />

@@ -26,6 +26,7 @@ const strings: typeof english = {
     Articles: 'Wissen',
     Policy: 'Servicefristen',
     Plans: 'Servicepläne',
+    Contacts: 'Kontakte',
     Invites: 'Einladungen',
   },
 };

@@ -2,6 +2,7 @@ import accounts from './accounts';
 import alerts from './alerts';
 import chat from './chat';
 import common from './common';
+import contacts from './contacts';
 import documents from './documents';
 import history from './history';
 import home from './home';
@@ -18,6 +19,7 @@ export default {
   alerts,
   chat,
   common,
+  contacts,
   documents,
   history,
   home,

@@ -115,7 +115,7 @@ const strings: typeof english = {
     },
     channel: 'Kanal',
     requester: 'Gemeldet von',
-    noRequester: 'Keine bestimmte Person',
+    ownRequest: 'Mir selbst',
     requesterHint: 'Diese Person wird über Antworten informiert.',
     attachments: 'Fotos und Dateien',
     chooseMachine: 'Wählen Sie die Maschine.',

@@ -24,6 +24,7 @@ export default {
     Articles: 'Knowledge base',
     Policy: 'Service terms',
     Plans: 'Service plans',
+    Contacts: 'Contacts',
     Invites: 'Invitations',
   },
 };

@@ -111,7 +111,7 @@ export default {
     },
     channel: 'Channel',
     requester: 'Reported by',
-    noRequester: 'Nobody in particular',
+    ownRequest: 'Myself',
     requesterHint: 'This person is told of replies.',
     attachments: 'Photos and files',
     chooseMachine: 'Choose the machine.',

@@ -1,4 +1,5 @@
 import type { AccountRefusal } from '@models/accounts/AccountOperations';
+import type { ContactRefusal } from '@models/contacts/ContactOperations';
 import type { HistoryRefusal } from '@models/history/HistoryOperations';
 import type { KnowledgeRefusal } from '@models/knowledge/KnowledgeOperations';
 import type { MachineRefusal } from '@models/machines/MachineOperations';
@@ -32,6 +33,7 @@ type CommonRefusal =
 export type RefusalCode =
   | CommonRefusal
   | AccountRefusal
+  | ContactRefusal
   | MachineRefusal
   | MediaRefusal
   | TicketRefusal

@@ -11,10 +11,17 @@ export interface Detail {
 }
 
 const CODED = ['state', 'status', 'priority', 'clock', 'part'] as const;
-const NAMED = ['assigneeId', 'requesterId', 'claimantCustomerId'];
+const NAMED = [
+  'assigneeId',
+  'requesterId',
+  'recipientId',
+  'claimantCustomerId',
+];
 const TOLD_FACTS = [
   'claimantCustomerId',
   'requesterId',
+  'recipientId',
+  'arrivedAt',
   'priority',
   'clock',
   'dueAt',

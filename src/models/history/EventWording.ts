@@ -79,9 +79,9 @@ export function namedIn({ actor, changes, facts }: Happening): {
 } {
   return {
     people: [
-      actor.type === 'user' ? actor.id : null,
+      ['user', 'contact'].includes(actor.type) ? actor.id : null,
       idIn(changes.assigneeId?.from),
-      idIn(changes.assigneeId?.to ?? facts.requesterId),
+      idIn(changes.assigneeId?.to ?? facts.requesterId ?? facts.recipientId),
     ],
     customer: idIn(facts.claimantCustomerId),
   };

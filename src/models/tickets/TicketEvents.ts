@@ -20,6 +20,19 @@ export const TICKET_EVENT_KINDS = [
   'ticket.linked',
   'ticket.unlinked',
   'ticket.followedUp',
+  /** Facts: requesterId. */
+  'ticket.requesterChanged',
+  /** Facts: recipientId. */
+  'ticket.ccAdded',
+  'ticket.ccRemoved',
+  /** Staff moved a triage item into the ticket. Facts: arrivedAt. */
+  'ticket.triaged',
+  /** The acknowledgement mail was queued. Facts: recipientId. */
+  'message.acknowledged',
+  /** An automatic reply, such as an absence notice. Facts: messageId, writtenAt. Texts: body, files. */
+  'message.automatic',
+  /** For staff. Facts: recipientId, and messageId unless the mail held no message. */
+  'message.bounced',
   /** Facts: score. Texts: ratingComment. */
   'ticket.rated',
   /** Facts: part, messageId. For staff alone where it concerns a note. */

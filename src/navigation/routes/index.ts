@@ -5,6 +5,7 @@ import { type DocumentParams, documentRoutes } from './documentRoutes';
 import { type HistoryParams, historyRoutes } from './historyRoutes';
 import { type KnowledgeParams, knowledgeRoutes } from './knowledgeRoutes';
 import { type MachineParams, machineRoutes } from './machineRoutes';
+import { type MailParams, mailRoutes } from './mailRoutes';
 import { type PlanParams, planRoutes } from './planRoutes';
 import { type ThreadParams, threadRoutes } from './threadRoutes';
 import { type TicketParams, ticketRoutes } from './ticketRoutes';
@@ -14,6 +15,7 @@ export type RouteParams = AccountParams &
   MachineParams &
   TicketParams &
   ThreadParams &
+  MailParams &
   PlanParams &
   HistoryParams &
   DocumentParams &
@@ -25,6 +27,7 @@ export const routes: RouteTable<RouteParams> = {
   ...machineRoutes,
   ...ticketRoutes,
   ...threadRoutes,
+  ...mailRoutes,
   ...planRoutes,
   ...historyRoutes,
   ...documentRoutes,

@@ -9,6 +9,7 @@ import {
 export type ShortcutScreen =
   | 'Tickets'
   | 'Machines'
+  | 'Contacts'
   | 'ManualChat'
   | 'Documents'
   | 'Articles'
@@ -26,6 +27,7 @@ const SHORTCUTS: {
   { screen: 'ManualChat', module: 'manuals' },
   { screen: 'Documents', module: 'manuals', roles: STAFF_ROLES },
   { screen: 'Articles', module: 'knowledge' },
+  { screen: 'Contacts', roles: STAFF_ROLES },
   { screen: 'Policy', roles: ['admin'] },
   { screen: 'Plans', roles: ['admin'] },
   { screen: 'Invites', roles: ['admin'] },

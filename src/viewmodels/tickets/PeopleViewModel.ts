@@ -39,15 +39,3 @@ export function useAssigneeChoices(): PersonChoice[] {
     { value: NOBODY, label: t('unassigned') },
   ];
 }
-
-/** For staff: the customer's people, for whom a ticket can be opened. */
-export function useRequesterChoices(
-  customerId: string | null | undefined,
-): PersonChoice[] {
-  const member = useMember();
-  return useList(
-    isStaff(member) && customerId
-      ? profilesByName({ orgId: member.orgId, customerId, active: true })
-      : null,
-  ).items.map(({ id, displayName }) => ({ value: id, label: displayName }));
-}

@@ -69,6 +69,7 @@ export const ACCESS: Record<string, Row> = {
   organizations: { id: 'maker', get: MEMBERS },
   invites: readBy('admin'),
   customers: STAFF_AND_CUSTOMER,
+  contacts: STAFF,
   machineModels: readBy(...MEMBERS),
   machines: STAFF_AND_CUSTOMER,
   historyEvents: STAFF_AND_CUSTOMER,
