@@ -54,7 +54,7 @@ export const tones: Record<Tone, ToneShades> = {
     solid: palette.muted,
     onSolid: palette.white,
     tint: palette.fill,
-    wash: palette.page,
+    wash: palette.fill,
     border: palette.border,
     text: palette.mutedOnFill,
   },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { useBackButton } from '@components/device/useBackButton';
 import { SIGN_IN_CODE } from '@models/accounts/AccountOperations';
 import { Button, faces, layout, Notice, space, TextField } from '@ui';
 import { useCodeEntry } from '@viewmodels/accounts/CodeEntryViewModel';
@@ -14,6 +15,7 @@ interface Props {
 export default function CodeStep({ signIn, sent }: Props): ReactElement {
   const { t } = useTranslation('accounts');
   const entry = useCodeEntry(sent.challengeId);
+  useBackButton(signIn.changeAddress);
   return (
     <>
       {sent.isRepeat && !signIn.error && (

@@ -23,6 +23,8 @@ interface Props extends Omit<Choice, 'value' | 'count'> {
   onPress: () => void;
 }
 
+const CHECK_SIZE = 22;
+
 export function ChoiceRow({
   label,
   detail,
@@ -50,7 +52,17 @@ export function ChoiceRow({
         </Text>
         {!!detail && <Text variant="caption">{detail}</Text>}
       </View>
-      {ticked && <Icon name={glyphs.check} size={22} color={palette.success} />}
+      {role === 'radio' && (
+        <View style={styles.checkSlot}>
+          {ticked && (
+            <Icon
+              name={glyphs.check}
+              size={CHECK_SIZE}
+              color={palette.success}
+            />
+          )}
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -69,5 +81,7 @@ const styles = StyleSheet.create({
     borderColor: tones.success.border,
     backgroundColor: tones.success.wash,
   },
+  // Reserved while unselected too, so that selecting does not rewrap the label.
+  checkSlot: { width: CHECK_SIZE },
   label: { fontFamily: faces.semiBold },
 });

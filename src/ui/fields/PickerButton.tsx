@@ -58,5 +58,10 @@ export function PickerButton({
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1, marginVertical: space.sm, fontSize: inputType.fontSize },
+  text: {
+    flex: 1,
+    minWidth: 0,
+    marginVertical: space.sm,
+    fontSize: inputType.fontSize,
+  },
 });
