@@ -84,7 +84,7 @@ const strings: typeof english = {
         'Diese Uhr pausiert, solange das Ticket auf den Kunden wartet, und zwischen Lösung und Wiedereröffnung.',
     },
     inherited:
-      'Diese Frist stammt aus einem zusammengeführten Ticket, das früher fällig war. Die gezählte Zeit kann daher von der Zielzeit abweichen.',
+      'Diese Frist stammt aus einem zusammengeführten Ticket, das früher fällig war. Sie zählt ab dessen Beginn und nach dessen Bedingungen.',
     shownIn: 'Alle Uhrzeiten gelten für die Zeitzone {{zone}}.',
   },
   newTicketsOnly:

@@ -82,7 +82,7 @@ export default {
         'This clock pauses while the ticket waits for the customer, and between a resolution and a reopening.',
     },
     inherited:
-      'This deadline comes from a merged ticket that was due earlier, so the counted time can differ from the target.',
+      'This deadline comes from a merged ticket that was due earlier. It is counted from that ticket’s start, on its terms.',
     shownIn: 'Times are shown in {{zone}} time.',
   },
   newTicketsOnly:

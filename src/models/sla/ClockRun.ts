@@ -1,5 +1,6 @@
-import type { BusinessTime } from './BusinessTime';
-import { clipIntervals, type Interval, MINUTE_MS } from './Interval';
+import type { ClockOrigin, MergedClock } from '@models/tickets/TicketStep';
+import { businessTime, type BusinessTime } from './BusinessTime';
+import { clipIntervals, MINUTE_MS } from './Interval';
 import type { ClockName, Crossing, Deadline, SlaClock } from './SlaClock';
 import type { Priority, SlaTerms } from './SlaPolicy';
 
@@ -12,17 +13,20 @@ export interface Basis {
   time: BusinessTime;
 }
 
-interface Origin {
-  startedAt: number;
-  pauses: Interval[];
+/** The inputs from which a deadline is computed. */
+interface Timeline extends ClockOrigin {
+  basis: Basis;
 }
+
+export const createBasis = (terms: SlaTerms, priority: Priority): Basis => ({
+  terms,
+  priority,
+  time: businessTime(terms.calendar),
+});
 
 /** One clock while a ticket's steps are replayed. */
 export class ClockRun {
   readonly name: ClockName;
-  startedAt: number;
-  basis: Basis;
-  pauses: Interval[] = [];
   pausedSince: number | null = null;
   stoppedAt: number | null = null;
   /** An answered clock stays stopped when its ticket reopens. */
@@ -30,26 +34,34 @@ export class ClockRun {
   /** Null while the terms set no target for this clock. */
   deadline: Deadline | null = null;
   private noticed = { amber: false, breach: false };
-  private mergedOrigins: Origin[] = [];
+  private ownTimeline: Timeline;
+  /** Set while `deadline` is a merged ticket's. */
+  private inheritedTimeline: Timeline | null = null;
+  private readonly mergedOrigins: ClockOrigin[] = [];
 
   constructor(name: ClockName, startedAt: number, basis: Basis) {
     this.name = name;
-    this.startedAt = startedAt;
-    this.basis = basis;
+    this.ownTimeline = { basis, startedAt, pauses: [] };
     this.recount(basis);
+  }
+
+  /** The inputs of the current `deadline`. */
+  get timeline(): Timeline {
+    return this.inheritedTimeline ?? this.ownTimeline;
   }
 
   recount(basis: Basis): void {
     const { terms, priority, time } = basis;
     const targetMinutes = terms.targets[priority][`${this.name}Minutes`];
-    this.basis = basis;
-    this.startFromEarliestOrigin();
+    const { startedAt, pauses } = this.getEarliestOrigin();
+    this.ownTimeline = { basis, startedAt, pauses };
     if (targetMinutes === null) {
-      this.deadline = this.deadline?.inheritedFrom ? this.deadline : null;
+      this.deadline = this.inheritedTimeline ? this.deadline : null;
       return;
     }
     const targetMs = targetMinutes * MINUTE_MS;
-    const after = (ms: number) => time.add(this.startedAt, ms, this.pauses);
+    const after = (ms: number) => time.add(startedAt, ms, pauses);
+    this.inheritedTimeline = null;
     this.deadline = {
       targetMinutes,
       amberAt: after((targetMs * AMBER_PERCENT) / 100),
@@ -58,13 +70,36 @@ export class ClockRun {
     };
   }
 
-  /** Takes a merged ticket's deadline if it is the earlier one. */
-  inherit(other: Deadline, origin: Origin): void {
-    this.mergedOrigins.push(origin);
-    if (!this.deadline || other.dueAt < this.deadline.dueAt) {
-      this.deadline = other;
-      this.startFromEarliestOrigin();
+  /** Takes a merged ticket's deadline, with its calendar and pauses, if it is the earlier one. */
+  inherit(other: MergedClock): void {
+    this.mergedOrigins.push(other.earliestOrigin);
+    if (!this.deadline || other.deadline.dueAt < this.deadline.dueAt) {
+      this.deadline = other.deadline;
+      this.inheritedTimeline = {
+        basis: createBasis(other.terms, other.priority),
+        startedAt: other.startedAt,
+        pauses: [...other.pauses],
+      };
     }
+  }
+
+  /** The argument for `inherit` when ticket `sourceId` is merged away. Null without a target. */
+  toMergedClock(sourceId: string): MergedClock | null {
+    const { deadline } = this;
+    const { basis, startedAt, pauses } = this.timeline;
+    return (
+      deadline && {
+        deadline: {
+          ...deadline,
+          inheritedFrom: deadline.inheritedFrom ?? sourceId,
+        },
+        terms: basis.terms,
+        priority: basis.priority,
+        startedAt,
+        pauses,
+        earliestOrigin: this.getEarliestOrigin(),
+      }
+    );
   }
 
   pause(at: number): void {
@@ -86,7 +121,7 @@ export class ClockRun {
 
   /** Runs on with the time that was left when it was paused or stopped. */
   resume(at: number): void {
-    const { time } = this.basis;
+    const { time } = this.timeline.basis;
     const since = this.pausedSince ?? this.stoppedAt;
     if (this.answered || since === null) {
       return;
@@ -100,7 +135,8 @@ export class ClockRun {
       amberAt: moved(this.deadline.amberAt),
       dueAt: moved(this.deadline.dueAt),
     };
-    this.pauses.push({ from: since, to: at });
+    this.ownTimeline.pauses.push({ from: since, to: at });
+    this.inheritedTimeline?.pauses.push({ from: since, to: at });
     this.pausedSince = null;
     this.stoppedAt = null;
   }
@@ -130,8 +166,8 @@ export class ClockRun {
   }
 
   toClock(): SlaClock {
-    const { time } = this.basis;
-    const { deadline, startedAt, stoppedAt, pausedSince: since } = this;
+    const { basis, startedAt } = this.timeline;
+    const { deadline, stoppedAt, pausedSince: since } = this;
     if (!deadline) {
       throw new Error(`The ${this.name} clock has no target.`);
     }
@@ -142,7 +178,7 @@ export class ClockRun {
       paused:
         since === null
           ? null
-          : { since, leftMs: time.count(since, deadline.dueAt) },
+          : { since, leftMs: basis.time.count(since, deadline.dueAt) },
       missed: stoppedAt !== null && this.isBreached(stoppedAt),
     };
   }
@@ -151,14 +187,16 @@ export class ClockRun {
     return instant <= (this.pausedSince ?? this.stoppedAt ?? now);
   }
 
-  private startFromEarliestOrigin(): void {
-    for (const { startedAt, pauses } of this.mergedOrigins.splice(0)) {
-      if (startedAt < this.startedAt) {
-        this.pauses.push(
-          ...clipIntervals(pauses, { from: startedAt, to: this.startedAt }),
-        );
-        this.startedAt = startedAt;
+  /** The earliest start among this clock and those merged into it, with the pauses since then. */
+  private getEarliestOrigin(): ClockOrigin {
+    let { startedAt, pauses } = this.ownTimeline;
+    for (const origin of this.mergedOrigins) {
+      if (origin.startedAt < startedAt) {
+        const earlierPeriod = { from: origin.startedAt, to: startedAt };
+        pauses = [...clipIntervals(origin.pauses, earlierPeriod), ...pauses];
+        startedAt = origin.startedAt;
       }
     }
+    return { startedAt, pauses };
   }
 }

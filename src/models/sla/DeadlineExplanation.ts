@@ -75,10 +75,13 @@ export function explainDeadline(
   if (!run?.deadline) {
     return null;
   }
-  const { terms, priority, time } = run.basis;
+  const { terms, priority, time } = run.timeline.basis;
   const clock = run.toClock();
   const soFar = clock.stoppedAt ?? Math.max(now, latestInstant(course));
-  const pauses = [...run.pauses, { from: run.pausedSince ?? soFar, to: soFar }];
+  const pauses = [
+    ...run.timeline.pauses,
+    { from: run.pausedSince ?? soFar, to: soFar },
+  ];
   const window = {
     from: clock.startedAt,
     to: isCounting(clock) ? clock.dueAt : soFar,

@@ -4,19 +4,12 @@ import type {
   TicketCourse,
   TicketStep,
 } from '@models/tickets/TicketStep';
-import { businessTime } from './BusinessTime';
-import { type Basis, ClockRun } from './ClockRun';
+import { type Basis, ClockRun, createBasis } from './ClockRun';
 import { DAY_MS } from './Interval';
 import type { ClockName, Crossing } from './SlaClock';
-import type { Priority, SlaTerms } from './SlaPolicy';
+import type { Priority } from './SlaPolicy';
 
 export const REOPEN_WINDOW_MS = 7 * DAY_MS;
-
-const basisOf = (terms: SlaTerms, priority: Priority): Basis => ({
-  terms,
-  priority,
-  time: businessTime(terms.calendar),
-});
 
 /** A ticket's status and clocks, built up one step at a time. */
 export class TicketReplay {
@@ -35,7 +28,7 @@ export class TicketReplay {
 
   /** Replays every step, then lets time pass until `now`. */
   constructor(course: TicketCourse, now: number) {
-    this.basis = basisOf(course.terms, course.priority);
+    this.basis = createBasis(course.terms, course.priority);
     this.response = new ClockRun('response', course.createdAt, this.basis);
     this.resolve = new ClockRun('resolve', course.createdAt, this.basis);
     for (const step of course.steps) {
@@ -97,7 +90,7 @@ export class TicketReplay {
       case 'priority':
         return this.reprioritise(step.to);
       case 'terms':
-        return this.recount(basisOf(step.terms, this.basis.priority));
+        return this.recount(createBasis(step.terms, this.basis.priority));
       case 'merge':
         return this.merge(step.from, step);
     }
@@ -171,13 +164,12 @@ export class TicketReplay {
       this.resume(step);
     }
     if (other.reply) {
-      const { startedAt, ...deadline } = other.reply;
-      this.awaitReply(step.at).inherit(deadline, { startedAt, pauses: [] });
+      this.awaitReply(step.at).inherit(other.reply);
     }
     if (other.resolve) {
       // Paused deadlines can be compared only once both are counted from now.
       this.resolve.resume(step.at);
-      this.resolve.inherit(other.resolve, other);
+      this.resolve.inherit(other.resolve);
       if (this.status === 'waiting_customer') {
         this.resolve.pause(step.at);
       }

@@ -1,4 +1,3 @@
-import type { Deadline } from '@models/sla/SlaClock';
 import { standingOf, type TicketStanding } from '@models/sla/TicketClocks';
 import { latestInstant, TicketReplay } from '@models/sla/TicketReplay';
 import {
@@ -35,7 +34,11 @@ export type MoveResult =
   | { ok: false; refusal: MoveRefusal };
 
 /** These keep a ticket well within the size of one document. */
-export const STEP_LIMITS = { steps: 5000, terms: 10 } as const;
+export const STEP_LIMITS = {
+  steps: 5000,
+  terms: 10,
+  jsonLength: 600_000,
+} as const;
 
 const NOT_CLOSED: readonly TicketStatus[] = [
   ...UNFINISHED_STATUSES,
@@ -139,7 +142,8 @@ function withStep(
 
 const exceedsLimits = (steps: TicketStep[]): boolean =>
   steps.length > STEP_LIMITS.steps ||
-  steps.filter(step => step.kind === 'terms').length > STEP_LIMITS.terms;
+  steps.filter(step => step.kind === 'terms').length > STEP_LIMITS.terms ||
+  JSON.stringify(steps).length > STEP_LIMITS.jsonLength;
 
 /** Notes and automatic mail are no moves: they change neither status nor clocks. */
 export function applyMove(
@@ -200,19 +204,14 @@ export function mergeMove(
   if (status === 'waiting_customer') {
     resolve.resume(at);
   }
-  const handOver = (deadline: Deadline | null) =>
-    deadline && !isFinished(status)
-      ? { ...deadline, inheritedFrom: deadline.inheritedFrom ?? sourceId }
-      : null;
-  const owed = ticket.nextReply ?? ticket.response;
-  const reply = owed.answered ? null : handOver(owed.deadline);
+  const replyRun = ticket.nextReply ?? ticket.response;
+  const hasDeadlines = !isFinished(status);
+  const owesReply = hasDeadlines && !replyRun.answered;
   return {
     kind: 'merge',
     from: {
-      startedAt: resolve.startedAt,
-      pauses: resolve.pauses,
-      reply: reply && { ...reply, startedAt: owed.startedAt },
-      resolve: handOver(resolve.deadline),
+      reply: owesReply ? replyRun.toMergedClock(sourceId) : null,
+      resolve: hasDeadlines ? resolve.toMergedClock(sourceId) : null,
       running: status === 'open' || status === 'in_progress',
       missed,
     },

@@ -2,14 +2,25 @@ import type { Interval } from '@models/sla/Interval';
 import type { ClockName, Deadline } from '@models/sla/SlaClock';
 import type { Priority, SlaTerms } from '@models/sla/SlaPolicy';
 
+export interface ClockOrigin {
+  startedAt: number;
+  pauses: Interval[];
+}
+
+/** A merged ticket's deadline, with the inputs from which it was computed. */
+export interface MergedClock extends ClockOrigin {
+  deadline: Deadline;
+  terms: SlaTerms;
+  priority: Priority;
+  /** Where a later recount starts. It differs from `startedAt` only after an earlier merge. */
+  earliestOrigin: ClockOrigin;
+}
+
 /** What a ticket hands over to the one that it is merged into. */
 export interface MergedClocks {
-  startedAt: number;
-  /** The pauses of its resolve clock. */
-  pauses: Interval[];
-  /** Its unanswered response or next-reply deadline. */
-  reply: (Deadline & { startedAt: number }) | null;
-  resolve: Deadline | null;
+  /** Its unanswered response or next-reply clock. */
+  reply: MergedClock | null;
+  resolve: MergedClock | null;
   /** Whether its resolve clock was running. */
   running: boolean;
   missed: ClockName | null;

@@ -7,7 +7,15 @@ import { foldTicket } from '@models/sla/TicketClocks';
 import { applyMove, mergeMove } from '@models/tickets/TicketMoves';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { calendarOf, DAY, MINUTE, priority, sideOf, termsOf } from './support';
+import {
+  calendarOf,
+  DAY,
+  MINUTE,
+  office,
+  priority,
+  sideOf,
+  termsOf,
+} from './support';
 
 const OFFSET_CHANGES = [
   ['Europe/Berlin', '2027-03-28'],
@@ -155,6 +163,7 @@ function play({ calendar, start }, moves) {
     }
     const other = {
       ...opened,
+      terms: termsOf({ calendar: minutes % 2 ? office() : null }),
       priority: 'high',
       createdAt: played.now - 50 * MINUTE,
     };
@@ -248,11 +257,9 @@ test('every explanation adds up', () => {
         ...why.stretches.map(({ from }) => from),
         why.to,
       ]);
-      if (!why.inheritedFrom) {
-        expect(counted).toBe(
-          why.end === 'due' ? why.targetMinutes * MINUTE : why.usedMs,
-        );
-      }
+      expect(counted).toBe(
+        why.end === 'due' ? why.targetMinutes * MINUTE : why.usedMs,
+      );
     }
   });
 });

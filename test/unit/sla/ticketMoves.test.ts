@@ -6,8 +6,18 @@ import {
   statusAt,
   STEP_LIMITS,
 } from '@models/tickets/TicketMoves';
+import { explainDeadline } from '@models/sla/DeadlineExplanation';
 import { describe, expect, test } from 'vitest';
-import { at, DAY, look, priority, sideOf, termsOf, ticket } from './support';
+import {
+  at,
+  DAY,
+  look,
+  office,
+  priority,
+  sideOf,
+  termsOf,
+  ticket,
+} from './support';
 
 const attempt = (course, kind, minute, side = sideOf(kind)) =>
   applyMove(course, { kind }, side, at(minute));
@@ -172,6 +182,32 @@ describe('merging', () => {
     expect(
       look(ticket({ 50: priority('normal') }, merged), 50).resolveDueAt,
     ).toBe(at(500));
+  });
+
+  test("an inherited deadline is explained on the merged ticket's calendar", () => {
+    const officeTicket = ticket({}, { terms: termsOf({ calendar: office() }) });
+    const merged = merge(younger(), officeTicket, 40);
+    expect(explainDeadline(merged, 'resolve', at(40))).toMatchObject({
+      from: at(30),
+      to: at(270),
+      terms: { calendar: null },
+      totals: { counted: at(270) - at(30), closed: 0, paused: 0 },
+    });
+  });
+
+  test("a pause moves an inherited deadline on the merged ticket's calendar", () => {
+    const officeTicket = ticket({}, { terms: termsOf({ calendar: office() }) });
+    const merged = merge(ticket(), officeTicket, 40);
+    // Minutes 120 to 180 are the office's lunch break, which the 24x7 deadline counts.
+    const resumed = ticket({ 120: 'wait', 180: 'customerReply' }, merged);
+    expect(look(resumed, 180).resolveDueAt).toBe(at(300));
+  });
+
+  test('after two merges, a new priority recounts from the oldest creation', () => {
+    const oldest = merge(younger(), ticket({}, { priority: 'low' }), 40);
+    const merged = merge(oldest, ticket({}, { createdAt: at(45) }), 50);
+    const recounted = ticket({ 60: priority('normal') }, merged);
+    expect(look(recounted, 60).resolveDueAt).toBe(at(480));
   });
 
   test('a resolved ticket brings no deadline', () => {
