@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AbsentRecord from '@components/common/AbsentRecord';
 import ConnectionBanner from '@components/common/ConnectionBanner';
+import EventLine from '@components/history/EventLine';
 import SlaClocks from '@components/sla/SlaClocks';
 import ActionDialogs from '@components/thread/ActionDialogs';
 import Composer from '@components/thread/Composer';
@@ -85,7 +86,7 @@ function OneTicket({ ticketId, onBack }: Props): ReactElement {
           <SentCard message={row.message} onRedact={actions?.redactMessage} />
         );
       case 'event':
-        return null;
+        return <EventLine event={row.event} />;
       case 'queued':
         return <UnsentCard entry={row.entry} onEdit={correct} />;
     }
