@@ -2,12 +2,15 @@ import type { Machine } from '@models/machines/Machine';
 import { tickets } from '@models/tickets/Ticket';
 import { ticketsByUrgency } from '@models/tickets/TicketQueries';
 import type { Context } from '@server/pipeline/context';
-import { indexTicket } from './search/wordIndex';
+import { readPages } from '@server/pipeline/runQuery';
+import { indexSerial } from './search/wordIndex';
 
-/** To fit one commit. Unfinished tickets come first, then the newest. */
-const MOST_TICKETS = 200;
+const PAGE_SIZE = 200;
 
-/** Gives a machine's tickets its corrected serial and model. Call it with the machine's head read. */
+/**
+ * Gives all of a machine's tickets its corrected serial and model, with two small writes each.
+ * Call it with the machine's head read: the head's precondition guards the query.
+ */
 export async function restampTickets(
   context: Context,
   before: Machine,
@@ -16,13 +19,14 @@ export async function restampTickets(
   if (before.serial === serial && before.modelId === modelId) {
     return;
   }
-  const found = await context.work.query({
+  const query = {
     ...ticketsByUrgency({ orgId, machineId }),
-    pageSize: MOST_TICKETS,
-  });
-  for (const ticket of found) {
-    const restamped = { ...ticket, serial, modelId };
-    context.work.put(tickets, restamped);
-    indexTicket(context, restamped);
+    pageSize: PAGE_SIZE,
+  };
+  for await (const page of readPages(context.server.db, query)) {
+    for (const ticket of page) {
+      context.work.merge(tickets, ticket.id, { serial, modelId });
+      indexSerial(context, { ...ticket, serial });
+    }
   }
 }

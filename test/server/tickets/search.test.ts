@@ -80,6 +80,29 @@ test('a corrected serial finds the tickets opened before it', async () => {
   expect(await numbersFound(agent, 'sn-001')).toEqual([]);
 });
 
+test('a corrected serial reaches all 450 tickets of a machine', async () => {
+  const { server, agent, machineId, modelId, customerId } =
+    await openWorkshop();
+  const template = await ticketOf(await raise(agent, machineId));
+  await atomically(server.db, async work => {
+    for (const number of range(2, 451)) {
+      const id = `${template.id}-${number}`;
+      work.put(tickets, { ...template, id, number, nextCheckAt: null });
+    }
+  });
+
+  const serial = 'XK-9';
+  await agent.run(editMachine, { machineId, modelId, customerId, serial });
+
+  const corrected = await server.db
+    .collection(tickets.name)
+    .where('machineId', '==', machineId)
+    .where('serial', '==', serial)
+    .count()
+    .get();
+  expect(corrected.data().count).toBe(450);
+});
+
 test('pages hold every match once, newest first, and nothing of another organisation', async () => {
   const { server, agent, machineId } = await openWorkshop();
   const first = await ticketOf(await raise(agent, machineId));

@@ -7,7 +7,7 @@ import type { TicketMessage } from '@models/tickets/TicketMessage';
 import type { Attempt } from '@server/pipeline/context';
 import { indexedWords, keysOf } from './words';
 
-/** The words of one message, or of a ticket's own text or tags. A reply adds one and reads none. */
+/** The words of one message, or of a ticket's own text, serial or tags. A reply adds one and reads none. */
 export interface WordEntry {
   id: string;
   orgId: string;
@@ -62,13 +62,20 @@ function writeEntry(
 const fileNames = ({ files }: Written): string[] =>
   files.map(({ name }) => name);
 
-export const indexTicket = (writer: Writer, ticket: Ticket): void =>
-  writeEntry(writer, `ticket_${ticket.id}`, ticket, 'everyone', [
+/** A separate entry, so that correcting a serial does not rewrite the ticket's other words. */
+export const indexSerial = (writer: Writer, ticket: Ticket): void =>
+  writeEntry(writer, `serial_${ticket.id}`, ticket, 'everyone', [
     ticket.serial,
+  ]);
+
+export function indexTicket(writer: Writer, ticket: Ticket): void {
+  indexSerial(writer, ticket);
+  writeEntry(writer, `ticket_${ticket.id}`, ticket, 'everyone', [
     ticket.title,
     ...fileNames(ticket),
     ticket.description,
   ]);
+}
 
 export const indexMessage = (
   writer: Writer,
