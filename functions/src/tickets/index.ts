@@ -9,6 +9,7 @@ import { openingHandler } from './opening';
 import { progressHandlers } from './progress';
 import { redactionHandler } from './redaction';
 import { relationHandlers } from './relations';
+import { renameHandler } from './renameHandler';
 import { savedReplyHandlers } from './savedReplies';
 import { searchHandler } from './search/searchHandler';
 import { sweepTickets } from './sweep';
@@ -17,6 +18,7 @@ export const tickets: Subject = {
   handlers: [
     openingHandler,
     messageHandler,
+    renameHandler,
     ...assignmentHandlers,
     ...progressHandlers,
     ...internalsHandlers,

@@ -7,7 +7,10 @@ import {
   historyHeads,
 } from '@models/history/HistoryEvent';
 import type { Ticket, TicketText, Written } from '@models/tickets/Ticket';
-import { fileTextName } from '@models/tickets/TicketEvents';
+import {
+  fileTextName,
+  type TicketEventKind,
+} from '@models/tickets/TicketEvents';
 import {
   type TicketMessage,
   ticketMessages,
@@ -57,6 +60,19 @@ async function erase(
     { audience: event.audience, facts, erases },
     event.machineId,
   );
+}
+
+async function eraseFromEventsOfKind(
+  desk: Desk,
+  ticketCase: TicketCase,
+  kind: TicketEventKind,
+  target: RedactionTarget,
+): Promise<void> {
+  const { orgId, id: refId } = ticketCase.ticket;
+  const events = await desk.work.query(eventsOfKind({ orgId, refId, kind }));
+  for (const event of events) {
+    await erase(desk, ticketCase, event, target);
+  }
 }
 
 async function discardFiles<T extends Written>(
@@ -130,6 +146,9 @@ async function redactInTicket(
   if ((part === 'title' || part === 'description') && ticket[part]) {
     ticketCase.update({ [part]: '', ...marking(ticket, part) });
   }
+  if (part === 'title') {
+    await eraseFromEventsOfKind(desk, ticketCase, 'ticket.renamed', target);
+  }
   indexTicket(desk, ticketCase.ticket);
 }
 
@@ -152,17 +171,26 @@ async function redactRatingComments(
 ): Promise<void> {
   const part = 'ratingComment';
   const { ticket } = ticketCase;
-  const { orgId, id: refId, rating } = ticket;
-  const rated = eventsOfKind({ orgId, refId, kind: 'ticket.rated' });
-  for (const event of await desk.work.query(rated)) {
-    await erase(desk, ticketCase, event, { part });
-  }
+  const { rating } = ticket;
+  await eraseFromEventsOfKind(desk, ticketCase, 'ticket.rated', { part });
   if (rating?.comment) {
     ticketCase.update({
       rating: { ...rating, comment: '' },
       ...marking(ticket, part),
     });
   }
+}
+
+async function redactReason(
+  desk: Desk,
+  ticketCase: TicketCase,
+  eventId: string,
+): Promise<void> {
+  const event = await loadVisible(desk, historyEvents, eventId);
+  if (event.refId !== ticketCase.ticket.id || !event.texts.reason) {
+    throw new Refusal('notFound');
+  }
+  await erase(desk, ticketCase, event, { part: 'reason', eventId });
 }
 
 export const redactionHandler = handleAtDesk(redact, {
@@ -179,6 +207,8 @@ export const redactionHandler = handleAtDesk(redact, {
     if (messageId) {
       const message = await loadVisible(desk, ticketMessages, messageId);
       await redactInMessage(desk, ticketCase, message, target);
+    } else if (target.part === 'reason') {
+      await redactReason(desk, ticketCase, target.eventId);
     } else if (target.part === 'ratingComment') {
       await redactRatingComments(desk, ticketCase);
     } else {

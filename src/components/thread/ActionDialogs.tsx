@@ -6,6 +6,7 @@ import type { TicketActions } from '@viewmodels/thread/TicketActionsViewModel';
 import { ACTION_ICONS } from './actionLooks';
 import RedactDialog from './RedactDialog';
 import { LinkDialog, MergeDialog, MoveDialog } from './RelationDialogs';
+import RenameDialog from './RenameDialog';
 import {
   DuplicateDialog,
   PriorityDialog,
@@ -51,6 +52,7 @@ const DIALOGS = {
   closeDuplicate: DuplicateDialog,
   assign: AssignDialog,
   priority: PriorityDialog,
+  rename: RenameDialog,
   tags: TagsDialog,
   link: LinkDialog,
   merge: MergeDialog,

@@ -3,9 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { redact } from '@models/tickets/TicketOperations';
 import { Card, ChoiceRow, Dialog, glyphs, space, Text } from '@ui';
-import { redactablesOf } from '@viewmodels/thread/redactables';
+import {
+  listRedactables,
+  type RedactionSource,
+} from '@viewmodels/thread/redactables';
 import type { TicketActions } from '@viewmodels/thread/TicketActionsViewModel';
 import { useTicketCommand } from '@viewmodels/thread/TicketCommandViewModel';
+
+function getExcerpt(source: RedactionSource): string | null {
+  if ('seq' in source) {
+    return source.texts.reason?.value ?? null;
+  }
+  return 'body' in source ? source.body : null;
+}
 
 export default function RedactDialog({
   ticket,
@@ -13,8 +23,9 @@ export default function RedactDialog({
   close,
 }: TicketActions): ReactElement {
   const { t } = useTranslation('thread');
-  const message = dialog?.message;
-  const [parts] = useState(() => redactablesOf(message ?? ticket));
+  const source = dialog?.redactionSource ?? ticket;
+  const excerpt = getExcerpt(source);
+  const [parts] = useState(() => listRedactables(source));
   const [chosen, choose] = useState(parts.length === 1 ? parts[0] : undefined);
   const { run, busy, error } = useTicketCommand(redact, ticket, close);
   return (
@@ -32,9 +43,9 @@ export default function RedactDialog({
       }}
       onClose={close}
     >
-      {!!message?.body && (
+      {!!excerpt && (
         <Card tone="neutral">
-          <Text numberOfLines={3}>{message.body}</Text>
+          <Text numberOfLines={3}>{excerpt}</Text>
         </Card>
       )}
       <View role="radiogroup" style={styles.parts}>

@@ -10,6 +10,7 @@ export const ACTION_ICONS: Record<TicketAction, IconName> = {
   take: 'account-check-outline',
   assign: 'account-arrow-right-outline',
   priority: 'flag-outline',
+  rename: 'pencil-outline',
   tags: 'tag-outline',
   follow: glyphs.alerts,
   unfollow: 'bell-off-outline',

@@ -115,6 +115,7 @@ const strings: typeof english = {
     take: 'Mir zuweisen',
     assign: 'Zuweisen',
     priority: 'Priorität ändern',
+    rename: 'Titel bearbeiten',
     tags: 'Schlagwörter bearbeiten',
     follow: 'Beobachten',
     unfollow: 'Nicht mehr beobachten',
@@ -124,6 +125,7 @@ const strings: typeof english = {
     move: 'Zu anderer Maschine verschieben',
     redact: 'Schwärzen',
   },
+  rename: { hint: 'Der bisherige Titel bleibt im Verlauf.' },
   reason: { label: 'Grund', hint: 'Der Kunde sieht diesen Grund.' },
   wait: { label: 'Was brauchen Sie vom Kunden?' },
   priority: {
@@ -158,12 +160,14 @@ const strings: typeof english = {
   },
   redact: {
     open: 'Beitrag von {{name}} schwärzen',
+    openReason: 'Grund schwärzen',
     message:
       'Das löscht den Inhalt unwiderruflich für alle. Der Verlauf hält fest, wer es getan hat.',
     confirm: 'Schwärzen',
     part: {
       message: 'Die ganze Nachricht',
-      title: 'Den Titel',
+      title: 'Den Titel und frühere Titel',
+      reason: 'Den Grund',
       description: 'Die Beschreibung',
       ratingComment: 'Die Kommentare zur Bewertung',
     },

@@ -111,6 +111,7 @@ export default {
     take: 'Assign to me',
     assign: 'Assign',
     priority: 'Change priority',
+    rename: 'Edit title',
     tags: 'Edit tags',
     follow: 'Follow',
     unfollow: 'Stop following',
@@ -120,6 +121,7 @@ export default {
     move: 'Move to another machine',
     redact: 'Redact',
   },
+  rename: { hint: 'The earlier title stays in the history.' },
   reason: { label: 'Reason', hint: 'The customer sees this reason.' },
   wait: { label: 'What do you need from the customer?' },
   priority: {
@@ -153,12 +155,14 @@ export default {
   },
   redact: {
     open: 'Redact what {{name}} wrote',
+    openReason: 'Redact the reason',
     message:
       'This erases it for everyone and cannot be undone. The history records who did it.',
     confirm: 'Redact',
     part: {
       message: 'The whole message',
-      title: 'The title',
+      title: 'The title, and earlier titles',
+      reason: 'The reason',
       description: 'The description',
       ratingComment: 'The rating comments',
     },

@@ -5,6 +5,8 @@
 export const TICKET_EVENT_KINDS = [
   /** Facts: priority, requesterId, writtenAt, responseDueAt, resolveDueAt, policyId, planId, chatTurnId, and a follow-up's otherId and otherNumber. Texts: title, description, files. */
   'ticket.opened',
+  /** Texts: title (the new one). */
+  'ticket.renamed',
   /** Changes: assigneeId. */
   'ticket.assigned',
   /** Changes: status. Facts: cause (a step's kind), happenedAt. Texts: a duplicate's reason. */

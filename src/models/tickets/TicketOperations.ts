@@ -128,6 +128,13 @@ export const changeStatus = defineCommand({
   result: z.null(),
 });
 
+export const renameTicket = defineCommand({
+  type: 'ticket.rename',
+  roles: STAFF_ROLES,
+  payload: onTicket.extend({ title: ticketFieldsSchema.shape.title }),
+  result: z.null(),
+});
+
 export const changePriority = defineCommand({
   type: 'ticket.changePriority',
   roles: STAFF_ROLES,
@@ -201,9 +208,14 @@ export const moveTicket = defineCommand({
   result: z.null(),
 });
 
+/** A machine id and a sequence number, as `eventId` joins them. */
+const eventIdSchema = z.string().regex(/^[A-Za-z0-9-]{1,128}_\d{9}$/);
+
 const redactionTargetSchema = z.discriminatedUnion('part', [
   z.object({ part: z.enum(TICKET_TEXTS) }),
   z.object({ part: z.literal('message'), messageId: idSchema }),
+  /** The reason given for a new priority or a duplicate. */
+  z.object({ part: z.literal('reason'), eventId: eventIdSchema }),
   /** With no message, one of the ticket's own files. */
   z.object({
     part: z.literal('file'),

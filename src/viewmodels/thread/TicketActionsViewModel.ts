@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { mayRun } from '@models/common/Operation';
 import type { Ticket } from '@models/tickets/Ticket';
-import type { TicketMessage } from '@models/tickets/TicketMessage';
 import { legalMoves } from '@models/tickets/TicketMoves';
 import {
   assignTicket,
@@ -14,7 +13,7 @@ import {
   useMember,
   useOrganization,
 } from '@viewmodels/common/SessionViewModel';
-import { redactablesOf } from './redactables';
+import { listRedactables, type RedactionSource } from './redactables';
 import type { TicketDetail } from './TicketViewModel';
 
 const STATUS_MOVES = [
@@ -30,6 +29,7 @@ type AskingAction =
   | 'status'
   | 'assign'
   | 'priority'
+  | 'rename'
   | 'tags'
   | 'link'
   | 'merge'
@@ -45,7 +45,7 @@ export type TicketAction =
 interface OpenDialog {
   name: AskingAction | 'menu' | 'wait' | 'closeDuplicate';
   /** What is to be redacted, if not the ticket's own texts and files. */
-  message?: TicketMessage;
+  redactionSource?: RedactionSource;
 }
 
 export interface TicketActions {
@@ -54,7 +54,7 @@ export interface TicketActions {
   offered: TicketAction[];
   moves: StatusMove[];
   start(action: TicketAction | StatusMove | 'menu'): void;
-  redactMessage(message: TicketMessage): void;
+  startRedaction(source: RedactionSource): void;
   assign(assigneeId: string | null): void;
   dialog: OpenDialog | null;
   close(): void;
@@ -91,6 +91,7 @@ export function useTicketActions({
     take: legal.includes('assign') && ticket.assigneeId !== member.id,
     assign: legal.includes('assign'),
     priority: legal.includes('priority'),
+    rename: true,
     tags: true,
     follow: follows === false,
     unfollow: follows === true,
@@ -98,7 +99,7 @@ export function useTicketActions({
     link: true,
     merge: legal.includes('closeDuplicate'),
     move: legal.includes('terms'),
-    redact: redactablesOf(ticket).length > 0,
+    redact: listRedactables(ticket).length > 0,
   };
   const assign = (assigneeId: string | null): unknown =>
     assigning.run({ ...reference, assigneeId });
@@ -127,7 +128,8 @@ export function useTicketActions({
           return setDialog({ name: action });
       }
     },
-    redactMessage: message => setDialog({ name: 'redact', message }),
+    startRedaction: redactionSource =>
+      setDialog({ name: 'redact', redactionSource }),
     assign,
     dialog,
     close: () => setDialog(null),

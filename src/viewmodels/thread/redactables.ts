@@ -1,3 +1,4 @@
+import type { HistoryEvent } from '@models/history/HistoryEvent';
 import { type Ticket, TICKET_TEXTS } from '@models/tickets/Ticket';
 import type { TicketMessage } from '@models/tickets/TicketMessage';
 import type { RedactionTarget } from '@models/tickets/TicketOperations';
@@ -19,8 +20,14 @@ function textsOf(source: Ticket | TicketMessage): RedactionTarget[] {
   ).map(part => ({ part }));
 }
 
-/** What is left to redact of a message, or of the ticket itself. */
-export function redactablesOf(source: Ticket | TicketMessage): Redactable[] {
+export type RedactionSource = Ticket | TicketMessage | HistoryEvent;
+
+/** The parts of `source` that have not been redacted yet. */
+export function listRedactables(source: RedactionSource): Redactable[] {
+  if ('seq' in source) {
+    const target = { part: 'reason', eventId: source.id } as const;
+    return source.texts.reason?.value ? [{ id: target.part, target }] : [];
+  }
   const messageId = 'body' in source ? source.id : null;
   return [
     ...textsOf(source).map(target => ({ id: target.part, target })),

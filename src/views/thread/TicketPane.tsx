@@ -2,7 +2,6 @@ import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AbsentRecord from '@components/common/AbsentRecord';
 import ConnectionBanner from '@components/common/ConnectionBanner';
-import EventLine from '@components/history/EventLine';
 import SlaClocks from '@components/sla/SlaClocks';
 import ActionDialogs from '@components/thread/ActionDialogs';
 import Composer from '@components/thread/Composer';
@@ -13,6 +12,7 @@ import {
   UnsentCard,
   UnsentOpeningCard,
 } from '@components/thread/ThreadCards';
+import ThreadEvent from '@components/thread/ThreadEvent';
 import ThreadList from '@components/thread/ThreadList';
 import TicketHeader, {
   UnsentTicketHeader,
@@ -83,10 +83,12 @@ function OneTicket({ ticketId, onBack }: Props): ReactElement {
         );
       case 'message':
         return (
-          <SentCard message={row.message} onRedact={actions?.redactMessage} />
+          <SentCard message={row.message} onRedact={actions?.startRedaction} />
         );
       case 'event':
-        return <EventLine event={row.event} />;
+        return (
+          <ThreadEvent event={row.event} onRedact={actions?.startRedaction} />
+        );
       case 'queued':
         return <UnsentCard entry={row.entry} onEdit={correct} />;
     }

@@ -44,6 +44,7 @@ test("an agent's ticket", async ({ page }) => {
   for (const [action, text] of [
     ['status', t('thread:status.resolve.detail')],
     ['priority', t('thread:reason.hint')],
+    ['rename', t('thread:rename.hint')],
     ['tags', 'hydraulics'],
     ['link', t('thread:picker.noneOpen')],
     ['move', 'SN-001'],

@@ -1,11 +1,14 @@
 import { beforeAll, expect, test } from 'vitest';
 import { linkToMedia } from '@models/media/MediaOperations';
 import {
+  changePriority,
   changeStatus,
+  closeAsDuplicate,
   moveTicket,
   rateTicket,
   redact,
   type RedactionTarget,
+  renameTicket,
 } from '@models/tickets/TicketOperations';
 import { storeFile } from '@server/media/attachments';
 import { openServer } from '@server/openServer';
@@ -58,6 +61,7 @@ test('redacted words are left in no document of the database', async () => {
   const { messageId } = await reply(operator, ticketId, secret, {
     attachmentKeys: [messageKey],
   });
+  await agent.run(renameTicket, { ticketId, title: `${secret} again` });
   const rating = { ticketId, score: 1, comment: secret };
   await resolve(agent, ticketId, at(1));
   await operator.run(rateTicket, rating, { at: at(1) });
@@ -164,4 +168,44 @@ test("another ticket's message or file is out of reach", async () => {
       refusalOf(operator.run(linkToMedia, { key })),
     ]),
   ).toEqual(['notFound', 'notFound', null]);
+});
+
+async function findReasonEvent(ticketId: string) {
+  const events = await eventsOf(ticketId);
+  return events.filter(({ texts }) => texts.reason)[0];
+}
+
+test.each([changePriority, closeAsDuplicate])(
+  'the reason given for $type can be redacted',
+  async operation => {
+    const { operator, agent, machineId } = shop;
+    const ticketId = await raise(operator, machineId);
+    const payload = {
+      ticketId,
+      priority: 'high' as const,
+      reason: 'He is ill',
+    };
+    await agent.run(operation, payload);
+    const { id: eventId } = await findReasonEvent(ticketId);
+
+    await agent.run(redact, { ticketId, target: { part: 'reason', eventId } });
+
+    const { texts } = await findReasonEvent(ticketId);
+    expect(texts.reason).toMatchObject({ value: null, salt: null });
+    await expectSoundHistory(machineId);
+  },
+);
+
+test("a reason cannot be redacted through another ticket's id", async () => {
+  const { operator, agent, machineId } = shop;
+  const ticketId = await raise(operator, machineId);
+  await agent.run(closeAsDuplicate, { ticketId, reason: 'Reported twice' });
+  const { id: eventId } = await findReasonEvent(ticketId);
+
+  const redaction = agent.run(redact, {
+    ticketId: await raise(operator, machineId),
+    target: { part: 'reason', eventId },
+  });
+
+  expect(await refusalOf(redaction)).toBe('notFound');
 });
