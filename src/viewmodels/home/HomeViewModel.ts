@@ -17,6 +17,7 @@ import {
   type MachineGroup,
   useMachineCount,
 } from '@viewmodels/machines/MachinesViewModel';
+import { useMachinePrefetch } from '@viewmodels/outbox/MachinePrefetchViewModel';
 import {
   type TicketRow,
   useQueueCount,
@@ -70,6 +71,7 @@ export function useHome(): Home {
     ...machinesBySerial({ ...scopeOf(member), state: IN_SERVICE }),
     pageSize: MACHINES_SHOWN,
   });
+  useMachinePrefetch();
   return {
     organizationName: useOrganization()?.name ?? '',
     userName: useStoreSelector(state => selectUser(state)?.displayName ?? ''),
