@@ -31,7 +31,7 @@ export const entitlementId = (customerId: string, modelId: string): string =>
 export function moduleBarrier(
   member: Member,
   organization: Organization,
-  { state, subscriptionId }: Machine,
+  { state, subscriptionId }: Pick<Machine, 'state' | 'subscriptionId'>,
   module: Module,
 ): RefusalCode | null {
   if (!organization.enabledModules.includes(module)) {

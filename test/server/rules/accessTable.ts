@@ -83,6 +83,7 @@ export const ACCESS: Record<string, Row> = {
 
   documents: STAFF,
   kbArticles: STAFF,
+  articleSearchEntries: SERVER_ONLY,
   listings: readBy('owner'),
   conversations: readBy('owner'),
   chatTurns: readBy('owner'),

@@ -95,6 +95,26 @@ async function addPin(
   return { pinId: id };
 }
 
+/** Settles `group` with an article that is published for its model, also within this unit of work. */
+export async function pinArticle(
+  context: Context,
+  group: QuestionGroup,
+  articleId: string,
+): Promise<{ pinId: string }> {
+  const { modelId, question, lang } = group;
+  const source = await openPublished(context, articleId, modelId);
+  if (source?.kind !== 'article') {
+    throw new Refusal('articleNotForModel');
+  }
+  const { bestPassageIn } = await loadAnswering();
+  const citation = chatCitation(bestPassageIn(source, group), [source]);
+  return addPin(
+    context,
+    { modelId, question, lang, citation, wholeArticle: true },
+    group,
+  );
+}
+
 export const pinHandlers = [
   handle(pinPassage, {
     async apply(context, { modelId, question, groupId, ...place }) {
@@ -134,18 +154,7 @@ export const pinHandlers = [
     ],
     async apply(context, { groupId, articleId }) {
       const group = await loadInOrganization(context, questionGroups, groupId);
-      const { modelId, question, lang } = group;
-      const source = await openPublished(context, articleId, modelId);
-      if (source?.kind !== 'article') {
-        throw new Refusal('articleNotForModel');
-      }
-      const { bestPassageIn } = await loadAnswering();
-      const citation = chatCitation(bestPassageIn(source, group), [source]);
-      return addPin(
-        context,
-        { modelId, question, lang, citation, wholeArticle: true },
-        group,
-      );
+      return pinArticle(context, group, articleId);
     },
   }),
 
