@@ -62,6 +62,20 @@ service cloud.firestore {
           || plans.hasAny(myOrganization().plansByModule.get(module, [])));
     }
 
+    // The same test as moduleBarrier on the server.
+    function canUseModule(module, machineId) {
+      let machine = stored('machines', machineId);
+      return isOn(module) && (staffFor(machine)
+        || (customerFor(machine) && machine.state == 'active'
+          && (module in myOrganization().freeModules
+            || machine.subscriptionId in myOrganization().plansByModule.get(module, []))));
+    }
+
+    function canReadModuleRecord(module, record) {
+      return (staffFor(record) && isOn(module))
+        || (customerFor(record) && canUseModule(module, record.machineId));
+    }
+
     function incoming() {
       return request.resource.data;
     }
@@ -178,6 +192,28 @@ service cloud.firestore {
 
     match /savedReplies/{id} {
       allow read: if staffFor(resource.data);
+    }
+
+    // Owned by the server: API, sensors and work orders
+
+    match /apiKeys/{id} {
+      allow read: if adminFor(resource.data);
+    }
+
+    match /limitSets/{id} {
+      allow read: if staffFor(resource.data) && isOn('iot');
+    }
+
+    match /machineTelemetry/{machineId} {
+      allow get: if canUseModule('iot', machineId);
+    }
+
+    match /alarms/{id} {
+      allow read: if canReadModuleRecord('iot', resource.data);
+    }
+
+    match /workOrders/{id} {
+      allow read: if canReadModuleRecord('maintenance', resource.data);
     }
 
     // Owned by the server: manuals and knowledge base

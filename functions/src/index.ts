@@ -1,4 +1,5 @@
 export { command, request, signIn } from './pipeline/callables';
+export { api } from './api/apiFunctions';
 export { deliverNewEffect } from './effects/effectFunctions';
 export { media } from './media/mediaFunctions';
 export { sweep } from './sweep/sweepFunctions';

@@ -1,4 +1,5 @@
 import { accounts } from './accounts';
+import { api } from './api';
 import { contacts } from './contacts';
 import { effects } from './effects';
 import { history } from './history';
@@ -10,10 +11,12 @@ import { mediaFor } from './media';
 import type { Handler } from './pipeline/handler';
 import type { Subject } from './pipeline/subject';
 import { plans } from './plans';
+import { telemetry } from './telemetry';
 import { tickets } from './tickets';
 
 const features: Subject[] = [
   accounts,
+  api,
   chat,
   contacts,
   effects,
@@ -22,6 +25,7 @@ const features: Subject[] = [
   library,
   machines,
   plans,
+  telemetry,
   tickets,
 ];
 

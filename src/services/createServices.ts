@@ -18,6 +18,7 @@ export function createServices(firebase: FirebaseClients): Services {
   const api = new Api(transport, clock);
   return {
     api,
+    functionsUrl: firebase.functionsUrl,
     clock,
     database,
     identity,

@@ -7,6 +7,8 @@ import type { ServerClock } from './server/serverClock';
 /** Everything outside the app that the store and view-models use. */
 export interface Services {
   api: Api;
+  /** Each Function is at `/NAME` under this address. */
+  functionsUrl: string;
   clock: ServerClock;
   database: Database;
   identity: Identity;

@@ -1,3 +1,8 @@
+import {
+  ALARM_ICON,
+  ALARM_STYLES,
+  WORK_ORDER_ICON,
+} from '@components/telemetry/telemetryIcons';
 import { topicOf } from '@models/history/HistoryEvent';
 import type { Happening } from '@models/history/Voice';
 import { glyphs, type IconName, type Tone } from '@ui';
@@ -27,6 +32,10 @@ const LOOKS: Record<string, Look> = {
   'message.noted': { icon: glyphs.locked, tone: 'warning' },
   sla: { icon: 'clock-alert-outline', tone: 'warning' },
   'sla.breach': { icon: glyphs.error, tone: 'danger' },
+  alarm: { icon: ALARM_ICON, tone: 'neutral' },
+  'alarm.raised': ALARM_STYLES.active,
+  'alarm.recovered': ALARM_STYLES.recovered,
+  workOrder: { icon: WORK_ORDER_ICON, tone: 'info' },
   manual: { icon: glyphs.chat, tone: 'info' },
 };
 

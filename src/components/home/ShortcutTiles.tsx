@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { API_KEY_ICON } from '@components/api/ApiKeyCard';
 import { PLAN_ICON, TERMS_ICON } from '@components/plans/planIcons';
+import { ALARM_ICON } from '@components/telemetry/telemetryIcons';
 import { glyphs, type IconName, TileGrid } from '@ui';
 import {
   type ShortcutScreen,
@@ -14,6 +16,8 @@ const ICONS: Record<ShortcutScreen, IconName> = {
   ManualChat: glyphs.chat,
   Documents: glyphs.manual,
   Articles: glyphs.article,
+  Alarms: ALARM_ICON,
+  ApiKeys: API_KEY_ICON,
   Policy: TERMS_ICON,
   Plans: PLAN_ICON,
   Invites: 'account-plus-outline',

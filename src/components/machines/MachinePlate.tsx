@@ -10,10 +10,10 @@ export default function MachinePlate({
 }: {
   machine: Machine;
 }): ReactElement {
-  const { t } = useTranslation('machines');
+  const { t, i18n } = useTranslation('machines');
   const formats = useFormats();
   const { model, customer } = useMachineNames(machine);
-  const { serial, customerId, site, installDate } = machine;
+  const { serial, customerId, site, installDate, operatingHours } = machine;
   const facts: Fact[] = [
     {
       label: t('field.customer'),
@@ -26,6 +26,11 @@ export default function MachinePlate({
       value: installDate ? formats.date(installDate) : '',
     },
     { label: t('field.site'), icon: glyphs.place, value: site },
+    {
+      label: t('field.operatingHours'),
+      icon: glyphs.time,
+      value: operatingHours ? operatingHours.toLocaleString(i18n.language) : '',
+    },
   ];
   return (
     <RecordCard

@@ -24,6 +24,8 @@ const strings: typeof english = {
     ManualChat: 'Handbuch fragen',
     Documents: 'Dokumente',
     Articles: 'Wissen',
+    Alarms: 'Alarme',
+    ApiKeys: 'API-Schlüssel',
     Policy: 'Servicefristen',
     Plans: 'Servicepläne',
     Contacts: 'Kontakte',

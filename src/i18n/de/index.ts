@@ -1,5 +1,6 @@
 import accounts from './accounts';
 import alerts from './alerts';
+import api from './api';
 import chat from './chat';
 import common from './common';
 import contacts from './contacts';
@@ -10,13 +11,16 @@ import knowledge from './knowledge';
 import machines from './machines';
 import media from './media';
 import sla from './sla';
+import telemetry from './telemetry';
 import thread from './thread';
 import tickets from './tickets';
 import ui from './ui';
+import workOrders from './workOrders';
 
 export default {
   accounts,
   alerts,
+  api,
   chat,
   common,
   contacts,
@@ -27,7 +31,9 @@ export default {
   machines,
   media,
   sla,
+  telemetry,
   thread,
   tickets,
   ui,
+  workOrders,
 };

@@ -25,6 +25,7 @@ const strings: typeof english = {
     serial: 'Seriennummer',
     customer: 'Kunde',
     site: 'Standort',
+    operatingHours: 'Betriebsstunden',
     installDate: 'Installiert am',
   },
   scanner: {

@@ -92,6 +92,7 @@ const strings: typeof english = {
   module: {
     manuals: 'Handbücher und Handbuch-Chat',
     knowledge: 'Wissensdatenbank',
+    iot: 'Sensoren und Alarme',
   },
   policy: {
     title: 'Servicebedingungen',

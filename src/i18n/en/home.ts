@@ -22,6 +22,8 @@ export default {
     ManualChat: 'Ask the manual',
     Documents: 'Documents',
     Articles: 'Knowledge base',
+    Alarms: 'Alarms',
+    ApiKeys: 'API keys',
     Policy: 'Service terms',
     Plans: 'Service plans',
     Contacts: 'Contacts',

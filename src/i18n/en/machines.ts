@@ -23,6 +23,7 @@ export default {
     serial: 'Serial number',
     customer: 'Customer',
     site: 'Site',
+    operatingHours: 'Operating hours',
     installDate: 'Install date',
   },
   scanner: {

@@ -90,6 +90,7 @@ export default {
   module: {
     manuals: 'Manuals and manual chat',
     knowledge: 'Knowledge base',
+    iot: 'Sensors and alarms',
   },
   policy: {
     title: 'Service terms',

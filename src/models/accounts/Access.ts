@@ -1,4 +1,4 @@
-import type { Member } from './User';
+import type { Member, Profile } from './User';
 
 export type Audience = 'everyone' | 'staff';
 
@@ -9,7 +9,7 @@ export interface Scoped {
   audience?: Audience;
 }
 
-export const isStaff = ({ role }: Pick<Member, 'role'>): boolean =>
+export const isStaff = ({ role }: Pick<Member | Profile, 'role'>): boolean =>
   role !== 'customer';
 
 export function maySee(member: Member, record: Scoped): boolean {

@@ -28,7 +28,8 @@ export interface User {
 export interface Profile {
   id: string;
   orgId: string;
-  role: Role;
+  /** An API key's profile only names it as an author, and is never active. */
+  role: Role | 'apiKey';
   customerId: string | null;
   displayName: string;
   active: boolean;

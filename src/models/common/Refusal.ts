@@ -7,6 +7,7 @@ import type { ChatRefusal } from '@models/manuals/ChatOperations';
 import type { DocumentRefusal } from '@models/manuals/DocumentOperations';
 import type { MediaRefusal } from '@models/media/MediaOperations';
 import type { PlanRefusal } from '@models/plans/PlanOperations';
+import type { TelemetryRefusal } from '@models/telemetry/TelemetryOperations';
 import type { TicketRefusal } from '@models/tickets/TicketOperations';
 
 /** Sending the same thing again later may succeed. */
@@ -36,6 +37,7 @@ export type RefusalCode =
   | ContactRefusal
   | MachineRefusal
   | MediaRefusal
+  | TelemetryRefusal
   | TicketRefusal
   | PlanRefusal
   | HistoryRefusal

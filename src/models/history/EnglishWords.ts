@@ -1,3 +1,5 @@
+import { formatMeasurement } from '@models/telemetry/Sensor';
+
 /** What the history is told in. The server prints these too, so they are not in the app's string tables. */
 export const englishWords = {
   someone: 'Someone',
@@ -11,10 +13,14 @@ export const englishWords = {
   customerMessage: 'Message from the customer',
   unanswered: 'The manuals had no answer',
   score: (score: number): string => `${score} of 5`,
+  measurement: (value: number, unit: string | null): string =>
+    formatMeasurement(value, unit, 'en'),
   truth: { true: 'Yes', false: 'No' },
   topic: {
     machine: 'Machine',
     ticket: 'Ticket',
+    alarm: 'Alarm',
+    workOrder: 'Work order',
     message: 'Message',
     sla: 'Deadline',
     manual: 'Manual',
@@ -34,6 +40,16 @@ export const englishWords = {
     'machine.planChanged': 'Service plan changed',
     'machine.archived': 'Machine archived',
     'machine.restored': 'Machine restored',
+    'machine.connected': 'First sensor readings received',
+    'machine.sensorRemoved': 'Sensor removed',
+    'machine.hourMeterReset': 'Hour meter reset',
+    'alarm.raised': 'Alarm raised',
+    'alarm.recovered': 'Back within the limit',
+    'alarm.resumed': 'Alarm resumed after late readings',
+    'alarm.merged': 'Alarm merged into another after late readings',
+    'alarm.dismissed': 'Alarm ended with its sensor',
+    'workOrder.created': 'Work order created',
+    'workOrder.cancelled': 'Work order cancelled',
     'ticket.opened': 'Ticket opened',
     'ticket.assigned': 'Assignment changed',
     'ticket.statusChanged': 'Status changed',
@@ -75,6 +91,10 @@ export const englishWords = {
     claimantCustomerId: 'Customer',
     site: 'Site',
     installDate: 'Installed',
+    sensor: 'Sensor',
+    threshold: 'Limit',
+    reading: 'Reading',
+    operatingHours: 'Operating hours',
     plan: 'Plan',
     state: 'State',
     status: 'Status',

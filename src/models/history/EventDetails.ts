@@ -17,7 +17,10 @@ const NAMED = [
   'recipientId',
   'claimantCustomerId',
 ];
+const MEASURED = ['reading', 'threshold'];
 const TOLD_FACTS = [
+  'sensor',
+  ...MEASURED,
   'claimantCustomerId',
   'requesterId',
   'recipientId',
@@ -81,11 +84,19 @@ function isNews({ facts, actor, at }: Happening, field: string): boolean {
     : true;
 }
 
+function formatFact({ facts }: Happening, field: string, voice: Voice): string {
+  const value = facts[field] ?? null;
+  const unit = typeof facts.unit === 'string' ? facts.unit : null;
+  return MEASURED.includes(field)
+    ? voice.words.measurement(Number(value), unit)
+    : valueText(field, value, voice);
+}
+
 const factDetails = (event: Happening, voice: Voice): Detail[] =>
   TOLD_FACTS.filter(field => isNews(event, field)).map(field => ({
     label: wordFor(voice.words.field, field),
     from: null,
-    value: valueText(field, event.facts[field] ?? null, voice),
+    value: formatFact(event, field, voice),
   }));
 
 function textDetails({ kind, texts = {} }: Happening, voice: Voice): Detail[] {

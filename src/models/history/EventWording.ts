@@ -79,7 +79,7 @@ export function namedIn({ actor, changes, facts }: Happening): {
 } {
   return {
     people: [
-      ['user', 'contact'].includes(actor.type) ? actor.id : null,
+      actor.type === 'system' ? null : actor.id,
       idIn(changes.assigneeId?.from),
       idIn(changes.assigneeId?.to ?? facts.requesterId ?? facts.recipientId),
     ],

@@ -1,3 +1,4 @@
+import { formatMeasurement } from '@models/telemetry/Sensor';
 import type { HistoryWords } from './EnglishWords';
 
 export const germanWords: HistoryWords = {
@@ -12,10 +13,13 @@ export const germanWords: HistoryWords = {
   customerMessage: 'Nachricht des Kunden',
   unanswered: 'Keine Antwort in den Handbüchern',
   score: score => `${score} von 5`,
+  measurement: (value, unit) => formatMeasurement(value, unit, 'de'),
   truth: { true: 'Ja', false: 'Nein' },
   topic: {
     machine: 'Maschine',
     ticket: 'Ticket',
+    alarm: 'Alarm',
+    workOrder: 'Arbeitsauftrag',
     message: 'Nachricht',
     sla: 'Frist',
     manual: 'Handbuch',
@@ -36,6 +40,16 @@ export const germanWords: HistoryWords = {
     'machine.planChanged': 'Serviceplan geändert',
     'machine.archived': 'Maschine archiviert',
     'machine.restored': 'Maschine wiederhergestellt',
+    'machine.connected': 'Erste Messwerte empfangen',
+    'machine.sensorRemoved': 'Sensor entfernt',
+    'machine.hourMeterReset': 'Stundenzähler zurückgesetzt',
+    'alarm.raised': 'Alarm ausgelöst',
+    'alarm.recovered': 'Wieder im erlaubten Bereich',
+    'alarm.resumed': 'Alarm nach späten Messwerten fortgesetzt',
+    'alarm.merged': 'Alarm nach späten Messwerten zusammengeführt',
+    'alarm.dismissed': 'Alarm mit seinem Sensor beendet',
+    'workOrder.created': 'Arbeitsauftrag erstellt',
+    'workOrder.cancelled': 'Arbeitsauftrag storniert',
     'ticket.opened': 'Ticket eröffnet',
     'ticket.assigned': 'Zuweisung geändert',
     'ticket.statusChanged': 'Status geändert',
@@ -75,6 +89,10 @@ export const germanWords: HistoryWords = {
     claimantCustomerId: 'Kunde',
     site: 'Standort',
     installDate: 'Installiert',
+    sensor: 'Sensor',
+    threshold: 'Grenzwert',
+    reading: 'Messwert',
+    operatingHours: 'Betriebsstunden',
     plan: 'Plan',
     state: 'Zustand',
     status: 'Status',

@@ -17,6 +17,8 @@ export const EVENT_TOPICS = [
   'message',
   'sla',
   'manual',
+  'alarm',
+  'workOrder',
 ] as const;
 export type EventTopic = (typeof EVENT_TOPICS)[number];
 export type EventKind = `${EventTopic}.${string}`;

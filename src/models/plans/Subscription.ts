@@ -8,6 +8,7 @@ import type { SlaRules } from '@models/sla/SlaPolicy';
 export const PLAN_MODULES = [
   'manuals',
   'knowledge',
+  'iot',
 ] as const satisfies readonly Module[];
 export type PlanModule = (typeof PLAN_MODULES)[number];
 

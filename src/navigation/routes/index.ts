@@ -1,5 +1,6 @@
 import type { RouteTable } from '@navigation/Route';
 import { type AccountParams, accountRoutes } from './accountRoutes';
+import { type ApiParams, apiRoutes } from './apiRoutes';
 import { type ChatParams, chatRoutes } from './chatRoutes';
 import { type DocumentParams, documentRoutes } from './documentRoutes';
 import { type HistoryParams, historyRoutes } from './historyRoutes';
@@ -7,8 +8,10 @@ import { type KnowledgeParams, knowledgeRoutes } from './knowledgeRoutes';
 import { type MachineParams, machineRoutes } from './machineRoutes';
 import { type MailParams, mailRoutes } from './mailRoutes';
 import { type PlanParams, planRoutes } from './planRoutes';
+import { type TelemetryParams, telemetryRoutes } from './telemetryRoutes';
 import { type ThreadParams, threadRoutes } from './threadRoutes';
 import { type TicketParams, ticketRoutes } from './ticketRoutes';
+import { type WorkOrderParams, workOrderRoutes } from './workOrderRoutes';
 
 /** Screens are given ids, never records, so what they show cannot go stale. */
 export type RouteParams = AccountParams &
@@ -17,6 +20,9 @@ export type RouteParams = AccountParams &
   ThreadParams &
   MailParams &
   PlanParams &
+  ApiParams &
+  TelemetryParams &
+  WorkOrderParams &
   HistoryParams &
   DocumentParams &
   ChatParams &
@@ -29,6 +35,9 @@ export const routes: RouteTable<RouteParams> = {
   ...threadRoutes,
   ...mailRoutes,
   ...planRoutes,
+  ...apiRoutes,
+  ...telemetryRoutes,
+  ...workOrderRoutes,
   ...historyRoutes,
   ...documentRoutes,
   ...chatRoutes,

@@ -37,6 +37,11 @@ const getCitedSourceLink: LinkBuilder = ({ machineId, facts }) => {
 /** For events that belong to no ticket. A topic without an entry opens the machine. */
 const LINKS_BY_TOPIC: Partial<Record<EventTopic, LinkBuilder>> = {
   manual: getCitedSourceLink,
+  alarm: ({ refId }) => ({ name: 'Alarm', params: { alarmId: refId } }),
+  workOrder: ({ refId }) => ({
+    name: 'WorkOrder',
+    params: { workOrderId: refId },
+  }),
 };
 
 function getRecordLink(event: Happening): RecordLink | null {

@@ -13,6 +13,8 @@ export type ShortcutScreen =
   | 'ManualChat'
   | 'Documents'
   | 'Articles'
+  | 'Alarms'
+  | 'ApiKeys'
   | 'Policy'
   | 'Plans'
   | 'Invites';
@@ -28,9 +30,11 @@ const SHORTCUTS: {
   { screen: 'Documents', module: 'manuals', roles: STAFF_ROLES },
   { screen: 'Articles', module: 'knowledge' },
   { screen: 'Contacts', roles: STAFF_ROLES },
+  { screen: 'Alarms', module: 'iot', roles: STAFF_ROLES },
   { screen: 'Policy', roles: ['admin'] },
   { screen: 'Plans', roles: ['admin'] },
   { screen: 'Invites', roles: ['admin'] },
+  { screen: 'ApiKeys', roles: ['admin'] },
 ];
 
 export interface Shortcut {

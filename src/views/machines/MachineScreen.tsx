@@ -7,6 +7,7 @@ import MachinePlate from '@components/machines/MachinePlate';
 import MachineStanding from '@components/machines/MachineStanding';
 import MachineTabs from '@components/machines/MachineTabs';
 import MachinePlanRow from '@components/plans/MachinePlanRow';
+import MachineTelemetryRow from '@components/telemetry/MachineTelemetryRow';
 import type { Machine } from '@models/machines/Machine';
 import { DetailFrame, type FrameProps, glyphs, IconButton } from '@ui';
 import {
@@ -79,6 +80,7 @@ function MachinePage({
     >
       <MachineTabs machine={machine}>
         <MachineStanding machine={machine} />
+        <MachineTelemetryRow machine={machine} />
         {machine.state === 'active' && <MachinePlanRow machine={machine} />}
       </MachineTabs>
     </DetailFrame>

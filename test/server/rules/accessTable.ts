@@ -81,6 +81,12 @@ export const ACCESS: Record<string, Row> = {
   ticketInternals: STAFF,
   savedReplies: STAFF,
 
+  apiKeys: readBy('admin'),
+  limitSets: STAFF,
+  machineTelemetry: { id: 'machine', get: ['owner', 'agent', 'admin'] },
+  alarms: STAFF_AND_CUSTOMER,
+  workOrders: STAFF_AND_CUSTOMER,
+
   documents: STAFF,
   kbArticles: STAFF,
   articleSearchEntries: SERVER_ONLY,
@@ -91,6 +97,7 @@ export const ACCESS: Record<string, Row> = {
   pins: STAFF,
   glossaryTerms: STAFF,
 
+  apiKeyHashes: SERVER_ONLY,
   chatSheets: SERVER_ONLY,
   docChunks: SERVER_ONLY,
   effects: SERVER_ONLY,
@@ -103,6 +110,7 @@ export const ACCESS: Record<string, Row> = {
   indexParts: SERVER_ONLY,
   publishedSources: SERVER_ONLY,
   rateWindows: SERVER_ONLY,
+  readingChunks: SERVER_ONLY,
   receipts: SERVER_ONLY,
   signInChallenges: SERVER_ONLY,
   ticketCounters: SERVER_ONLY,
@@ -112,4 +120,5 @@ export const ACCESS: Record<string, Row> = {
   uploads: SERVER_ONLY,
   vectorJobs: SERVER_ONLY,
   vectorParts: SERVER_ONLY,
+  workOrderCounters: SERVER_ONLY,
 };

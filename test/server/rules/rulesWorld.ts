@@ -27,6 +27,7 @@ export const OWNERS_FIELDS = {
   audience: 'everyone',
   module: 'manuals',
   modelId: 'press',
+  machineId: 'machine',
   reader: 'everyone',
 };
 

@@ -1,0 +1,109 @@
+import { Refusal } from '@models/common/Refusal';
+import { type Machine, machines } from '@models/machines/Machine';
+import { alarms } from '@models/telemetry/Alarm';
+import {
+  downsampleReadings,
+  splitAtGaps,
+} from '@models/telemetry/Downsampling';
+import {
+  getActiveAlarmIds,
+  getStaleTimeout,
+  type MachineTelemetry,
+  machineTelemetry,
+  type Sensor,
+} from '@models/telemetry/Sensor';
+import { findLimit } from '@models/telemetry/SensorLimit';
+import {
+  getSensorChart,
+  removeSensor,
+} from '@models/telemetry/TelemetryOperations';
+import { newLog } from '@server/history/machineLog';
+import { machineReads, requireModule } from '@server/machines/loadMachine';
+import { getModuleAudience } from '@server/machines/moduleAudience';
+import {
+  type Context,
+  loadInOrganization,
+  loadVisible,
+} from '@server/pipeline/context';
+import { handle } from '@server/pipeline/handler';
+import { appendAlarmEvent } from './alarmEvents';
+import type { Series } from './chunks';
+import { loadLimitSets } from './limits';
+import { readSeries } from './readSeries';
+
+const CHART_BUCKET_COUNT = 200;
+
+async function loadSensor(
+  context: Context,
+  series: Series,
+): Promise<{ machine: Machine; telemetry: MachineTelemetry; sensor: Sensor }> {
+  const { machineId } = series;
+  const machine = await loadVisible(context, machines, machineId);
+  await requireModule(context, machine, 'iot');
+  const telemetry = await context.work.get(machineTelemetry, machineId);
+  const sensor = telemetry?.sensors.find(({ name }) => name === series.sensor);
+  if (!telemetry || !sensor) {
+    throw new Refusal('notFound');
+  }
+  return { machine, telemetry, sensor };
+}
+
+export const sensorHandlers = [
+  handle(getSensorChart, {
+    reads: ({ machineId }) => [
+      [machines, machineId],
+      [machineTelemetry, machineId],
+    ],
+    async apply(context, { spanMs, endAt, ...series }) {
+      const { machine, sensor } = await loadSensor(context, series);
+      const to = Math.min(endAt ?? Infinity, sensor.latest.at);
+      const range = { from: to - spanMs, to };
+      const [readings, limitSets] = await Promise.all([
+        readSeries(context, series, range),
+        loadLimitSets(context, machine),
+      ]);
+      const limit = findLimit(limitSets, sensor.name);
+      const bucketMs = spanMs / CHART_BUCKET_COUNT;
+      const maxGapMs = Math.max(getStaleTimeout(sensor), bucketMs);
+      return {
+        ...range,
+        segments: splitAtGaps(readings, maxGapMs).map(segment =>
+          downsampleReadings(segment, bucketMs),
+        ),
+        lower: limit?.lower ?? null,
+        upper: limit?.upper ?? null,
+      };
+    },
+  }),
+
+  handle(removeSensor, {
+    reads: series => [
+      ...machineReads(series),
+      [machineTelemetry, series.machineId],
+    ],
+    async apply(context, series) {
+      const { machine, telemetry, sensor } = await loadSensor(context, series);
+      context.work.put(machineTelemetry, {
+        ...telemetry,
+        sensors: telemetry.sensors.filter(other => other !== sensor),
+      });
+      newLog(context, machine.id).append({
+        kind: 'machine.sensorRemoved',
+        refId: machine.id,
+        customerId: machine.customerId,
+        audience: await getModuleAudience(context, machine, 'iot'),
+        facts: { serial: machine.serial, sensor: sensor.name },
+      });
+      for (const alarmId of getActiveAlarmIds(sensor)) {
+        const alarm = await loadInOrganization(context, alarms, alarmId);
+        context.work.put(alarms, {
+          ...alarm,
+          status: 'dismissed',
+          seriesKey: null,
+        });
+        await appendAlarmEvent(context, machine, alarm, 'alarm.dismissed');
+      }
+      return null;
+    },
+  }),
+];
