@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import AttachButton from '@components/media/AttachButton';
 import AttachmentStrip from '@components/media/AttachmentStrip';
 import { refusalText } from '@i18n/messages';
-import { Checkbox, Dialog, glyphs, TextField } from '@ui';
+import { Checkbox, Dialog, glyphs, space, TextField } from '@ui';
 import { useCorrection } from '@viewmodels/thread/CorrectionViewModel';
 import type { QueuedMessage } from '@viewmodels/thread/threadRows';
 import Citations from './Citations';
@@ -37,7 +38,11 @@ export default function CorrectionDialog({
         error={correction.error}
         value={draft.body}
         onChangeText={correction.setBody}
-        trailing={<AttachButton picker={picker} />}
+        trailing={
+          <View style={styles.attachButton}>
+            <AttachButton picker={picker} />
+          </View>
+        }
       />
       <AttachmentStrip picker={picker} />
       <Citations
@@ -54,3 +59,7 @@ export default function CorrectionDialog({
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  attachButton: { alignSelf: 'flex-end', marginHorizontal: -space.sm },
+});

@@ -5,13 +5,14 @@ import { RATING_SCORES, type Ticket } from '@models/tickets/Ticket';
 import { TICKET_LIMITS } from '@models/tickets/TicketLimits';
 import { rateTicket } from '@models/tickets/TicketOperations';
 import {
+  Dialog,
   Divider,
   Icon,
   layout,
   palette,
-  PromptDialog,
   sizes,
   Text,
+  TextField,
   Touchable,
 } from '@ui';
 import { useTicketCommand } from '@viewmodels/thread/TicketCommandViewModel';
@@ -56,6 +57,7 @@ function StarPicker({
 export function RatingPrompt({ ticket }: { ticket: Ticket }): ReactElement {
   const { t } = useTranslation('thread');
   const [score, setScore] = useState(0);
+  const [comment, setComment] = useState('');
   const { run, busy, error } = useTicketCommand(rateTicket, ticket, () =>
     setScore(0),
   );
@@ -65,24 +67,27 @@ export function RatingPrompt({ ticket }: { ticket: Ticket }): ReactElement {
         {t('rating.question')}
       </Text>
       <StarPicker score={score} onChange={setScore} />
-      <PromptDialog
-        optional
+      <Dialog
         visible={score > 0}
         title={t('rating.question')}
-        label={t('rating.comment')}
-        input={{
-          multiline: true,
-          minLines: 3,
-          maxLength: TICKET_LIMITS.ratingCommentLength,
-        }}
-        confirmLabel={t('rating.send')}
-        busy={busy}
         error={error}
-        onConfirm={comment => run({ score, comment })}
+        action={{
+          label: t('rating.send'),
+          busy,
+          onPress: () => run({ score, comment }),
+        }}
         onClose={() => setScore(0)}
       >
         <StarPicker score={score} onChange={setScore} />
-      </PromptDialog>
+        <TextField
+          multiline
+          minLines={3}
+          maxLength={TICKET_LIMITS.ratingCommentLength}
+          label={t('rating.comment')}
+          value={comment}
+          onChangeText={setComment}
+        />
+      </Dialog>
     </View>
   );
 }

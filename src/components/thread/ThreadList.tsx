@@ -26,6 +26,8 @@ import type { Thread } from '@viewmodels/thread/ThreadViewModel';
 interface Props {
   thread: Thread;
   header: ReactNode;
+  /** Covers the top of the list while the header's title is scrolled out of view. */
+  pinnedSummary: ReactNode;
   renderRow(row: ThreadRow): ReactNode;
   listRef: RefObject<PagedListRef<ThreadRow> | null>;
 }
@@ -33,7 +35,10 @@ interface Props {
 /** In heights of the list. Earlier pages come well before the gap does, so scrolling back never stops. */
 const NEAR = { start: 3, end: 0.2 };
 
-const HOLD_PLACE = {
+/** The scroll offset, in points, at which the header's title is out of view. */
+const SUMMARY_OFFSET = 100;
+
+const AUTOSCROLL_CONFIG = {
   autoscrollToBottomThreshold: NEAR.end,
   animateAutoScrollToBottom: false,
 };
@@ -49,6 +54,7 @@ const isNearEnd = ({
 export default function ThreadList({
   thread,
   header,
+  pinnedSummary,
   renderRow,
   listRef,
 }: Props): ReactElement {
@@ -56,6 +62,7 @@ export default function ThreadList({
   const { top } = useContext(FrameContext);
   const [isLaidOut, setIsLaidOut] = useState(false);
   const [isAtEnd, setIsAtEnd] = useState(true);
+  const [showsSummary, setShowsSummary] = useState(false);
   const [seenId, setSeenId] = useState(newestId);
   if (isAtEnd && seenId !== newestId) {
     setSeenId(newestId);
@@ -93,13 +100,19 @@ export default function ThreadList({
         }
         ListFooterComponent={<ThreadEnd {...thread} />}
         onLoad={() => setIsLaidOut(true)}
-        onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
+        onScroll={({ nativeEvent }) => {
+          setIsAtEnd(isNearEnd(nativeEvent));
+          setShowsSummary(nativeEvent.contentOffset.y > SUMMARY_OFFSET);
+        }}
         onStartReached={isAtEnd ? undefined : loadEarlier}
         onStartReachedThreshold={NEAR.start}
-        maintainVisibleContentPosition={HOLD_PLACE}
+        maintainVisibleContentPosition={
+          hasMessages ? AUTOSCROLL_CONFIG : undefined
+        }
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
       />
+      {showsSummary && <View style={styles.summary}>{pinnedSummary}</View>}
       {!isAtEnd && hasMessages && (
         <WayDown
           hasNews={seenId !== newestId}
@@ -150,5 +163,6 @@ function ThreadEnd({ phase, newestId, retry }: Thread): ReactNode {
 const styles = StyleSheet.create({
   header: { gap: space.lg, paddingBottom: space.md },
   row: { paddingBottom: space.md },
+  summary: { position: 'absolute', top: 0, left: 0, right: 0 },
   down: { position: 'absolute', right: space.md, bottom: space.md },
 });

@@ -7,7 +7,7 @@ import {
 } from '@models/accounts/Organization';
 import { type Member, profiles, type Role } from '@models/accounts/User';
 import { useStoreSelector } from '@store/hooks';
-import { selectIsOnline, selectMember } from '@store/selectors';
+import { selectIsOnline, selectMember, selectUser } from '@store/selectors';
 import { useRecord } from './LiveViewModel';
 
 export function useMember(): Member<Role> {
@@ -43,7 +43,14 @@ export function useNow(everyMs: number): number {
 export function usePersonName(userId: string | null | undefined): string {
   const { t } = useTranslation();
   const { record, phase } = useRecord(profiles, userId);
+  // The signed-in user's name is known even while their profile is not cached.
+  const ownName = useStoreSelector(state => {
+    const user = selectUser(state);
+    return user?.id === userId ? user?.displayName : undefined;
+  });
   return (
-    record?.displayName || (!userId || phase === 'loading' ? '' : t('someone'))
+    record?.displayName ||
+    ownName ||
+    (!userId || phase === 'loading' ? '' : t('someone'))
   );
 }

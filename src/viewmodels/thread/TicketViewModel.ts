@@ -49,7 +49,8 @@ export function useTicket(ticketId: string): TicketDetail {
     queued: record ? null : queued ?? null,
     internals,
     side: sideOf(member),
-    thread,
+    // An unsent ticket has no messages on the server that could be missing.
+    thread: storedId ? thread : { ...thread, phase: 'ready' },
     phase,
     retry,
   };

@@ -17,6 +17,7 @@ import ThreadList from '@components/thread/ThreadList';
 import TicketHeader, {
   UnsentTicketHeader,
 } from '@components/thread/TicketHeader';
+import TicketSummaryBar from '@components/thread/TicketSummaryBar';
 import { ticketLabel } from '@models/tickets/Ticket';
 import {
   Button,
@@ -134,6 +135,7 @@ function OneTicket({ ticketId, onBack }: Props): ReactElement {
         listRef={list}
         thread={thread}
         header={ticket && <SlaClocks ticket={ticket} />}
+        pinnedSummary={ticket && <TicketSummaryBar ticket={ticket} />}
         renderRow={renderRow}
       />
       {actions && <ActionDialogs {...actions} />}

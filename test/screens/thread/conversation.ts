@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addMachine } from '@models/machines/MachineOperations';
 import {
   assignTicket,
   changePriority,
@@ -34,7 +35,13 @@ export const addSavedReplies = ({ agent }: Workshop) =>
 /** A ticket in mid-course, with one of everything that a thread can hold. */
 export async function openConversation() {
   const workshop = await openWorkshop();
-  const { admin, agent, operator, machineId } = workshop;
+  const { admin, agent, operator, modelId, customerId } = workshop;
+  // A log's timestamps never decrease, so backdated events need a machine that is older still.
+  const { machineId } = await admin.run(
+    addMachine,
+    { serial: 'SN-003', modelId, customerId },
+    ago(300),
+  );
   const { name, mimeType, buffer } = await platePhoto();
   const { sourceId } = await giveManual(workshop, [
     'Error E-42: the return filter is clogged. Replace the filter element.',
@@ -73,5 +80,5 @@ export async function openConversation() {
     ...ago(12),
   });
   await addSavedReplies(workshop);
-  return { ...workshop, ticketId, path: `/tickets/${ticketId}` };
+  return { ...workshop, machineId, ticketId, path: `/tickets/${ticketId}` };
 }
