@@ -56,6 +56,7 @@ export const englishWords = {
     'ticket.priorityChanged': 'Priority changed',
     'ticket.moved': 'Ticket moved to another machine',
     'ticket.rated': 'Service rated',
+    'ticket.renamed': 'Title changed',
     'ticket.redacted': 'Content redacted',
     'ticket.tagged': 'Tags changed',
     'ticket.followed': 'Started following',
@@ -155,6 +156,7 @@ export const englishWords = {
     file: 'A file',
     title: 'The title',
     description: 'The description',
+    reason: 'A reason',
     ratingComment: 'The comment on a rating',
   },
 };

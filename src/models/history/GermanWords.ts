@@ -56,6 +56,7 @@ export const germanWords: HistoryWords = {
     'ticket.priorityChanged': 'Priorität geändert',
     'ticket.moved': 'Ticket zu anderer Maschine verschoben',
     'ticket.rated': 'Service bewertet',
+    'ticket.renamed': 'Titel geändert',
     'ticket.redacted': 'Inhalt geschwärzt',
     'ticket.tagged': 'Schlagwörter geändert',
     'ticket.followed': 'Ticket abonniert',
@@ -153,6 +154,7 @@ export const germanWords: HistoryWords = {
     file: 'Eine Datei',
     title: 'Der Titel',
     description: 'Die Beschreibung',
+    reason: 'Ein Grund',
     ratingComment: 'Der Kommentar zur Bewertung',
   },
 };
