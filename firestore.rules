@@ -190,6 +190,19 @@ service cloud.firestore {
       allow read: if staffFor(resource.data);
     }
 
+    match /triageItems/{id} {
+      allow read: if inAudienceOf(resource.data);
+    }
+
+    match /mailOriginals/{id} {
+      allow get: if inAudienceOf(resource.data);
+    }
+
+    // Its password and intake secret are in mailboxSecrets, which has no rule.
+    match /mailboxes/{id} {
+      allow get: if staffFor({ 'orgId': id });
+    }
+
     match /savedReplies/{id} {
       allow read: if staffFor(resource.data);
     }

@@ -31,6 +31,12 @@ program
   .action(async options => (await import('./ask')).ask(options));
 
 program
+  .command('mail')
+  .description('show how a mail will be read')
+  .argument('<file>', 'an .eml file; see docs/mail.md')
+  .action(async (file: string) => (await import('./mail')).printMail(file));
+
+program
   .command('sla')
   .description('try an SLA policy on a JSON file of cases')
   .argument('<file>', 'due, elapsed and ticket cases; see docs/clocks.md')

@@ -85,6 +85,7 @@ async function startParts(
   onStop(isolation.stop);
 
   const settings = {
+    ALLOW_LOOPBACK_HOSTS: 'true',
     APP_URL: appUrl,
     MAIL_FROM: 'Serialwright <no-reply@serialwright.example>',
     ...options.settings,

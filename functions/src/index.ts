@@ -1,6 +1,7 @@
 export { command, request, signIn } from './pipeline/callables';
 export { api } from './api/apiFunctions';
 export { deliverNewEffect } from './effects/effectFunctions';
+export { mailIntake } from './mail/mailFunctions';
 export { media } from './media/mediaFunctions';
 export { sweep } from './sweep/sweepFunctions';
 export { runIndexJob } from './manuals/library/libraryFunctions';

@@ -18,6 +18,8 @@ const settingsSchema = z
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     /** Signs media links and keys the hashes of sign-in codes. */
     SIGNING_SECRET: z.string().min(32),
+    /** For development only: lets admins enter servers on loopback. */
+    ALLOW_LOOPBACK_HOSTS: z.stringbool().optional(),
     /** The host's OpenAI-compatible server, up to and including `/v1`. */
     MODEL_SERVER_URL: modelServerUrl.optional(),
     MODEL_SERVER_KEY: z.string().min(1).optional(),

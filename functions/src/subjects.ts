@@ -5,6 +5,7 @@ import { effects } from './effects';
 import { history } from './history';
 import { knowledge } from './knowledge';
 import { machines } from './machines';
+import { mail } from './mail';
 import { chat } from './manuals/chat';
 import { library } from './manuals/library';
 import { mediaFor } from './media';
@@ -13,6 +14,7 @@ import type { Subject } from './pipeline/subject';
 import { plans } from './plans';
 import { telemetry } from './telemetry';
 import { tickets } from './tickets';
+import { triage } from './triage';
 
 const features: Subject[] = [
   accounts,
@@ -24,9 +26,11 @@ const features: Subject[] = [
   knowledge,
   library,
   machines,
+  mail,
   plans,
   telemetry,
   tickets,
+  triage,
 ];
 
 export const subjects: Subject[] = [...features, mediaFor(features)];

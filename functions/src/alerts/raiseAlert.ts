@@ -1,13 +1,12 @@
 import { profilesByName } from '@models/accounts/AccountQueries';
 import type { Role } from '@models/accounts/User';
-import { alerts } from '@models/alerts/Alert';
-import type { HistoryEvent } from '@models/history/HistoryEvent';
+import { alerts, type AlertSource } from '@models/alerts/Alert';
 import type { Context } from '@server/pipeline/context';
 
 /** Tells these users of an event that they may see, apart from whoever caused it. */
 export function raiseAlert(
   { work }: Context,
-  event: HistoryEvent,
+  event: AlertSource,
   userIds: readonly string[],
 ): void {
   const { orgId, machineId, kind, refId, actor, at, changes, facts } = event;

@@ -1,5 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 import { HOUR, MINUTE } from '@models/common/Time';
+import { sendTicketMail } from '@server/mail/outbound/sendTicketMail';
 import { atomically } from '@server/pipeline/atomically';
 import type { Server } from '@server/server';
 import { type Effect, pendingEffects } from './effect';
@@ -35,7 +36,9 @@ export async function deliverEffect(server: Server, id: string): Promise<void> {
     return;
   }
   try {
-    await server.mailer.send(effect.task.mail, id);
+    await (effect.task.kind === 'mail'
+      ? server.mailer.send(effect.task.mail, id)
+      : sendTicketMail(server, effect, effect.task));
   } catch (error) {
     const log = effect.dueAt === null ? logger.error : logger.warn;
     log('An effect was not delivered.', {

@@ -3,9 +3,10 @@ import { defineCollection } from '@models/common/Collection';
 import { defineQuery } from '@models/common/Query';
 import { DAY } from '@models/common/Time';
 import type { Mail } from '@server/mail/mailer';
+import type { TicketMailTask } from '@server/mail/outbound/ticketMailTask';
 import type { Context } from '@server/pipeline/context';
 
-export type EffectTask = { kind: 'mail'; mail: Mail };
+export type EffectTask = TicketMailTask | { kind: 'mail'; mail: Mail };
 
 /** Something that leaves the system. It is deleted once delivered. */
 export interface Effect {

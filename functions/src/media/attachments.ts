@@ -43,6 +43,17 @@ export async function attachUpload(
   };
 }
 
+/** Releases uploads to the caller, for `attachUpload` in this commit. `keys` must not come from a client. */
+export async function reassignUploads(
+  { work, caller }: Context,
+  keys: string[],
+): Promise<void> {
+  const stored = await Promise.all(keys.map(key => work.get(uploads, key)));
+  for (const upload of stored.filter(record => record !== null)) {
+    work.put(uploads, { ...upload, uploaderId: caller.id, holder: null });
+  }
+}
+
 /** Ends all access to a file with this commit. The sweep deletes its bytes. */
 export async function discardUpload(
   { work, now }: Pick<Attempt, 'work' | 'now'>,

@@ -3,6 +3,7 @@ import { runningServer } from '@server/runtime';
 import { runSweep } from './runSweep';
 
 export const sweep = onSchedule(
-  { schedule: 'every 1 minutes', timeoutSeconds: 300 },
+  // It parses mail from up to eight mailboxes at once.
+  { schedule: 'every 1 minutes', memory: '2GiB', timeoutSeconds: 300 },
   () => runSweep(runningServer()),
 );

@@ -3,6 +3,7 @@ import { historyHeads } from '@models/history/HistoryEvent';
 import { tickets } from '@models/tickets/Ticket';
 import { ticketInternals } from '@models/tickets/TicketInternals';
 import type { TicketReference } from '@models/tickets/TicketOperations';
+import { queueTicketMail } from '@server/mail/outbound/queueTicketMail';
 import {
   type Context,
   loadInOrganization,
@@ -23,6 +24,16 @@ interface Steps<O extends Operation> {
   apply: (desk: Desk, payload: PayloadOf<O>) => Promise<ResultOf<O>>;
 }
 
+async function queueMail(
+  context: Context,
+  ticketCase: TicketCase,
+): Promise<void> {
+  const recipientIds = await queueTicketMail(context, ticketCase);
+  if (recipientIds.every(id => id !== ticketCase.ticket.requester?.id)) {
+    await mailResolution(context, ticketCase);
+  }
+}
+
 /** Like `handle`, and then tells people what has happened to the tickets. */
 export const handleAtDesk = <O extends Operation>(
   operation: O,
@@ -36,7 +47,7 @@ export const handleAtDesk = <O extends Operation>(
       await Promise.all(
         desk.cases.flatMap(ticketCase => [
           raiseTicketAlerts(context, ticketCase),
-          mailResolution(context, ticketCase),
+          queueMail(context, ticketCase),
         ]),
       );
       return result;

@@ -13,6 +13,11 @@ import type { ReplyStatus } from '@models/tickets/TicketStatus';
 import { sharingOf } from '@server/manuals/chat/sharing';
 import { loadReadableSource } from '@server/manuals/library/sources';
 import {
+  canContinueTicket,
+  divertReply,
+  findDivertedOpening,
+} from '@server/triage/appRequests';
+import {
   type Desk,
   handleAtDesk,
   loadCase,
@@ -29,13 +34,13 @@ type Draft = PayloadOf<typeof sendMessage>;
 
 const UNDETERMINED_LANGUAGE = 'und';
 
-async function addMessage(
+export async function addMessage(
   desk: Desk,
   ticketCase: TicketCase,
-  draft: Draft,
+  draft: Draft & Pick<TicketMessage, 'isAutomatic'>,
 ): Promise<void> {
   const { work, caller, channel } = desk;
-  const { messageId, audience, body, citations } = draft;
+  const { messageId, audience, body, citations, isAutomatic } = draft;
   const { ticket } = ticketCase;
   const side = sideOf(caller);
   const isNote = audience === 'staff';
@@ -47,7 +52,8 @@ async function addMessage(
     draft,
   );
   const cited = citations.map(({ title, page }) => `${title} (${page})`);
-  const event = ticketCase.record(isNote ? 'message.noted' : 'message.sent', {
+  const publicKind = isAutomatic ? 'message.automatic' : 'message.sent';
+  const event = ticketCase.record(isNote ? 'message.noted' : publicKind, {
     audience,
     facts: { messageId, side, writtenAt: written.writtenAt },
     texts: withoutEmpty({ body, citations: cited.join('\n'), ...fileTexts }),
@@ -69,6 +75,7 @@ async function addMessage(
     redactedAt: null,
     eventId: event.id,
     createdAt: activity.at,
+    ...(isAutomatic && { isAutomatic }),
   };
   work.put(ticketMessages, message);
   indexMessage(desk, ticket, message);
@@ -79,7 +86,7 @@ async function addMessage(
   }
 }
 
-async function addNote(desk: Desk, draft: Draft): Promise<TicketCase> {
+export async function addNote(desk: Desk, draft: Draft): Promise<TicketCase> {
   let ticketCase = await loadQuietly(desk, draft.ticketId);
   while (ticketCase.ticket.mergedInto) {
     ticketCase = await loadQuietly(desk, ticketCase.ticket.mergedInto);
@@ -89,19 +96,14 @@ async function addNote(desk: Desk, draft: Draft): Promise<TicketCase> {
 }
 
 /** Where a ticket's conversation goes on. Each step leads to a ticket that closed later, so there is no loop. */
-async function continuationOf(
+export async function loadLatestCase(
   desk: Desk,
   ticketId: string,
 ): Promise<TicketCase> {
   const ticketCase = await loadCase(desk, ticketId);
   const { ticket } = ticketCase;
   const nextId = ticket.mergedInto ?? linkedId(ticket, 'followUp');
-  if (nextId) {
-    return continuationOf(desk, nextId);
-  }
-  return ticket.status === 'closed' && !isStaff(desk.caller)
-    ? openFollowUp(desk, ticketCase)
-    : ticketCase;
+  return nextId ? loadLatestCase(desk, nextId) : ticketCase;
 }
 
 /** A queued reply may arrive after the ticket has moved on. Its text counts all the same. */
@@ -133,9 +135,16 @@ async function requireSharedSources(
   }
 }
 
-async function addReply(desk: Desk, draft: Draft): Promise<TicketCase> {
+export async function addReply(
+  desk: Desk,
+  latestCase: TicketCase,
+  draft: Draft,
+): Promise<TicketCase> {
   const { caller } = desk;
-  const ticketCase = await continuationOf(desk, draft.ticketId);
+  const ticketCase =
+    latestCase.ticket.status === 'closed' && !isStaff(caller)
+      ? await openFollowUp(desk, latestCase)
+      : latestCase;
   const progress = ticketCase.plan({ kind: `${sideOf(caller)}Reply` });
   await requireSharedSources(desk, ticketCase.ticket, draft);
   await addMessage(desk, ticketCase, draft);
@@ -153,6 +162,27 @@ async function addReply(desk: Desk, draft: Draft): Promise<TicketCase> {
   return ticketCase;
 }
 
+/** Null if the reply went to triage. */
+async function routeReply(
+  desk: Desk,
+  draft: Draft,
+): Promise<TicketCase | null> {
+  const item = await findDivertedOpening(desk, draft.ticketId);
+  if (item && item.state !== 'filed') {
+    await divertReply(desk, draft, item);
+    return null;
+  }
+  const latestCase = await loadLatestCase(
+    desk,
+    item?.ticketId ?? draft.ticketId,
+  );
+  if (!(await canContinueTicket(desk, latestCase.ticket))) {
+    await divertReply(desk, draft, latestCase.ticket);
+    return null;
+  }
+  return addReply(desk, latestCase, draft);
+}
+
 const isForStaffToSend = ({ audience, status, citations }: Draft): boolean =>
   audience === 'staff' || status !== null || citations.length > 0;
 
@@ -166,12 +196,12 @@ export const messageHandler = handleAtDesk(sendMessage, {
     if (isForStaffToSend(draft) && !isStaff(desk.caller)) {
       throw new Refusal('forbidden');
     }
-    const add = draft.audience === 'staff' ? addNote : addReply;
-    const { ticket } = await add(desk, draft);
+    const add = draft.audience === 'staff' ? addNote : routeReply;
+    const ticket = (await add(desk, draft))?.ticket;
     return {
-      ticketId: ticket.id,
-      number: ticket.number,
-      statusSkipped: draft.status !== null && draft.status !== ticket.status,
+      ticketId: ticket?.id ?? draft.ticketId,
+      number: ticket?.number ?? null,
+      statusSkipped: draft.status !== null && draft.status !== ticket?.status,
     };
   },
 });

@@ -15,6 +15,7 @@ import { loadCustomerPerson } from '@server/contacts/people';
 import { newLog } from '@server/history/machineLog';
 import { machineReads } from '@server/machines/loadMachine';
 import type { Context } from '@server/pipeline/context';
+import { divertOpening } from '@server/triage/appRequests';
 import { type Desk, handleAtDesk } from './desk';
 import { addLink, factsAbout } from './links';
 import { indexTags, indexTicket } from './search/wordIndex';
@@ -22,7 +23,10 @@ import { loadMachineInService, termsFor } from './terms';
 import { TicketCase } from './ticketCase';
 import { receive, uploadReads, withoutEmpty } from './writing';
 
-type Opening = PayloadOf<typeof openTicket>;
+type Opening = PayloadOf<typeof openTicket> & {
+  /** When the request reached the organisation, if before this command. The clocks start then. */
+  arrivedAt?: number;
+};
 
 /** The last number given out. Its id is the organisation's. */
 export const ticketCounters = defineCollection<{ id: string; last: number }>(
@@ -56,7 +60,8 @@ async function draftTicket(
   opening: Opening,
 ): Promise<{ ticket: Ticket; fileTexts: Record<string, string> }> {
   const { ticketId: id, machineId, priority } = opening;
-  const { caller, now: createdAt } = context;
+  const { caller, now } = context;
+  const createdAt = opening.arrivedAt ?? now;
   const machine = await loadMachineInService(context, machineId);
   const [{ written, fileTexts }, terms, number, requester] = await Promise.all([
     receive(context, tickets, id, opening),
@@ -194,6 +199,9 @@ export const openingHandler = handleAtDesk(openTicket, {
       (opening.requesterId ?? caller.id) === caller.id;
     if (!isStaff(caller) && !isFirstHand) {
       throw new Refusal('forbidden');
+    }
+    if (await divertOpening(desk, opening)) {
+      return { ticketId: opening.ticketId, number: null };
     }
     const { ticket } = await openCase(desk, opening);
     return { ticketId: ticket.id, number: ticket.number };

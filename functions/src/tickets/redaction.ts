@@ -6,6 +6,7 @@ import {
   historyEvents,
   historyHeads,
 } from '@models/history/HistoryEvent';
+import { mailOriginals } from '@models/mail/MailOriginal';
 import type { Ticket, TicketText, Written } from '@models/tickets/Ticket';
 import {
   fileTextName,
@@ -97,7 +98,7 @@ async function discardFiles<T extends Written>(
 }
 
 /** Takes the target out of the record's history event, and gives the record without the target's files. */
-async function strip<T extends Written>(
+async function strip<T extends Ticket | TicketMessage>(
   desk: Desk,
   ticketCase: TicketCase,
   written: T,
@@ -108,6 +109,9 @@ async function strip<T extends Written>(
     discardFiles(desk, written, target),
   ]);
   await erase(desk, ticketCase, event, target);
+  if (target.part !== 'file') {
+    desk.work.remove(mailOriginals, written.id);
+  }
   return stripped;
 }
 

@@ -1,13 +1,12 @@
 import { maySee } from '@models/accounts/Access';
 import { memberOf, users } from '@models/accounts/User';
 import { type Language, supportedLanguage } from '@models/common/Language';
-import { DAY } from '@models/common/Time';
 import type { HistoryHead } from '@models/history/HistoryEvent';
-import { REOPEN_WINDOW_MS } from '@models/sla/TicketReplay';
 import { ticketLabel } from '@models/tickets/Ticket';
 import { addEffect } from '@server/effects/effect';
 import { newLog } from '@server/history/machineLog';
 import type { Mail } from '@server/mail/mailer';
+import { MAIL_STRINGS, REOPEN_DAYS } from '@server/mail/outbound/mailStrings';
 import { type Context, loadOrganization } from '@server/pipeline/context';
 import type { TicketCase } from './ticketCase';
 
@@ -20,38 +19,30 @@ interface Resolution {
   head: HistoryHead;
 }
 
-const DAYS = REOPEN_WINDOW_MS / DAY;
-
 const WORDING: Record<Language, (about: Resolution) => Omit<Mail, 'to'>> = {
   en: ({ maker, label, serial, link, head }) => ({
     subject: `Ticket ${label} for ${serial} is resolved`,
     text: `${maker} has resolved your ticket ${label} for the machine ${serial}.
 
-Confirm the resolution, or reopen the ticket within ${DAYS} days:
+Confirm the resolution, or reopen the ticket within ${REOPEN_DAYS} days:
 ${link}
 
-Keep this mail. With these two values you can prove later that the machine's history up to now is unchanged.
-
-Entry: ${head.seq}
-Hash: ${head.hash}
+${MAIL_STRINGS.en.historyProof(head)}
 `,
   }),
   de: ({ maker, label, serial, link, head }) => ({
     subject: `Ticket ${label} zu ${serial} ist gelöst`,
     text: `${maker} hat Ihr Ticket ${label} zur Maschine ${serial} gelöst.
 
-Bestätigen Sie die Lösung oder öffnen Sie das Ticket innerhalb von ${DAYS} Tagen wieder:
+Bestätigen Sie die Lösung oder öffnen Sie das Ticket innerhalb von ${REOPEN_DAYS} Tagen wieder:
 ${link}
 
-Bewahren Sie diese E-Mail auf. Mit diesen beiden Werten können Sie später nachweisen, dass der bisherige Verlauf der Maschine unverändert ist.
-
-Eintrag: ${head.seq}
-Hash: ${head.hash}
+${MAIL_STRINGS.de.historyProof(head)}
 `,
   }),
 };
 
-/** Mails the requester, if this command has resolved the ticket. */
+/** Mails a requester who uses the app through the host's server, if this command has resolved the ticket. */
 export async function mailResolution(
   context: Context,
   { ticket, events }: TicketCase,

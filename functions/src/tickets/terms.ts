@@ -20,7 +20,7 @@ export async function loadMachineInService(
 /** The policy of the machine's plan, or else the organisation's. */
 export async function termsFor(
   context: Context,
-  { orgId, subscriptionId }: Machine,
+  { orgId, subscriptionId }: Pick<Machine, 'orgId' | 'subscriptionId'>,
 ): Promise<SlaTerms> {
   const [standard, plan, planPolicy] = await Promise.all([
     loadInOrganization(context, slaPolicies, orgId),

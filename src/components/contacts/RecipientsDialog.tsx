@@ -14,6 +14,7 @@ import {
 } from '@ui';
 import { usePersonName } from '@viewmodels/common/SessionViewModel';
 import { useRecipients } from '@viewmodels/contacts/RecipientsViewModel';
+import { useMailDeliveryProblem } from '@viewmodels/mail/MailboxViewModel';
 import ContactDialog from './ContactDialog';
 import RequesterSelect from './RequesterSelect';
 
@@ -26,13 +27,15 @@ interface Props {
 
 export default function RecipientsDialog({
   ticket,
-  internals: { ccIds, proposedCc },
+  internals,
   customerId,
   onClose,
 }: Props): ReactElement {
-  const { t } = useTranslation(['contacts', 'ui']);
+  const { t } = useTranslation(['contacts', 'ui', 'mail']);
   const { ccOptions, setRequester, setCc, reviewProposal, busy, error } =
     useRecipients(ticket);
+  const { ccIds, proposedCc } = internals;
+  const problem = useMailDeliveryProblem(ticket, internals);
   const requesterId = ticket.requester?.id ?? null;
   const requesterName = usePersonName(requesterId);
   const [isAddingContact, setIsAddingContact] = useState(false);
@@ -45,6 +48,9 @@ export default function RecipientsDialog({
       action={{ label: t('ui:done'), onPress: onClose }}
       onClose={onClose}
     >
+      {problem && (
+        <Notice tone="warning" message={t(`mail:problem.${problem}.message`)} />
+      )}
       <RequesterSelect
         customerId={customerId}
         value={requesterId}

@@ -3,6 +3,7 @@ import {
   ALARM_STYLES,
   WORK_ORDER_ICON,
 } from '@components/telemetry/telemetryIcons';
+import { TRIAGE_ICON } from '@components/triage/triageLooks';
 import { topicOf } from '@models/history/HistoryEvent';
 import type { Happening } from '@models/history/Voice';
 import { glyphs, type IconName, type Tone } from '@ui';
@@ -30,6 +31,10 @@ const LOOKS: Record<string, Look> = {
   'ticket.tagged': { icon: 'tag-outline', tone: 'neutral' },
   message: { icon: 'message-text-outline', tone: 'info' },
   'message.noted': { icon: glyphs.locked, tone: 'warning' },
+  'message.acknowledged': { icon: glyphs.mail, tone: 'neutral' },
+  'message.bounced': { icon: 'email-alert-outline', tone: 'danger' },
+  triage: { icon: TRIAGE_ICON, tone: 'warning' },
+  'triage.breach': { icon: glyphs.error, tone: 'danger' },
   sla: { icon: 'clock-alert-outline', tone: 'warning' },
   'sla.breach': { icon: glyphs.error, tone: 'danger' },
   alarm: { icon: ALARM_ICON, tone: 'neutral' },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { API_KEY_ICON } from '@components/api/ApiKeyCard';
 import { PLAN_ICON, TERMS_ICON } from '@components/plans/planIcons';
 import { ALARM_ICON } from '@components/telemetry/telemetryIcons';
+import { TRIAGE_ICON } from '@components/triage/triageLooks';
 import { glyphs, type IconName, TileGrid } from '@ui';
 import {
   type ShortcutScreen,
@@ -12,6 +13,8 @@ import {
 const ICONS: Record<ShortcutScreen, IconName> = {
   Tickets: glyphs.ticket,
   Machines: glyphs.machine,
+  Triage: TRIAGE_ICON,
+  Mailbox: glyphs.mail,
   Contacts: 'card-account-mail-outline',
   ManualChat: glyphs.chat,
   Documents: glyphs.manual,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { SlaBadge } from '@models/sla/SlaBadge';
 import type { TicketClocks } from '@models/sla/SlaClock';
 import { Pill } from '@ui';
 import { useSlaBadge } from '@viewmodels/sla/ClocksViewModel';
@@ -12,7 +13,10 @@ export default function SlaPill({
 }: {
   clocks: TicketClocks;
 }): ReactElement {
-  const badge = useSlaBadge(clocks);
+  return <BadgePill badge={useSlaBadge(clocks)} />;
+}
+
+export function BadgePill({ badge }: { badge: SlaBadge }): ReactElement {
   const words = useClockWords();
   return (
     <View

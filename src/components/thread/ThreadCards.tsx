@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  MessageMailRemarks,
+  OpeningMailRemarks,
+} from '@components/mail/MailRemarks';
 import UnsentRow from '@components/outbox/UnsentRow';
 import { STATUS_LOOKS } from '@components/tickets/ticketLooks';
 import type { Audience } from '@models/accounts/Access';
@@ -45,6 +49,7 @@ export function OpeningCard({
       {ticket.redactedTexts.includes('description') && (
         <Remark text={t('thread.redactedText')} />
       )}
+      <OpeningMailRemarks ticket={ticket} />
     </MessageCard>
   );
 }
@@ -90,6 +95,7 @@ export function SentCard({
     >
       {isRedacted && <Remark text={t('thread.redactedMessage')} />}
       <Citations citations={message.citations} machineId={message.machineId} />
+      <MessageMailRemarks message={message} />
     </MessageCard>
   );
 }

@@ -26,6 +26,7 @@ import type { Thread } from '@viewmodels/thread/ThreadViewModel';
 interface Props {
   thread: Thread;
   header: ReactNode;
+  footer: ReactNode;
   /** Covers the top of the list while the header's title is scrolled out of view. */
   pinnedSummary: ReactNode;
   renderRow(row: ThreadRow): ReactNode;
@@ -54,6 +55,7 @@ const isNearEnd = ({
 export default function ThreadList({
   thread,
   header,
+  footer,
   pinnedSummary,
   renderRow,
   listRef,
@@ -98,7 +100,12 @@ export default function ThreadList({
             {!!header && <View style={layout.column}>{header}</View>}
           </View>
         }
-        ListFooterComponent={<ThreadEnd {...thread} />}
+        ListFooterComponent={
+          <>
+            <View style={layout.column}>{footer}</View>
+            <ThreadEnd {...thread} />
+          </>
+        }
         onLoad={() => setIsLaidOut(true)}
         onScroll={({ nativeEvent }) => {
           setIsAtEnd(isNearEnd(nativeEvent));

@@ -5,12 +5,15 @@ import { STATUS_LOOKS } from '@components/tickets/ticketLooks';
 import { type Ticket, ticketLabel } from '@models/tickets/Ticket';
 import { TICKET_LIMITS } from '@models/tickets/TicketLimits';
 import { ChoiceRow, Dialog, SearchField } from '@ui';
-import { useOtherTickets } from '@viewmodels/thread/OtherTicketsViewModel';
+import {
+  type TicketScope,
+  useOtherTickets,
+} from '@viewmodels/thread/OtherTicketsViewModel';
 
 interface Props {
   title: string;
   /** The choice is among its customer's other tickets. */
-  ticket: Ticket;
+  ticket: TicketScope;
   fits(other: Ticket): boolean;
   onPick(other: Ticket): void;
   onClose(): void;

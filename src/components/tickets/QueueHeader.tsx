@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import TriageRow from '@components/triage/TriageRow';
 import {
   Button,
   Chip,
@@ -41,6 +42,7 @@ export default function QueueHeader({
           onChange={desk.showQueue}
         />
       )}
+      {!searched && <TriageRow />}
       {filters.applied.length > 0 && (
         <View style={layout.wrap}>
           {filters.applied.map(({ field, label }) => (

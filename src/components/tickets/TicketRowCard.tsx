@@ -37,7 +37,11 @@ function UnsentTicketCard({
       <StripCard
         testID="ticket-card"
         tone={entry.refusal ? 'danger' : 'neutral'}
-        id={entry.sent ? ticketLabel(entry.result) : t('card.unnumbered')}
+        id={
+          entry.result?.number
+            ? ticketLabel({ number: entry.result.number })
+            : t('card.unnumbered')
+        }
         badge={
           <Pill
             {...PRIORITY_LOOKS[priority]}

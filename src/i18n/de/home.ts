@@ -28,6 +28,8 @@ const strings: typeof english = {
     ApiKeys: 'API-Schlüssel',
     Policy: 'Servicefristen',
     Plans: 'Servicepläne',
+    Triage: 'Eingang',
+    Mailbox: 'Service-Postfach',
     Contacts: 'Kontakte',
     Invites: 'Einladungen',
   },

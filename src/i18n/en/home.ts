@@ -26,6 +26,8 @@ export default {
     ApiKeys: 'API keys',
     Policy: 'Service terms',
     Plans: 'Service plans',
+    Triage: 'Triage',
+    Mailbox: 'Service mailbox',
     Contacts: 'Contacts',
     Invites: 'Invitations',
   },

@@ -9,11 +9,13 @@ import history from './history';
 import home from './home';
 import knowledge from './knowledge';
 import machines from './machines';
+import mail from './mail';
 import media from './media';
 import sla from './sla';
 import telemetry from './telemetry';
 import thread from './thread';
 import tickets from './tickets';
+import triage from './triage';
 import ui from './ui';
 import workOrders from './workOrders';
 
@@ -29,11 +31,13 @@ export default {
   home,
   knowledge,
   machines,
+  mail,
   media,
   sla,
   telemetry,
   thread,
   tickets,
+  triage,
   ui,
   workOrders,
 };

@@ -2,20 +2,22 @@ import { defineCollection } from '@models/common/Collection';
 import { defineQuery } from '@models/common/Query';
 import type { HistoryEvent } from '@models/history/HistoryEvent';
 
+/** A history event, or a triage event, which is in no history and has an empty `machineId`. */
+export type AlertSource = Pick<
+  HistoryEvent,
+  | 'id'
+  | 'orgId'
+  | 'machineId'
+  | 'kind'
+  | 'refId'
+  | 'actor'
+  | 'at'
+  | 'changes'
+  | 'facts'
+>;
+
 /** Tells one user of a history event. It copies none of the event's free text. */
-export interface Alert
-  extends Pick<
-    HistoryEvent,
-    | 'orgId'
-    | 'machineId'
-    | 'kind'
-    | 'refId'
-    | 'actor'
-    | 'at'
-    | 'changes'
-    | 'facts'
-  > {
-  id: string;
+export interface Alert extends AlertSource {
   userId: string;
   read: boolean;
 }

@@ -3,12 +3,14 @@ import type { ContactRefusal } from '@models/contacts/ContactOperations';
 import type { HistoryRefusal } from '@models/history/HistoryOperations';
 import type { KnowledgeRefusal } from '@models/knowledge/KnowledgeOperations';
 import type { MachineRefusal } from '@models/machines/MachineOperations';
+import type { MailRefusal } from '@models/mail/MailOperations';
 import type { ChatRefusal } from '@models/manuals/ChatOperations';
 import type { DocumentRefusal } from '@models/manuals/DocumentOperations';
 import type { MediaRefusal } from '@models/media/MediaOperations';
 import type { PlanRefusal } from '@models/plans/PlanOperations';
 import type { TelemetryRefusal } from '@models/telemetry/TelemetryOperations';
 import type { TicketRefusal } from '@models/tickets/TicketOperations';
+import type { TriageRefusal } from '@models/triage/TriageOperations';
 
 /** Sending the same thing again later may succeed. */
 const PASSING_REFUSALS = [
@@ -35,6 +37,8 @@ export type RefusalCode =
   | CommonRefusal
   | AccountRefusal
   | ContactRefusal
+  | MailRefusal
+  | TriageRefusal
   | MachineRefusal
   | MediaRefusal
   | TelemetryRefusal

@@ -55,3 +55,6 @@ export const contactFieldsSchema = z.object({
   language: z.enum(LANGUAGES),
 });
 export type ContactFields = z.output<typeof contactFieldsSchema>;
+
+export const formatAddress = ({ name, address }: MailAddress): string =>
+  name ? `${name} <${address}>` : address;

@@ -17,6 +17,7 @@ export const englishWords = {
     formatMeasurement(value, unit, 'en'),
   truth: { true: 'Yes', false: 'No' },
   topic: {
+    triage: 'Triage',
     machine: 'Machine',
     ticket: 'Ticket',
     alarm: 'Alarm',
@@ -70,6 +71,9 @@ export const englishWords = {
     'message.bounced': 'E-mail not delivered',
     'message.sent': 'Reply from the service team',
     'message.noted': 'Internal note',
+    'triage.received': 'New request in triage',
+    'triage.amber': 'Request in triage at risk',
+    'triage.breach': 'Request in triage overdue',
     'sla.amber': 'Deadline at risk',
     'sla.breach': 'Deadline missed',
     'manual.asked': 'Question answered from the manuals',

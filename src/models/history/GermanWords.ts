@@ -16,6 +16,7 @@ export const germanWords: HistoryWords = {
   measurement: (value, unit) => formatMeasurement(value, unit, 'de'),
   truth: { true: 'Ja', false: 'Nein' },
   topic: {
+    triage: 'Eingang',
     machine: 'Maschine',
     ticket: 'Ticket',
     alarm: 'Alarm',
@@ -70,6 +71,9 @@ export const germanWords: HistoryWords = {
     'message.bounced': 'E-Mail nicht zugestellt',
     'message.sent': 'Antwort des Serviceteams',
     'message.noted': 'Interne Notiz',
+    'triage.received': 'Neue Anfrage im Eingang',
+    'triage.amber': 'Frist einer Anfrage im Eingang gefährdet',
+    'triage.breach': 'Anfrage im Eingang überfällig',
     'sla.amber': 'Frist gefährdet',
     'sla.breach': 'Frist überschritten',
     'manual.asked': 'Frage aus den Handbüchern beantwortet',

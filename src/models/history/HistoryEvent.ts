@@ -20,7 +20,8 @@ export const EVENT_TOPICS = [
   'alarm',
   'workOrder',
 ] as const;
-export type EventTopic = (typeof EVENT_TOPICS)[number];
+/** `triage` occurs only in alerts. */
+export type EventTopic = (typeof EVENT_TOPICS)[number] | 'triage';
 export type EventKind = `${EventTopic}.${string}`;
 
 export const topicOf = (kind: EventKind): EventTopic =>

@@ -56,6 +56,7 @@ export type TicketEventKind = (typeof TICKET_EVENT_KINDS)[number];
 
 /** The system actors of those events. */
 export const TICKET_RULES = {
+  mailbox: 'mailbox',
   clocks: 'slaClock',
   autoClose: 'autoClose',
 } as const;

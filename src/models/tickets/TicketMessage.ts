@@ -35,6 +35,10 @@ export interface TicketMessage extends Written {
   citations: MessageCitation[];
   /** Once set, body, files and citations are empty. */
   redactedAt: number | null;
+  /** Set on an automatic mail, which moved no status or clock. */
+  isAutomatic?: true;
+  /** Set once its mail has failed: the ids of those recipients. */
+  undeliveredTo?: string[];
 }
 
 export const ticketMessages = defineCollection<TicketMessage>(

@@ -63,7 +63,8 @@ export const openTicket = defineCommand({
     ...writtenShape,
     chatTurnId: idSchema.nullable().default(null),
   }),
-  result: oneTicket.extend({ number: z.int() }),
+  /** `number` is null if the request went to triage. */
+  result: oneTicket.extend({ number: z.int().nullable() }),
 });
 
 /** A public reply or, with the audience `staff`, an internal note. */
@@ -92,7 +93,8 @@ export const sendMessage = defineCommand({
     }),
   /** `ticketId` is where the message went: a late reply goes to a follow-up, and one to a merged ticket to the one that stayed. */
   result: oneTicket.extend({
-    number: z.int(),
+    /** Null if the message went to triage. */
+    number: z.int().nullable(),
     /** The message was kept, but the ticket could no longer take its status. */
     statusSkipped: z.boolean(),
   }),

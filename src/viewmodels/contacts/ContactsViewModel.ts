@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { InputOf } from '@models/common/Operation';
 import { startingWith } from '@models/common/Query';
 import {
   type Contact,
@@ -8,7 +9,10 @@ import {
 import { deleteContact } from '@models/contacts/ContactOperations';
 import { nameKeyOf } from '@models/machines/Named';
 import { useNavigator } from '@navigation/hooks';
-import { useOperation } from '@viewmodels/common/OperationViewModel';
+import {
+  type Confirmation,
+  useConfirmation,
+} from '@viewmodels/common/ConfirmationViewModel';
 import {
   type Directory,
   type DirectorySearch,
@@ -27,13 +31,7 @@ interface Contacts {
   /** The contact in the open form; it has no id if it is new. */
   editedContact: Partial<Contact> | null;
   setEditedContact(contact: Partial<Contact> | null): void;
-  deletion: {
-    contact: Contact | null;
-    setContact(contact: Contact | null): void;
-    confirm(): void;
-    busy: boolean;
-    error: string | undefined;
-  };
+  deletion: Confirmation<InputOf<typeof deleteContact>>;
   goBack(): void;
 }
 
@@ -41,29 +39,11 @@ export function useContacts(): Contacts {
   const [editedContact, setEditedContact] = useState<Partial<Contact> | null>(
     null,
   );
-  const [contactToDelete, setContactToDelete] = useState<Contact | null>(null);
-  const { run, busy, error, clearError } = useOperation(deleteContact);
-
-  async function confirmDeletion(): Promise<void> {
-    if (contactToDelete && (await run({ contactId: contactToDelete.id })).ok) {
-      setContactToDelete(null);
-    }
-  }
-
   return {
     search: useDirectorySearch(contactDirectory),
     editedContact,
     setEditedContact,
-    deletion: {
-      contact: contactToDelete,
-      setContact(contact) {
-        clearError();
-        setContactToDelete(contact);
-      },
-      confirm: confirmDeletion,
-      busy,
-      error,
-    },
+    deletion: useConfirmation(deleteContact),
     goBack: useNavigator().goBack,
   };
 }

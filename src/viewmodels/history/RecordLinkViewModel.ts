@@ -36,6 +36,7 @@ const getCitedSourceLink: LinkBuilder = ({ machineId, facts }) => {
 
 /** For events that belong to no ticket. A topic without an entry opens the machine. */
 const LINKS_BY_TOPIC: Partial<Record<EventTopic, LinkBuilder>> = {
+  triage: ({ refId }) => ({ name: 'TriageItem', params: { itemId: refId } }),
   manual: getCitedSourceLink,
   alarm: ({ refId }) => ({ name: 'Alarm', params: { alarmId: refId } }),
   workOrder: ({ refId }) => ({

@@ -10,6 +10,8 @@ export type ShortcutScreen =
   | 'Tickets'
   | 'Machines'
   | 'Contacts'
+  | 'Triage'
+  | 'Mailbox'
   | 'ManualChat'
   | 'Documents'
   | 'Articles'
@@ -25,12 +27,14 @@ const SHORTCUTS: {
   module?: Module;
 }[] = [
   { screen: 'Tickets' },
+  { screen: 'Triage', roles: STAFF_ROLES },
   { screen: 'Machines' },
   { screen: 'ManualChat', module: 'manuals' },
   { screen: 'Documents', module: 'manuals', roles: STAFF_ROLES },
   { screen: 'Articles', module: 'knowledge' },
   { screen: 'Contacts', roles: STAFF_ROLES },
   { screen: 'Alarms', module: 'iot', roles: STAFF_ROLES },
+  { screen: 'Mailbox', roles: ['admin'] },
   { screen: 'Policy', roles: ['admin'] },
   { screen: 'Plans', roles: ['admin'] },
   { screen: 'Invites', roles: ['admin'] },

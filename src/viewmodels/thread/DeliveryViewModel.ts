@@ -11,7 +11,10 @@ interface Surprise {
 }
 
 function surprisesIn({ id, payload, result }: QueuedMessage): Surprise[] {
-  const wentTo = result?.ticketId === payload.ticketId ? null : result;
+  const wentTo =
+    result?.number && result.ticketId !== payload.ticketId
+      ? { ticketId: result.ticketId, number: result.number }
+      : null;
   const skippedStatus = (result?.statusSkipped && payload.status) || null;
   return wentTo || skippedStatus ? [{ id, wentTo, skippedStatus }] : [];
 }

@@ -5,6 +5,10 @@ import { UNFINISHED_STATUSES } from '@models/tickets/TicketStatus';
 import { type LiveList, useList } from '@viewmodels/common/LiveViewModel';
 import { useTicketSearch } from '@viewmodels/tickets/TicketSearchViewModel';
 
+/** Without `customerId`, the tickets of all customers. */
+export type TicketScope = Pick<Ticket, 'orgId'> &
+  Partial<Pick<Ticket, 'id' | 'customerId'>>;
+
 interface OtherTickets {
   text: string;
   setText(text: string): void;
@@ -13,7 +17,7 @@ interface OtherTickets {
 
 /** The same customer's other tickets: the open ones until something is searched for. */
 export function useOtherTickets(
-  { id, orgId, customerId }: Ticket,
+  { id, orgId, customerId }: TicketScope,
   fits: (other: Ticket) => boolean,
 ): OtherTickets {
   const [text, setText] = useState('');
@@ -23,7 +27,10 @@ export function useOtherTickets(
   const found = useTicketSearch(text);
   const list = text.trim() ? found : open;
   const items = list.items.filter(
-    other => other.id !== id && other.customerId === customerId && fits(other),
+    other =>
+      other.id !== id &&
+      (customerId === undefined || other.customerId === customerId) &&
+      fits(other),
   );
   return { text, setText, matches: { ...list, items } };
 }

@@ -74,7 +74,10 @@ export function weaveThread(
   const arrived = new Set(messages.items.map(({ id }) => id));
   const coming = queued
     .filter(({ id }) => !arrived.has(id))
-    .filter(({ result, lane }) => !result || result.ticketId === lane)
+    .filter(
+      ({ result, lane }) =>
+        !result || (result.ticketId === lane && result.number !== null),
+    )
     .map(entry => ({ kind: 'queued' as const, id: entry.id, entry }));
 
   const shorter = reach === messageReach ? 'messages' : 'events';

@@ -12,12 +12,14 @@ import {
   PagedList,
   SearchField,
 } from '@ui';
+import { usePersonName } from '@viewmodels/common/SessionViewModel';
 import { useContacts } from '@viewmodels/contacts/ContactsViewModel';
 
 export default function ContactsScreen(): ReactElement {
   const { t } = useTranslation(['contacts', 'common']);
   const { search, editedContact, setEditedContact, deletion, goBack } =
     useContacts();
+  const nameToDelete = usePersonName(deletion.pending?.contactId);
   const createAction = {
     icon: glyphs.add,
     label: t('new'),
@@ -47,7 +49,7 @@ export default function ContactsScreen(): ReactElement {
           <ContactRow
             contact={contact}
             onEdit={() => setEditedContact(contact)}
-            onDelete={() => deletion.setContact(contact)}
+            onDelete={() => deletion.request({ contactId: contact.id })}
           />
         )}
         empty={{
@@ -64,15 +66,11 @@ export default function ContactsScreen(): ReactElement {
         />
       )}
       <ConfirmDialog
+        {...deletion.dialog}
         destructive
-        visible={deletion.contact !== null}
-        title={t('deletion.title', { name: deletion.contact?.name })}
+        title={t('deletion.title', { name: nameToDelete })}
         message={t('deletion.message')}
         confirmLabel={t('common:delete')}
-        busy={deletion.busy}
-        error={deletion.error}
-        onConfirm={deletion.confirm}
-        onClose={() => deletion.setContact(null)}
       />
     </BarFrame>
   );

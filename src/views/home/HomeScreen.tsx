@@ -6,6 +6,7 @@ import ShortcutTiles from '@components/home/ShortcutTiles';
 import MachineCard from '@components/machines/MachineCard';
 import { STATE_LOOKS } from '@components/machines/MachineStatePill';
 import TicketRowCard from '@components/tickets/TicketRowCard';
+import TriageRow from '@components/triage/TriageRow';
 import {
   Button,
   type Figure,
@@ -82,6 +83,7 @@ export default function HomeScreen(): ReactElement {
           onPress={() => home.openMachines('claims')}
         />
       )}
+      <TriageRow />
       <TicketSection {...home} />
       <MachineSection {...home} />
       <SectionHeading title={t('shortcuts')} />

@@ -18,6 +18,10 @@ import TicketHeader, {
   UnsentTicketHeader,
 } from '@components/thread/TicketHeader';
 import TicketSummaryBar from '@components/thread/TicketSummaryBar';
+import {
+  DivertedOpening,
+  DivertedReplies,
+} from '@components/triage/DivertedRequests';
 import { ticketLabel } from '@models/tickets/Ticket';
 import {
   Button,
@@ -56,7 +60,10 @@ function OneTicket({ ticketId, onBack }: Props): ReactElement {
   if (!ticket && !queued) {
     return (
       <DetailFrame {...frame}>
-        <AbsentRecord phase={detail.phase} retry={detail.retry} />
+        <DivertedOpening
+          ticketId={detail.phase === 'missing' ? ticketId : null}
+          fallback={<AbsentRecord phase={detail.phase} retry={detail.retry} />}
+        />
       </DetailFrame>
     );
   }
@@ -136,6 +143,7 @@ function OneTicket({ ticketId, onBack }: Props): ReactElement {
         thread={thread}
         header={ticket && <SlaClocks ticket={ticket} />}
         pinnedSummary={ticket && <TicketSummaryBar ticket={ticket} />}
+        footer={<DivertedReplies ticketId={ticketId} />}
         renderRow={renderRow}
       />
       {actions && <ActionDialogs {...actions} />}

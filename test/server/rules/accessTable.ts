@@ -79,6 +79,9 @@ export const ACCESS: Record<string, Row> = {
   tickets: STAFF_AND_CUSTOMER,
   ticketMessages: STAFF_AND_CUSTOMER,
   ticketInternals: STAFF,
+  triageItems: STAFF_AND_CUSTOMER,
+  mailOriginals: { get: ['owner', 'agent', 'admin'] },
+  mailboxes: { id: 'maker', get: ['agent', 'admin'] },
   savedReplies: STAFF,
 
   apiKeys: readBy('admin'),
@@ -108,6 +111,8 @@ export const ACCESS: Record<string, Row> = {
   indexManifests: SERVER_ONLY,
   indexPacks: SERVER_ONLY,
   indexParts: SERVER_ONLY,
+  mailboxSecrets: SERVER_ONLY,
+  mailReferences: SERVER_ONLY,
   publishedSources: SERVER_ONLY,
   rateWindows: SERVER_ONLY,
   readingChunks: SERVER_ONLY,

@@ -121,7 +121,7 @@ test('staff open a ticket for a caller, who is told', async () => {
   }
 });
 
-test('a claim allows tickets at once, and an archived machine none', async () => {
+test('a claim allows tickets at once, and an archived machine none from staff', async () => {
   const { operator, admin, modelId } = shop;
   const claim = await operator.run(claimMachine, { serial: 'C-1', modelId });
   expect(await refusalOf(raise(operator, claim.machineId!))).toBeNull();
@@ -129,7 +129,7 @@ test('a claim allows tickets at once, and an archived machine none', async () =>
   const machineId = await anotherMachine(shop, 'OLD-1');
   await raise(operator, machineId);
   await admin.run(deleteMachine, { machineId });
-  expect(await refusalOf(raise(operator, machineId))).toBe('machineArchived');
+  expect(await refusalOf(raise(admin, machineId))).toBe('machineArchived');
 });
 
 test('a ticket on a machine with no customer is for staff alone', async () => {

@@ -1,0 +1,58 @@
+import { compile } from 'html-to-text';
+import type { ParsedMail } from 'mailparser';
+import { getHeader } from './headers';
+
+export const MAX_HTML_LENGTH = 2_000_000;
+
+const SINGLE_SPACED = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
+
+const convertHtml = compile({
+  wordwrap: false,
+  limits: { maxDepth: 200 },
+  formatters: {
+    cell(element, walk, builder) {
+      walk(element.children, builder);
+      builder.addInline(' ');
+    },
+  },
+  selectors: [
+    { selector: 'img', format: 'skip' },
+    { selector: 'title', format: 'skip' },
+    { selector: 'a', options: { hideLinkHrefIfSameAsText: true } },
+    { selector: 'tr', format: 'block', options: SINGLE_SPACED },
+    { selector: 'td', format: 'cell' },
+    { selector: 'th', format: 'cell' },
+    // Outlook writes each line as a paragraph without margins.
+    { selector: 'p.MsoNormal', format: 'paragraph', options: SINGLE_SPACED },
+    ...['h1', 'h2', 'h3', 'h4', 'h5', 'h6'].map(selector => ({
+      selector,
+      options: { uppercase: false },
+    })),
+  ],
+});
+
+/** Inline images can be megabytes of Base64, which would push the text past `MAX_HTML_LENGTH`. */
+const removeDataUrls = (html: string): string =>
+  html.replace(/"data:image\/[^"]*"/g, '""');
+
+const normalizeText = (text: string): string =>
+  text
+    .split(/\r\n?|\n/)
+    .map(line => line.replace(/[^\P{Cc}\t]|\ufeff/gu, '').trimEnd())
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+
+/** The whole body as plain text, quotations included. */
+export function extractBodyText(mail: ParsedMail): string {
+  const plainText = mail.text ?? '';
+  // mailparser's own conversion of an HTML body wraps lines and prints image addresses.
+  const isHtmlOnly =
+    !plainText.trim() ||
+    /^text\/html/i.test(getHeader(mail, 'content-type') ?? '');
+  return normalizeText(
+    mail.html && isHtmlOnly
+      ? convertHtml(removeDataUrls(mail.html).slice(0, MAX_HTML_LENGTH))
+      : plainText,
+  );
+}
