@@ -121,6 +121,19 @@ service cloud.firestore {
         && changesOnly(['read']) && incoming().read is bool;
     }
 
+    match /alertPreferences/{id} {
+      function isCategoryList(value) {
+        return value is list && value.size() <= 5
+          && value.hasOnly(['urgent', 'messages', 'tickets', 'deadlines', 'machines']);
+      }
+
+      allow get: if isMe(id) && isActive();
+      allow create, update: if isMe(id) && isActive()
+        && hasExactly(['id', 'device', 'email', 'sms']) && incoming().id == id
+        && isCategoryList(incoming().device) && isCategoryList(incoming().email)
+        && isCategoryList(incoming().sms);
+    }
+
     match /readMarks/{id} {
       allow get: if isActive() && isMe(id.split('_')[0]);
       allow list: if isMe(resource.data.userId) && memberFor(resource.data);
@@ -227,6 +240,16 @@ service cloud.firestore {
 
     match /workOrders/{id} {
       allow read: if canReadModuleRecord('maintenance', resource.data);
+    }
+
+    // Owned by the server: on-call and SMS
+
+    match /onCallShifts/{id} {
+      allow read: if staffFor(resource.data) && isOn('onCall');
+    }
+
+    match /smsNumbers/{id} {
+      allow get: if isMe(id) && isActive();
     }
 
     // Owned by the server: manuals and knowledge base

@@ -38,6 +38,7 @@ export async function start({
   process.stdout.write(
     `Serialwright is ready at ${appUrl}\n` +
       `Sign-in codes and all other mail arrive at ${appUrl}/mailbox\n` +
+      `SMS are listed at ${appUrl}/sms\n` +
       'This is for trials: the emulators trust unsigned tokens, so only this computer can connect.\n' +
       `Data is kept in ${dataFolder}. Press Ctrl-C to stop.\n`,
   );

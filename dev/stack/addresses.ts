@@ -13,6 +13,7 @@ export interface StackAddresses {
   /** Each Function is at `${functionsUrl}/NAME`. */
   functionsUrl: string;
   mailboxUrl: string;
+  smsInboxUrl: string;
   /** What a process needs to use firebase-admin and `openServer()` on this stack. */
   env: Record<string, string>;
 }

@@ -18,6 +18,7 @@ import { layOutFunctions } from './functionsFolder';
 import { isolate } from './isolation';
 import { startMailbox } from './mailbox';
 import { findFirebaseCli, requireJava } from './prerequisites';
+import { startSmsGateway } from './smsGateway';
 import { listFunctions, requireSecrets, warmUp } from './warmUp';
 
 export interface StackOptions {
@@ -47,7 +48,7 @@ export interface Stack {
   stop: Stop;
 }
 
-/** Starts Auth, Firestore, Functions and a mailbox, all on loopback. */
+/** Starts Auth, Firestore, Functions, a mailbox and an SMS gateway, all on loopback. */
 export async function startStack(options: StackOptions = {}): Promise<Stack> {
   requireJava();
   try {
@@ -81,6 +82,8 @@ async function startParts(
   await bundleFunctions(folder, options, onStop);
   const mailbox = await startMailbox(mailFolder);
   onStop(mailbox.stop);
+  const smsGateway = await startSmsGateway();
+  onStop(smsGateway.stop);
   const isolation = await isolate(folder);
   onStop(isolation.stop);
 
@@ -88,6 +91,7 @@ async function startParts(
     ALLOW_LOOPBACK_HOSTS: 'true',
     APP_URL: appUrl,
     MAIL_FROM: 'Serialwright <no-reply@serialwright.example>',
+    SMS_GATEWAY_URL: smsGateway.sendUrl,
     ...options.settings,
   };
   const secrets = { SMTP_URL: mailbox.smtpUrl, SIGNING_SECRET: signingSecret };
@@ -124,6 +128,7 @@ async function startParts(
       firestore: { host: LOOPBACK, port: ports.firestore },
       functionsUrl,
       mailboxUrl: mailbox.url,
+      smsInboxUrl: smsGateway.inboxUrl,
       env: {
         ...settings,
         ...secrets,

@@ -33,6 +33,7 @@ export function startStackWithApp(
         response.json(appSettings(addresses)),
       )
       .get('/mailbox', (_, response) => response.redirect(addresses.mailboxUrl))
+      .get('/sms', (_, response) => response.redirect(addresses.smsInboxUrl))
       .use(await building);
     await listen(server.on('request', app), appPort);
     onStop(() => close(server));

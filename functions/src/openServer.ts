@@ -5,6 +5,7 @@ import { smtpMailer } from './mail/smtpMailer';
 import { httpModelServer } from './manuals/modelServer/httpModelServer';
 import type { Server } from './server';
 import { readSettings } from './settings';
+import { createHttpSmsSender } from './sms/httpSmsSender';
 
 /** The server's composition root: real adapters, unless others are handed in. */
 export function openServer(adapters: Partial<Server> = {}): Server {
@@ -15,6 +16,7 @@ export function openServer(adapters: Partial<Server> = {}): Server {
     auth: getAuth(app),
     mailer: smtpMailer(settings),
     modelServer: httpModelServer(settings),
+    smsSender: createHttpSmsSender(settings),
     now: Date.now,
     settings,
     ...adapters,

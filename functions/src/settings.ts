@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const LOOPBACK = /^(localhost|127\.0\.0\.1|\[::1\])$/;
 
-const modelServerUrl = z.union(
+const secureUrlSchema = z.union(
   [
     z.url({ protocol: /^https$/ }),
     z.url({ protocol: /^http$/, hostname: LOOPBACK }),
@@ -21,12 +21,22 @@ const settingsSchema = z
     /** For development only: lets admins enter servers on loopback. */
     ALLOW_LOOPBACK_HOSTS: z.stringbool().optional(),
     /** The host's OpenAI-compatible server, up to and including `/v1`. */
-    MODEL_SERVER_URL: modelServerUrl.optional(),
+    MODEL_SERVER_URL: secureUrlSchema.optional(),
     MODEL_SERVER_KEY: z.string().min(1).optional(),
     CHAT_MODEL: z.string().min(1).optional(),
     EMBEDDING_MODEL: z.string().min(1).optional(),
     /** How long a question waits for it. The limit leaves a conflicting commit time to start over. */
     MODEL_TIMEOUT_MS: z.coerce.number().int().min(1).max(15_000).optional(),
+    /** A Kannel-compatible `sendsms` endpoint, with the user name and password in the URL. */
+    SMS_GATEWAY_URL: secureUrlSchema.optional(),
+    SMS_FROM: z.string().min(1).optional(),
+    /** The countries to which SMS may be sent, such as `DE,AT,CH`. Unset allows all. */
+    SMS_COUNTRIES: z
+      .string()
+      .regex(/^[A-Z]{2}(,[A-Z]{2})*$/)
+      .optional(),
+    /** Across all organisations, for each of codes, routine alerts and urgent alerts. */
+    SMS_DAILY_LIMIT: z.coerce.number().int().min(1).optional(),
   })
   .refine(
     ({ MODEL_SERVER_URL, CHAT_MODEL, EMBEDDING_MODEL }) =>

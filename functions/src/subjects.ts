@@ -1,5 +1,7 @@
 import { accounts } from './accounts';
+import { alerts } from './alerts';
 import { api } from './api';
+import { calls } from './calls';
 import { contacts } from './contacts';
 import { effects } from './effects';
 import { history } from './history';
@@ -9,16 +11,20 @@ import { mail } from './mail';
 import { chat } from './manuals/chat';
 import { library } from './manuals/library';
 import { mediaFor } from './media';
+import { onCall } from './onCall';
 import type { Handler } from './pipeline/handler';
 import type { Subject } from './pipeline/subject';
 import { plans } from './plans';
+import { sms } from './sms';
 import { telemetry } from './telemetry';
 import { tickets } from './tickets';
 import { triage } from './triage';
 
 const features: Subject[] = [
   accounts,
+  alerts,
   api,
+  calls,
   chat,
   contacts,
   effects,
@@ -27,7 +33,9 @@ const features: Subject[] = [
   library,
   machines,
   mail,
+  onCall,
   plans,
+  sms,
   telemetry,
   tickets,
   triage,

@@ -12,6 +12,7 @@ import {
   useOrganization,
 } from '@viewmodels/common/SessionViewModel';
 import { useCopyReview } from '@viewmodels/documents/CopiesViewModel';
+import LocalNotifier from './LocalNotifier';
 import type { Route } from './Route';
 import { type RouteParams, routes } from './routes';
 
@@ -65,6 +66,7 @@ export default function MemberStack(): ReactElement {
           ),
         )}
       </Stack.Navigator>
+      <LocalNotifier />
     </NavigationContainer>
   );
 }

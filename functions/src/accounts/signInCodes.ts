@@ -41,6 +41,12 @@ export const CODE_LIMITS = {
   perNetworkHour: 600,
 };
 
+export const generateCode = (): string =>
+  String(randomInt(10 ** SIGN_IN_CODE.digits)).padStart(
+    SIGN_IN_CODE.digits,
+    '0',
+  );
+
 export function mailboxLimits(server: Server, email: string): RateLimit[] {
   const key = sign(server, ['mailbox', email]);
   return [
@@ -71,10 +77,7 @@ export function issueCode(
       throw new Refusal('tooManySignInCodes');
     }
     const id = randomUUID();
-    const code = String(randomInt(10 ** SIGN_IN_CODE.digits)).padStart(
-      SIGN_IN_CODE.digits,
-      '0',
-    );
+    const code = generateCode();
     const validUntil = now + VALID_FOR;
     work.put(signInChallenges, {
       ...applicant,

@@ -3,6 +3,7 @@ import { HOUR, MINUTE } from '@models/common/Time';
 import { sendTicketMail } from '@server/mail/outbound/sendTicketMail';
 import { atomically } from '@server/pipeline/atomically';
 import type { Server } from '@server/server';
+import { sendAlertSms } from '@server/sms/alertSms';
 import { type Effect, pendingEffects } from './effect';
 
 /** With the waits below, about three days. */
@@ -30,15 +31,28 @@ function claim(server: Server, id: string): Promise<Effect | null> {
   });
 }
 
+function runTask(
+  server: Server,
+  effect: Effect,
+): Promise<void> {
+  const { id, task, attempts } = effect;
+  switch (task.kind) {
+    case 'mail':
+      return server.mailer.send(task.mail, id);
+    case 'ticketMail':
+      return sendTicketMail(server, effect, task);
+    case 'sms':
+      return sendAlertSms(server, task, attempts);
+  }
+}
+
 export async function deliverEffect(server: Server, id: string): Promise<void> {
   const effect = await claim(server, id);
   if (!effect) {
     return;
   }
   try {
-    await (effect.task.kind === 'mail'
-      ? server.mailer.send(effect.task.mail, id)
-      : sendTicketMail(server, effect, effect.task));
+    await runTask(server, effect);
   } catch (error) {
     const log = effect.dueAt === null ? logger.error : logger.warn;
     log('An effect was not delivered.', {

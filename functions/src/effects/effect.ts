@@ -5,8 +5,9 @@ import { DAY } from '@models/common/Time';
 import type { Mail } from '@server/mail/mailer';
 import type { TicketMailTask } from '@server/mail/outbound/ticketMailTask';
 import type { Context } from '@server/pipeline/context';
+import type { AlertSmsTask } from '@server/sms/alertSms';
 
-export type EffectTask = TicketMailTask | { kind: 'mail'; mail: Mail };
+export type EffectTask = TicketMailTask | AlertSmsTask | { kind: 'mail'; mail: Mail };
 
 /** Something that leaves the system. It is deleted once delivered. */
 export interface Effect {
@@ -32,7 +33,7 @@ export const effectsByDueTime = defineQuery(pendingEffects, {
 
 /** Records the effect in the same commit as its cause. */
 export function addEffect(
-  { work, caller, now }: Context,
+  { work, caller, now }: Pick<Context, 'work' | 'caller' | 'now'>,
   task: EffectTask,
 ): void {
   work.put(pendingEffects, {

@@ -12,7 +12,7 @@ import { countryCodes, publicHolidays, regionsAround } from './publicHolidays';
 const byLabel = (choices: Choices, language: Language): Choices =>
   choices.sort((a, b) => a.label.localeCompare(b.label, language));
 
-const zoneChoices = (locale: Language, now: number): Choices =>
+export const listZoneChoices = (locale: Language, now: number): Choices =>
   [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])].map(zone => ({
     value: zone,
     label: zone.replaceAll('_', ' '),
@@ -31,7 +31,7 @@ export const choiceHandlers = [
         label: names.of(value) ?? value,
       }));
       return {
-        zones: zoneChoices(language, now),
+        zones: listZoneChoices(language, now),
         countries: byLabel(countries, language),
       };
     },

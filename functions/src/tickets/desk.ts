@@ -4,6 +4,8 @@ import { tickets } from '@models/tickets/Ticket';
 import { ticketInternals } from '@models/tickets/TicketInternals';
 import type { TicketReference } from '@models/tickets/TicketOperations';
 import { queueTicketMail } from '@server/mail/outbound/queueTicketMail';
+import { suppressAlertMail } from '@server/alerts/raiseAlert';
+import { updateTicketEscalation } from '@server/alerts/ticketEscalation';
 import {
   type Context,
   loadInOrganization,
@@ -24,14 +26,24 @@ interface Steps<O extends Operation> {
   apply: (desk: Desk, payload: PayloadOf<O>) => Promise<ResultOf<O>>;
 }
 
-async function queueMail(
-  context: Context,
-  ticketCase: TicketCase,
-): Promise<void> {
+/** Returns the ids of the people who are mailed. */
+async function queueMail(context: Context, ticketCase: TicketCase): Promise<string[]> {
   const recipientIds = await queueTicketMail(context, ticketCase);
-  if (recipientIds.every(id => id !== ticketCase.ticket.requester?.id)) {
-    await mailResolution(context, ticketCase);
+  const requesterId = ticketCase.ticket.requester?.id;
+  if (!requesterId || recipientIds.includes(requesterId)) {
+    return recipientIds;
   }
+  const isRequesterMailed = await mailResolution(context, ticketCase);
+  return isRequesterMailed ? [...recipientIds, requesterId] : recipientIds;
+}
+
+async function notifyPeople(context: Context, ticketCase: TicketCase): Promise<void> {
+  const [mailedIds] = await Promise.all([
+    queueMail(context, ticketCase),
+    raiseTicketAlerts(context, ticketCase),
+  ]);
+  suppressAlertMail(context, ticketCase.events, mailedIds);
+  await updateTicketEscalation(context, ticketCase);
 }
 
 /** Like `handle`, and then tells people what has happened to the tickets. */
@@ -45,10 +57,7 @@ export const handleAtDesk = <O extends Operation>(
       const desk: Desk = { ...context, cases: [] };
       const result = await apply(desk, payload);
       await Promise.all(
-        desk.cases.flatMap(ticketCase => [
-          raiseTicketAlerts(context, ticketCase),
-          queueMail(context, ticketCase),
-        ]),
+        desk.cases.map(ticketCase => notifyPeople(context, ticketCase)),
       );
       return result;
     },

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isStaff } from '@models/accounts/Access';
 import { STAFF_ROLES } from '@models/accounts/User';
+import { NO_ESCALATION } from '@models/alerts/Escalation';
 import { defineCollection } from '@models/common/Collection';
 import type { PayloadOf } from '@models/common/Operation';
 import { Refusal } from '@models/common/Refusal';
@@ -93,6 +94,7 @@ async function draftTicket(
     links: [],
     mergedInto: null,
     rating: null,
+    callRequest: null,
     lastActivity: { at: createdAt, by: caller.id },
     eventId: eventId(machineId, newLog(context, machineId).head().seq + 1),
     createdAt,
@@ -116,6 +118,7 @@ function newInternals(
     proposedCc: [],
     mailReferences: [],
     lastNote: null,
+    ...NO_ESCALATION,
   };
 }
 

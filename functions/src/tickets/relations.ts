@@ -62,6 +62,10 @@ function merge(desk: Desk, source: TicketCase, target: TicketCase): void {
     mergeMove(source.ticket.id, source.ticket.course, desk.now),
   );
 
+  // Before the source closes, which deletes its call request.
+  target.update({
+    callRequest: target.ticket.callRequest ?? source.ticket.callRequest ?? null,
+  });
   source.record('ticket.mergedInto', { facts: factsAbout(target.ticket) });
   source.advance(ending);
   source.update({ mergedInto: target.ticket.id });

@@ -42,16 +42,16 @@ ${MAIL_STRINGS.de.historyProof(head)}
   }),
 };
 
-/** Mails a requester who uses the app through the host's server, if this command has resolved the ticket. */
+/** Mails a requester who uses the app through the host's server, if this command has resolved the ticket. Returns whether a mail was queued. */
 export async function mailResolution(
   context: Context,
   { ticket, events }: TicketCase,
-): Promise<void> {
+): Promise<boolean> {
   const wasResolved = events.some(
     ({ changes }) => changes.status?.to === 'resolved',
   );
   if (!wasResolved || ticket.requester?.type !== 'user') {
-    return;
+    return false;
   }
   const [user, organization] = await Promise.all([
     context.work.get(users, ticket.requester.id),
@@ -59,7 +59,7 @@ export async function mailResolution(
   ]);
   const member = user && memberOf(user);
   if (!member || !maySee(member, ticket)) {
-    return;
+    return false;
   }
   const appUrl = context.server.settings.APP_URL.replace(/\/$/, '');
   const wording = WORDING[supportedLanguage(user.language)]({
@@ -70,4 +70,5 @@ export async function mailResolution(
     head: newLog(context, ticket.machineId).head(),
   });
   addEffect(context, { kind: 'mail', mail: { to: user.email, ...wording } });
+  return true;
 }

@@ -74,6 +74,7 @@ const BY_KIND: Partial<Record<TicketEventKind, Circle[]>> = {
   'ticket.priorityChanged': [watchers],
   'ticket.mergedFrom': [watchers],
   'ticket.rated': [watchers],
+  'ticket.callRequested': [watchersOnStaff, staffIfUnassigned],
   'message.sent': [watchers, customerSide],
   'message.noted': [watchersOnStaff],
   'sla.amber': [watchersOnStaff, staffIfUnassigned],
@@ -96,7 +97,7 @@ function circlesFor({ kind, facts }: HistoryEvent): Circle[] {
 }
 
 /** Whether it tells of a crossing that the ticket's clocks no longer show. */
-function isOutdated(
+export function isOutdated(
   { kind, facts }: Pick<Alert, 'kind' | 'facts'>,
   { clocks }: Ticket,
   now: number,
@@ -117,7 +118,11 @@ export async function raiseTicketAlerts(
     const circles = await Promise.all(
       circlesFor(event).map(async circle => circle(context, ticketCase, event)),
     );
-    raiseAlert(context, event, circles.flat());
+    raiseAlert(
+      context,
+      event,
+      circles.flat(),
+    );
   };
   await Promise.all(
     ticketCase.events

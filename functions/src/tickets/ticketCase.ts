@@ -27,6 +27,7 @@ import {
   type MoveResult,
   type TicketProgress,
 } from '@models/tickets/TicketMoves';
+import { isFinished } from '@models/tickets/TicketStatus';
 import type { TicketMove } from '@models/tickets/TicketStep';
 import { type EventDraft, newLog } from '@server/history/machineLog';
 import type { Context } from '@server/pipeline/context';
@@ -139,6 +140,7 @@ export class TicketCase {
     }
     this.update({
       ...storedStanding(standing),
+      ...(isFinished(standing.status) && { callRequest: null }),
       course,
       recordedCrossings: [
         ...recordedCrossings,

@@ -39,6 +39,8 @@ export async function raiseTriageAlert(
     {
       id: `${item.id}_${kind}`,
       orgId: item.orgId,
+      customerId: null,
+      audience: 'staff',
       machineId: '',
       kind,
       refId: item.id,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { API_KEY_ICON } from '@components/api/ApiKeyCard';
+import { CALL_ICONS } from '@components/calls/callIcons';
 import { PLAN_ICON, TERMS_ICON } from '@components/plans/planIcons';
 import { ALARM_ICON } from '@components/telemetry/telemetryIcons';
 import { TRIAGE_ICON } from '@components/triage/triageLooks';
@@ -21,6 +22,8 @@ const ICONS: Record<ShortcutScreen, IconName> = {
   Articles: glyphs.article,
   Alarms: ALARM_ICON,
   ApiKeys: API_KEY_ICON,
+  OnCall: CALL_ICONS.onCall,
+  LogCall: CALL_ICONS.log,
   Policy: TERMS_ICON,
   Plans: PLAN_ICON,
   Invites: 'account-plus-outline',

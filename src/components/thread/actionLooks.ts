@@ -1,3 +1,4 @@
+import { CALL_ICONS } from '@components/calls/callIcons';
 import { STATUS_LOOKS } from '@components/tickets/ticketLooks';
 import { type Choice, glyphs, type IconName } from '@ui';
 import type {
@@ -11,6 +12,7 @@ export const ACTION_ICONS: Record<TicketAction, IconName> = {
   assign: 'account-arrow-right-outline',
   priority: 'flag-outline',
   rename: 'pencil-outline',
+  logCall: CALL_ICONS.log,
   tags: 'tag-outline',
   follow: glyphs.alerts,
   unfollow: 'bell-off-outline',

@@ -26,6 +26,8 @@ const strings: typeof english = {
     Articles: 'Wissen',
     Alarms: 'Alarme',
     ApiKeys: 'API-Schlüssel',
+    OnCall: 'Bereitschaft',
+    LogCall: 'Anruf erfassen',
     Policy: 'Servicefristen',
     Plans: 'Servicepläne',
     Triage: 'Eingang',

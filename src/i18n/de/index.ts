@@ -1,6 +1,7 @@
 import accounts from './accounts';
 import alerts from './alerts';
 import api from './api';
+import calls from './calls';
 import chat from './chat';
 import common from './common';
 import contacts from './contacts';
@@ -11,6 +12,8 @@ import knowledge from './knowledge';
 import machines from './machines';
 import mail from './mail';
 import media from './media';
+import notifications from './notifications';
+import onCall from './onCall';
 import sla from './sla';
 import telemetry from './telemetry';
 import thread from './thread';
@@ -23,6 +26,7 @@ export default {
   accounts,
   alerts,
   api,
+  calls,
   chat,
   common,
   contacts,
@@ -33,6 +37,8 @@ export default {
   machines,
   mail,
   media,
+  notifications,
+  onCall,
   sla,
   telemetry,
   thread,

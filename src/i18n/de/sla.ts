@@ -93,6 +93,7 @@ const strings: typeof english = {
     manuals: 'Handbücher und Handbuch-Chat',
     knowledge: 'Wissensdatenbank',
     iot: 'Sensoren und Alarme',
+    onCall: 'Bereitschaft',
   },
   policy: {
     title: 'Servicebedingungen',

@@ -116,6 +116,7 @@ const strings: typeof english = {
     assign: 'Zuweisen',
     priority: 'Priorität ändern',
     rename: 'Titel bearbeiten',
+    logCall: 'Anruf erfassen',
     tags: 'Schlagwörter bearbeiten',
     follow: 'Beobachten',
     unfollow: 'Nicht mehr beobachten',

@@ -24,6 +24,8 @@ export default {
     Articles: 'Knowledge base',
     Alarms: 'Alarms',
     ApiKeys: 'API keys',
+    OnCall: 'On-call',
+    LogCall: 'Log a call',
     Policy: 'Service terms',
     Plans: 'Service plans',
     Triage: 'Triage',

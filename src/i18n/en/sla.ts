@@ -91,6 +91,7 @@ export default {
     manuals: 'Manuals and manual chat',
     knowledge: 'Knowledge base',
     iot: 'Sensors and alarms',
+    onCall: 'On-call service',
   },
   policy: {
     title: 'Service terms',

@@ -112,6 +112,7 @@ export default {
     assign: 'Assign',
     priority: 'Change priority',
     rename: 'Edit title',
+    logCall: 'Log a call',
     tags: 'Edit tags',
     follow: 'Follow',
     unfollow: 'Stop following',

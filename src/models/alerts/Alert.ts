@@ -2,24 +2,36 @@ import { defineCollection } from '@models/common/Collection';
 import { defineQuery } from '@models/common/Query';
 import type { HistoryEvent } from '@models/history/HistoryEvent';
 
+/** What an alert copies from its event. Free text is never among it. */
+export const ALERT_EVENT_FIELDS = [
+  'orgId',
+  'customerId',
+  'audience',
+  'machineId',
+  'kind',
+  'refId',
+  'actor',
+  'at',
+  'changes',
+  'facts',
+] as const;
+
 /** A history event, or a triage event, which is in no history and has an empty `machineId`. */
 export type AlertSource = Pick<
   HistoryEvent,
-  | 'id'
-  | 'orgId'
-  | 'machineId'
-  | 'kind'
-  | 'refId'
-  | 'actor'
-  | 'at'
-  | 'changes'
-  | 'facts'
+  'id' | (typeof ALERT_EVENT_FIELDS)[number]
 >;
 
-/** Tells one user of a history event. It copies none of the event's free text. */
+/** Notifies one user of an event. */
 export interface Alert extends AlertSource {
   userId: string;
   read: boolean;
+  /** Part of an escalation, and delivered without delay. */
+  urgent: boolean;
+  /** When the sweep sends the mail and SMS. Null once that has been decided. */
+  deliverAt: number | null;
+  /** The user gets another mail about this event, such as the resolution mail. */
+  mailedSeparately: boolean;
 }
 
 export const alerts = defineCollection<Alert>('alerts', {

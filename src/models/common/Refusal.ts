@@ -7,7 +7,9 @@ import type { MailRefusal } from '@models/mail/MailOperations';
 import type { ChatRefusal } from '@models/manuals/ChatOperations';
 import type { DocumentRefusal } from '@models/manuals/DocumentOperations';
 import type { MediaRefusal } from '@models/media/MediaOperations';
+import type { OnCallRefusal } from '@models/onCall/OnCallOperations';
 import type { PlanRefusal } from '@models/plans/PlanOperations';
+import type { SmsRefusal } from '@models/sms/SmsOperations';
 import type { TelemetryRefusal } from '@models/telemetry/TelemetryOperations';
 import type { TicketRefusal } from '@models/tickets/TicketOperations';
 import type { TriageRefusal } from '@models/triage/TriageOperations';
@@ -44,6 +46,8 @@ export type RefusalCode =
   | TelemetryRefusal
   | TicketRefusal
   | PlanRefusal
+  | OnCallRefusal
+  | SmsRefusal
   | HistoryRefusal
   | DocumentRefusal
   | ChatRefusal

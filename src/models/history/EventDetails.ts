@@ -10,7 +10,16 @@ export interface Detail {
   value: string;
 }
 
-const CODED = ['state', 'status', 'priority', 'clock', 'part'] as const;
+const CODED = [
+  'state',
+  'status',
+  'priority',
+  'clock',
+  'part',
+  'callType',
+  'escalationLevel',
+  'escalationReason',
+] as const;
 const NAMED = [
   'assigneeId',
   'requesterId',
@@ -32,6 +41,10 @@ const TOLD_FACTS = [
   'resolveDueAt',
   'score',
   'part',
+  'callType',
+  'durationMinutes',
+  'escalationReason',
+  'escalationLevel',
   'writtenAt',
   'happenedAt',
 ];

@@ -9,6 +9,7 @@ export const PLAN_MODULES = [
   'manuals',
   'knowledge',
   'iot',
+  'onCall',
 ] as const satisfies readonly Module[];
 export type PlanModule = (typeof PLAN_MODULES)[number];
 

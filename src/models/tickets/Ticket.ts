@@ -1,5 +1,6 @@
 import { isStaff } from '@models/accounts/Access';
 import type { Member } from '@models/accounts/User';
+import type { CallRequest } from '@models/calls/CallRequest';
 import { defineCollection } from '@models/common/Collection';
 import type { Channel } from '@models/history/HistoryEvent';
 import type { StoredFile } from '@models/media/StoredFile';
@@ -81,6 +82,7 @@ export interface Ticket extends Written, StoredStanding {
   links: TicketLink[];
   mergedInto: string | null;
   rating: Rating | null;
+  callRequest: CallRequest | null;
   /** The opening, or the latest public message, resolution, reopening or merge. */
   lastActivity: Activity;
 }
@@ -96,6 +98,7 @@ export const tickets = defineCollection<Ticket>('tickets', {
     'recordedCrossings',
     'links',
     'rating',
+    'callRequest',
     'lastActivity',
   ],
 });

@@ -44,6 +44,14 @@ export const TICKET_EVENT_KINDS = [
   /** For staff. */
   'ticket.followed',
   'ticket.unfollowed',
+  'ticket.acknowledged',
+  /** For staff. Facts: escalationLevel, escalationReason. */
+  'ticket.escalated',
+  /** No facts: the phone number is never recorded. */
+  'ticket.callRequested',
+  'ticket.callRequestCancelled',
+  /** Facts: callType, durationMinutes, countsAsReply. */
+  'ticket.callLogged',
   /** Facts: messageId, side, writtenAt. Texts: body, citations, files. */
   'message.sent',
   /** Likewise, for staff. */

@@ -1,3 +1,4 @@
+import type { EscalationState } from '@models/alerts/Escalation';
 import { defineCollection } from '@models/common/Collection';
 import { lineSchema } from '@models/common/Fields';
 import type { MailAddress } from '@models/contacts/Contact';
@@ -6,7 +7,7 @@ import type { Activity, Ticket } from './Ticket';
 import { TICKET_LIMITS } from './TicketLimits';
 
 /** What only staff know of a ticket. Every ticket has one, under its own id. */
-export interface TicketInternals {
+export interface TicketInternals extends EscalationState {
   id: string;
   orgId: string;
   tags: string[];
@@ -25,7 +26,7 @@ export interface TicketInternals {
 
 export const ticketInternals = defineCollection<TicketInternals>(
   'ticketInternals',
-  { unindexed: ['lastNote', 'proposedCc', 'mailReferences'] },
+  { unindexed: ['lastNote', 'escalation', 'proposedCc', 'mailReferences'] },
 );
 
 /** Who gets public replies by mail. A requester with an account does once the ticket has mail. */

@@ -7,6 +7,7 @@ import { type HistoryParams, historyRoutes } from './historyRoutes';
 import { type KnowledgeParams, knowledgeRoutes } from './knowledgeRoutes';
 import { type MachineParams, machineRoutes } from './machineRoutes';
 import { type MailParams, mailRoutes } from './mailRoutes';
+import { type OnCallParams, onCallRoutes } from './onCallRoutes';
 import { type PlanParams, planRoutes } from './planRoutes';
 import { type TelemetryParams, telemetryRoutes } from './telemetryRoutes';
 import { type ThreadParams, threadRoutes } from './threadRoutes';
@@ -19,6 +20,7 @@ export type RouteParams = AccountParams &
   TicketParams &
   ThreadParams &
   MailParams &
+  OnCallParams &
   PlanParams &
   ApiParams &
   TelemetryParams &
@@ -34,6 +36,7 @@ export const routes: RouteTable<RouteParams> = {
   ...ticketRoutes,
   ...threadRoutes,
   ...mailRoutes,
+  ...onCallRoutes,
   ...planRoutes,
   ...apiRoutes,
   ...telemetryRoutes,

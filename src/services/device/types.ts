@@ -77,6 +77,27 @@ export interface TextSharing {
   shareText(text: string): Promise<TextSharingOutcome>;
 }
 
+export interface LocalNotification {
+  id: string;
+  title: string;
+  body: string;
+  /** The route that a press opens. */
+  path: string;
+  urgent: boolean;
+  /** The name of its Android notification channel, in the user's language. */
+  channelName: string;
+}
+
+/** Notifications that the running app shows. There is no push service. */
+export interface LocalNotifications {
+  hasPermission(): Promise<boolean>;
+  requestPermission(): Promise<boolean>;
+  show(notification: LocalNotification): Promise<void>;
+  dismissAll(): Promise<void>;
+  /** Sets the only listener. Returns a function that removes it. */
+  onPress(listener: (path: string) => void): () => void;
+}
+
 export interface AppInfo {
   version: string;
 }

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '@context/ServicesContext';
 import {
   ownNameSchema,
   profiles,
@@ -9,16 +8,13 @@ import {
   users,
 } from '@models/accounts/User';
 import { type Language, supportedLanguage } from '@models/common/Language';
-import { Refusal } from '@models/common/Refusal';
 import { customers } from '@models/machines/Customer';
 import { useNavigator } from '@navigation/hooks';
 import { appInfo } from '@services/device/appInfo';
-import type { OwnWrite } from '@services/server/backend';
 import { useSchemaForm } from '@viewmodels/common/FormViewModel';
 import { useRecord } from '@viewmodels/common/LiveViewModel';
-import { type Task, useTask } from '@viewmodels/common/OperationViewModel';
+import { useOwnWrite } from '@viewmodels/common/OwnWriteViewModel';
 import {
-  useIsOnline,
   useMember,
   useOrganization,
 } from '@viewmodels/common/SessionViewModel';
@@ -45,23 +41,8 @@ interface Account {
   language: Language;
   languageError: string | undefined;
   chooseLanguage(language: Language): void;
+  openNotifications(): void;
   goBack(): void;
-}
-
-/** Offline, Firestore would hold the write in memory without end and lose it on a restart. */
-function useOwnWrite(): Task<[OwnWrite[]], void> {
-  const { t } = useTranslation();
-  const { database } = useServices();
-  const isOnline = useIsOnline();
-  const task = useTask(async (writes: OwnWrite[]) => {
-    if (!isOnline) {
-      throw new Refusal('unreachable');
-    }
-    await database.writeOwn(writes);
-  });
-  return task.busy && !isOnline
-    ? { ...task, busy: false, error: t('refusals.unreachable') }
-    : task;
 }
 
 function useRenaming(id: string, displayName: string): Renaming {
@@ -92,6 +73,7 @@ function useRenaming(id: string, displayName: string): Renaming {
 
 export function useAccount(): Account {
   const { i18n } = useTranslation();
+  const navigator = useNavigator();
   const { id, role, customerId } = useMember();
   const user = useOwnUser().record;
   const name = user?.displayName ?? '';
@@ -108,6 +90,7 @@ export function useAccount(): Account {
     languageError: languageWrite.error,
     chooseLanguage: language =>
       languageWrite.run([{ collection: users.name, id, fields: { language } }]),
-    goBack: useNavigator().goBack,
+    openNotifications: () => navigator.navigate('Notifications'),
+    goBack: navigator.goBack,
   };
 }

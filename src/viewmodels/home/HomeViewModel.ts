@@ -39,7 +39,7 @@ export interface Home {
   tickets: LiveList<TicketRow>;
   machines: LiveList<Machine>;
   claimsToConfirm: number;
-  open(screen: 'Scanner' | 'Alerts' | 'Account'): void;
+  open(screen: 'Scanner' | 'Alerts' | 'Account' | 'OnCall'): void;
   openQueue(queue: Queue): void;
   openTicket(row: TicketRow): void;
   openMachines(group?: MachineGroup): void;

@@ -17,6 +17,8 @@ export type ShortcutScreen =
   | 'Articles'
   | 'Alarms'
   | 'ApiKeys'
+  | 'OnCall'
+  | 'LogCall'
   | 'Policy'
   | 'Plans'
   | 'Invites';
@@ -35,6 +37,8 @@ const SHORTCUTS: {
   { screen: 'Contacts', roles: STAFF_ROLES },
   { screen: 'Alarms', module: 'iot', roles: STAFF_ROLES },
   { screen: 'Mailbox', roles: ['admin'] },
+  { screen: 'OnCall', module: 'onCall' },
+  { screen: 'LogCall', roles: STAFF_ROLES },
   { screen: 'Policy', roles: ['admin'] },
   { screen: 'Plans', roles: ['admin'] },
   { screen: 'Invites', roles: ['admin'] },

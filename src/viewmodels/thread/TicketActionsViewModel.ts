@@ -38,6 +38,7 @@ type AskingAction =
 export type TicketAction =
   | AskingAction
   | 'take'
+  | 'logCall'
   | 'follow'
   | 'unfollow'
   | 'article';
@@ -92,6 +93,7 @@ export function useTicketActions({
     assign: legal.includes('assign'),
     priority: legal.includes('priority'),
     rename: true,
+    logCall: legal.includes('staffReply'),
     tags: true,
     follow: follows === false,
     unfollow: follows === true,
@@ -122,6 +124,8 @@ export function useTicketActions({
         case 'resolve':
         case 'reopen':
           return moving.run({ ...reference, move: action });
+        case 'logCall':
+          return navigator.navigate('LogCall', { ticketId: ticket.id });
         case 'article':
           return navigator.navigate('ArticleEditor', { ticketId: ticket.id });
         default:

@@ -18,7 +18,7 @@ import {
 import { useAccount } from '@viewmodels/accounts/AccountViewModel';
 
 export default function AccountScreen(): ReactElement {
-  const { t } = useTranslation(['accounts', 'common']);
+  const { t } = useTranslation(['accounts', 'common', 'notifications']);
   const { renaming, ...account } = useAccount();
   const facts = [
     { label: t('account.organization'), value: account.organization ?? '' },
@@ -59,6 +59,12 @@ export default function AccountScreen(): ReactElement {
           error={account.languageError}
         />
       </Card>
+      <RowCard
+        icon={glyphs.alerts}
+        title={t('notifications:title')}
+        body={t('notifications:accountHint')}
+        onPress={account.openNotifications}
+      />
       <Card>
         <ValueRows rows={facts.filter(({ value }) => value)} />
       </Card>

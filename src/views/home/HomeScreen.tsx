@@ -5,6 +5,7 @@ import HomeSection from '@components/home/HomeSection';
 import ShortcutTiles from '@components/home/ShortcutTiles';
 import MachineCard from '@components/machines/MachineCard';
 import { STATE_LOOKS } from '@components/machines/MachineStatePill';
+import OnCallHomeSection from '@components/onCall/OnCallHomeSection';
 import TicketRowCard from '@components/tickets/TicketRowCard';
 import TriageRow from '@components/triage/TriageRow';
 import {
@@ -85,6 +86,7 @@ export default function HomeScreen(): ReactElement {
       )}
       <TriageRow />
       <TicketSection {...home} />
+      <OnCallHomeSection onOpenRota={() => home.open('OnCall')} />
       <MachineSection {...home} />
       <SectionHeading title={t('shortcuts')} />
       <ShortcutTiles />

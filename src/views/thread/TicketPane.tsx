@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import RequestCallButton from '@components/calls/RequestCallButton';
 import AbsentRecord from '@components/common/AbsentRecord';
 import ConnectionBanner from '@components/common/ConnectionBanner';
 import SlaClocks from '@components/sla/SlaClocks';
@@ -14,6 +15,7 @@ import {
 } from '@components/thread/ThreadCards';
 import ThreadEvent from '@components/thread/ThreadEvent';
 import ThreadList from '@components/thread/ThreadList';
+import TicketBanners from '@components/thread/TicketBanners';
 import TicketHeader, {
   UnsentTicketHeader,
 } from '@components/thread/TicketHeader';
@@ -105,6 +107,7 @@ function OneTicket({ ticketId, onBack }: Props): ReactElement {
   const heading = ticket && {
     title: t('numbered', { number: ticketLabel(ticket) }),
     subtitle: `${t(`common:status.${ticket.status}`)} · ${ticket.serial}`,
+    banner: <TicketBanners ticket={ticket} internals={internals} />,
     summary: (
       <TicketHeader ticket={ticket} internals={internals} actions={actions} />
     ),
@@ -125,6 +128,7 @@ function OneTicket({ ticketId, onBack }: Props): ReactElement {
               onPress={() => list.current?.scrollToTop({ animated: false })}
             />
           )}
+          {ticket && <RequestCallButton ticket={ticket} />}
           {actions && (
             <IconButton
               variant="onHeader"

@@ -10,6 +10,9 @@ jest.mock('react-native-device-info', () =>
     'react-native-device-info/jest/react-native-device-info-mock',
   ),
 );
+jest.mock('react-native-notify-kit', () =>
+  jest.requireActual('react-native-notify-kit/jest-mock'),
+);
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

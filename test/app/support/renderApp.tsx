@@ -25,6 +25,11 @@ export const OPERATOR: User = {
   createdAt: 0,
 };
 
+/** For the requests that Home sends under every screen. */
+const DEFAULT_RESULTS: Record<string, unknown> = {
+  'onCall.getStatus': { shifts: [], validUntil: Number.MAX_SAFE_INTEGER },
+};
+
 interface Setup {
   /** The link that opens the app, such as `new-ticket?machineId=press`. */
   path?: string;
@@ -77,7 +82,8 @@ export async function renderApp({
           if (endpoint === 'command') {
             commands.set(envelope.id, envelope);
           }
-          return { result: answer(envelope), serverTime: Date.now() };
+          const result = answer(envelope) ?? DEFAULT_RESULTS[envelope.type];
+          return { result: result ?? null, serverTime: Date.now() };
         }),
       clock,
     ),

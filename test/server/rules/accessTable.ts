@@ -54,6 +54,14 @@ export const ACCESS: Record<string, Row> = {
     change: { displayName: 'Renamed' },
   },
   alerts: { ...readBy('owner'), update: ['owner'], change: { read: true } },
+  alertPreferences: {
+    id: 'owner',
+    fields: { device: [], email: ['tickets'], sms: [] },
+    get: ['owner'],
+    create: ['owner'],
+    update: ['owner'],
+    change: { sms: ['urgent'] },
+  },
   readMarks: {
     ...mark({ readThrough: 1 }),
     ...readBy('owner'),
@@ -89,6 +97,8 @@ export const ACCESS: Record<string, Row> = {
   machineTelemetry: { id: 'machine', get: ['owner', 'agent', 'admin'] },
   alarms: STAFF_AND_CUSTOMER,
   workOrders: STAFF_AND_CUSTOMER,
+  onCallShifts: STAFF,
+  smsNumbers: { id: 'owner', get: ['owner'] },
 
   documents: STAFF,
   kbArticles: STAFF,
@@ -118,6 +128,7 @@ export const ACCESS: Record<string, Row> = {
   readingChunks: SERVER_ONLY,
   receipts: SERVER_ONLY,
   signInChallenges: SERVER_ONLY,
+  smsChallenges: SERVER_ONLY,
   ticketCounters: SERVER_ONLY,
   ticketWords: SERVER_ONLY,
   uniqueKeys: SERVER_ONLY,

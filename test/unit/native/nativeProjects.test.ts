@@ -41,6 +41,7 @@ describe('the Android project', () => {
       'ACCESS_NETWORK_STATE',
       'CAMERA',
       'INTERNET',
+      'POST_NOTIFICATIONS',
       'VIBRATE',
     ]);
     expect(manifest['uses-feature']).toContainEqual({

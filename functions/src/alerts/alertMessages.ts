@@ -1,0 +1,84 @@
+import type { AlertSummary } from '@models/alerts/AlertSummary';
+import type { Language } from '@models/common/Language';
+import type { Mail } from '@server/mail/mailer';
+
+export interface AlertEntry extends AlertSummary {
+  serial: string | null;
+}
+
+export interface MessageOptions {
+  language: Language;
+  appUrl: string;
+  organizationName: string;
+  urgent: boolean;
+}
+
+/** A longer digest links to the inbox for the rest. */
+const MAX_DIGEST_ENTRIES = 20;
+
+const ENGLISH_LABELS = {
+  digest: (count: number) => `${count} new alerts`,
+  remainder: (count: number) => `${count} more in the app:`,
+  acknowledge: 'Acknowledge it in the app to stop further alerts.',
+  footer: (organizationName: string) =>
+    `Sent by Serialwright for ${organizationName}. Choose which alerts you get:`,
+};
+
+const LABELS: Record<Language, typeof ENGLISH_LABELS> = {
+  en: ENGLISH_LABELS,
+  de: {
+    digest: count => `${count} neue Mitteilungen`,
+    remainder: count => `${count} weitere in der App:`,
+    acknowledge:
+      'Quittieren Sie in der App, damit keine weiteren Mitteilungen folgen.',
+    footer: organizationName =>
+      `Gesendet von Serialwright für ${organizationName}. Wählen Sie, welche Mitteilungen Sie erhalten:`,
+  },
+};
+
+const buildLink = (appUrl: string, path: string): string =>
+  appUrl.replace(/\/$/, '') + path;
+
+const formatEntry = ({ heading, serial, text }: AlertEntry): string =>
+  `${serial ? `${heading}, ${serial}` : heading} - ${text}`;
+
+/** One alert is named; several are counted, and link to the inbox. */
+function summarizeEntries(
+  entries: AlertEntry[],
+  language: Language,
+): { headline: string; path: string } {
+  const [first] = entries;
+  return first && entries.length === 1
+    ? { headline: formatEntry(first), path: first.path }
+    : { headline: LABELS[language].digest(entries.length), path: '/alerts' };
+}
+
+export function composeAlertMail(
+  entries: AlertEntry[],
+  { language, appUrl, organizationName, urgent }: MessageOptions,
+): Pick<Mail, 'subject' | 'text'> {
+  const labels = LABELS[language];
+  const appendLink = (line: string, path: string): string =>
+    `${line}\n${buildLink(appUrl, path)}`;
+  const omittedCount = entries.length - MAX_DIGEST_ENTRIES;
+  const paragraphs = [
+    ...entries
+      .slice(0, MAX_DIGEST_ENTRIES)
+      .map(entry => appendLink(formatEntry(entry), entry.path)),
+    omittedCount > 0 && appendLink(labels.remainder(omittedCount), '/alerts'),
+    urgent && labels.acknowledge,
+    appendLink(labels.footer(organizationName), '/notifications'),
+  ];
+  return {
+    subject: summarizeEntries(entries, language).headline,
+    text: `${paragraphs.filter(Boolean).join('\n\n')}\n`,
+  };
+}
+
+export function composeAlertSms(
+  entries: AlertEntry[],
+  { language, appUrl }: MessageOptions,
+): string {
+  const { headline, path } = summarizeEntries(entries, language);
+  return `${headline} ${buildLink(appUrl, path)}`;
+}

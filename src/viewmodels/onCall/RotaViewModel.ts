@@ -1,0 +1,75 @@
+import { useEffect, useState } from 'react';
+import { DateTime } from 'luxon';
+import { profilesByName } from '@models/accounts/AccountQueries';
+import { STAFF_ROLES } from '@models/accounts/User';
+import { DAY, MINUTE } from '@models/common/Time';
+import {
+  buildRotaQuery,
+  mayManageShifts,
+  type OnCallShift,
+  type Period,
+} from '@models/onCall/OnCallShift';
+import { buildRota, getRotaPeriod, type Rota } from '@models/onCall/Rota';
+import { useNavigator } from '@navigation/hooks';
+import { type LoadPhase, useList } from '@viewmodels/common/LiveViewModel';
+import { useMember, useNow } from '@viewmodels/common/SessionViewModel';
+
+export interface RotaWeek extends Rota {
+  /** Gaps are reliable only when `ready`, because the cache may lack shifts. */
+  phase: LoadPhase;
+  period: Period;
+  timeZone: string;
+  /** 0 is the seven days from today. */
+  weekOffset: number;
+  setWeekOffset(weekOffset: number): void;
+  /** Undefined if the member may not edit the shift. */
+  getShiftEditor(shift: OnCallShift): (() => void) | undefined;
+  fillGap(gap: Period, day: Period): void;
+  retry(): void;
+}
+
+export function useRotaWeek(): RotaWeek {
+  const navigator = useNavigator();
+  const member = useMember();
+  const { orgId } = member;
+  const now = useNow(MINUTE);
+  const [weekOffset, setWeekOffset] = useState(0);
+  const firstDay = DateTime.fromMillis(now).plus({ weeks: weekOffset });
+  const period = getRotaPeriod(firstDay);
+
+  const shifts = useList(buildRotaQuery(orgId, period));
+  const staff = useList(
+    profilesByName({ orgId, role: STAFF_ROLES, active: true }),
+  );
+  useEffect(() => {
+    [shifts, staff].forEach(list => list.hasMore && list.loadMore());
+  }, [shifts, staff]);
+
+  return {
+    ...buildRota({
+      shifts: shifts.items,
+      activeAgentIds: staff.items.map(({ id }) => id),
+      firstDay,
+      now,
+    }),
+    phase: shifts.phase === 'ready' ? staff.phase : shifts.phase,
+    period,
+    timeZone: firstDay.zone.name,
+    weekOffset,
+    setWeekOffset,
+    getShiftEditor: ({ id: shiftId, agentId }) =>
+      mayManageShifts(member, agentId)
+        ? () => navigator.navigate('ShiftForm', { shiftId })
+        : undefined,
+    fillGap(gap, day) {
+      // A night's gap is filled whole; a gap of several days, one day at a time.
+      const bounds = gap.end - gap.start > DAY ? day : gap;
+      const currentHour = DateTime.fromMillis(now).startOf('hour').toMillis();
+      navigator.navigate('ShiftForm', {
+        start: String(Math.max(gap.start, bounds.start, currentHour)),
+        end: String(Math.min(gap.end, bounds.end)),
+      });
+    },
+    retry: shifts.retry,
+  };
+}
