@@ -88,7 +88,11 @@ const BY_STATUS_CAUSE: Record<string, Circle[]> = {
   closeDuplicate: [watchers, customerSide],
 };
 
-function circlesFor({ kind, facts }: HistoryEvent): Circle[] {
+function circlesFor({ kind, facts, changes }: HistoryEvent): Circle[] {
+  // A resolution is recorded through in_progress, and that step needs no alert of its own.
+  if (facts.cause === 'resolve' && changes.status?.to !== 'resolved') {
+    return [];
+  }
   const circles =
     BY_KIND[kind as TicketEventKind] ??
     BY_STATUS_CAUSE[String(facts.cause)] ??

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { users } from '@models/accounts/User';
 import { markAllAlertsRead } from '@models/alerts/AlertOperations';
-import { registerMachine } from '@models/machines/MachineOperations';
+import { claimMachine } from '@models/machines/MachineOperations';
 import { markId, readMarks } from '@models/tickets/ReadMark';
 import { assignTicket } from '@models/tickets/TicketOperations';
 import { note, raise, reply, resolve } from '../../support/tickets';
@@ -133,7 +133,7 @@ describe('content', () => {
   });
 
   test('an alert about a machine links to the machine', async () => {
-    const { machineId } = await operator.run(registerMachine, {
+    const { machineId } = await operator.run(claimMachine, {
       serial: 'SN-009',
       modelId: fixture.modelId,
     });

@@ -3,12 +3,12 @@ import { organizations } from '@models/accounts/Organization';
 import { profiles } from '@models/accounts/User';
 import { acknowledgeTicket } from '@models/alerts/EscalationOperations';
 import { logCall, requestCall } from '@models/calls/CallOperations';
+import { slaPolicies } from '@models/plans/Subscription';
 import { assignTicket, changePriority } from '@models/tickets/TicketOperations';
 import { bringIn } from '../../../dev/sample/actors';
 import { addOwnShift, HOTLINE } from '../../support/onCall';
 import { note, raise, reply, resolve } from '../../support/tickets';
 import { person, refusalOf } from '../../support/workshop';
-import { setPolicy } from '../plans/support';
 import { at } from '../tickets/support';
 import { createDeliveryFixture } from './deliveryFixture';
 
@@ -22,12 +22,14 @@ beforeEach(async () => {
   onCallAgent = await bringIn(fixture.server, admin, person('Duty'), 'agent');
   await addOwnShift(onCallAgent, at(0), at(SHIFT_END_MINUTE));
   // Only high tickets reach a deadline: amber at minute 48, red after minute 60.
-  await setPolicy(admin, {
-    targets: {
-      low: DISTANT_TARGET,
-      normal: DISTANT_TARGET,
-      high: { ...DISTANT_TARGET, responseMinutes: 60 },
-      critical: DISTANT_TARGET,
+  await fixture.mergeRecord(slaPolicies, admin.orgId, {
+    rules: {
+      targets: {
+        low: DISTANT_TARGET,
+        normal: DISTANT_TARGET,
+        high: { ...DISTANT_TARGET, responseMinutes: 60 },
+        critical: DISTANT_TARGET,
+      },
     },
   });
 });
