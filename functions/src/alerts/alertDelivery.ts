@@ -40,7 +40,9 @@ export async function enqueueAlertMessages(
     work.get(alertPreferences, userId),
     work.get(smsNumbers, userId),
     ...userAlerts.map(({ orgId }) => work.get(organizations, orgId)),
-    ...userAlerts.map(({ machineId }) => machineId && work.get(machines, machineId)),
+    ...userAlerts.map(
+      ({ machineId }) => machineId && work.get(machines, machineId),
+    ),
   ]);
   const member = user && memberOf(user);
   if (!member) {

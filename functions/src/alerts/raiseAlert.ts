@@ -14,7 +14,8 @@ import { enqueueAlertMessages } from './alertDelivery';
 /** How long a routine alert may be read in the app before it is mailed. */
 export const ROUTINE_DELIVERY_DELAY_MS = 2 * MINUTE;
 
-const getAlertId = (userId: string, event: AlertSource): string => `${userId}_${event.id}`;
+const getAlertId = (userId: string, event: AlertSource): string =>
+  `${userId}_${event.id}`;
 
 /** One alert per distinct user, except for the actor of the event. */
 function buildAlerts(event: AlertSource, userIds: readonly string[]): Alert[] {
@@ -44,8 +45,14 @@ export function raiseAlert(
 }
 
 /** For users who get another mail about these events. It applies to the alerts that this commit raised. */
-export function suppressAlertMail({ work }: Context, events: readonly AlertSource[], userIds: readonly string[]): void {
-  const alertIds = events.flatMap(event => userIds.map(userId => getAlertId(userId, event)));
+export function suppressAlertMail(
+  { work }: Context,
+  events: readonly AlertSource[],
+  userIds: readonly string[],
+): void {
+  const alertIds = events.flatMap(event =>
+    userIds.map(userId => getAlertId(userId, event)),
+  );
   for (const alert of alertIds.flatMap(id => work.current(alerts, id) ?? [])) {
     work.put(alerts, { ...alert, mailedSeparately: true });
   }

@@ -31,10 +31,7 @@ function claim(server: Server, id: string): Promise<Effect | null> {
   });
 }
 
-function runTask(
-  server: Server,
-  effect: Effect,
-): Promise<void> {
+function runTask(server: Server, effect: Effect): Promise<void> {
   const { id, task, attempts } = effect;
   switch (task.kind) {
     case 'mail':

@@ -7,7 +7,10 @@ import type { TicketMailTask } from '@server/mail/outbound/ticketMailTask';
 import type { Context } from '@server/pipeline/context';
 import type { AlertSmsTask } from '@server/sms/alertSms';
 
-export type EffectTask = TicketMailTask | AlertSmsTask | { kind: 'mail'; mail: Mail };
+export type EffectTask =
+  | TicketMailTask
+  | AlertSmsTask
+  | { kind: 'mail'; mail: Mail };
 
 /** Something that leaves the system. It is deleted once delivered. */
 export interface Effect {

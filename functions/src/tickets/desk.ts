@@ -27,7 +27,10 @@ interface Steps<O extends Operation> {
 }
 
 /** Returns the ids of the people who are mailed. */
-async function queueMail(context: Context, ticketCase: TicketCase): Promise<string[]> {
+async function queueMail(
+  context: Context,
+  ticketCase: TicketCase,
+): Promise<string[]> {
   const recipientIds = await queueTicketMail(context, ticketCase);
   const requesterId = ticketCase.ticket.requester?.id;
   if (!requesterId || recipientIds.includes(requesterId)) {
@@ -37,7 +40,10 @@ async function queueMail(context: Context, ticketCase: TicketCase): Promise<stri
   return isRequesterMailed ? [...recipientIds, requesterId] : recipientIds;
 }
 
-async function notifyPeople(context: Context, ticketCase: TicketCase): Promise<void> {
+async function notifyPeople(
+  context: Context,
+  ticketCase: TicketCase,
+): Promise<void> {
   const [mailedIds] = await Promise.all([
     queueMail(context, ticketCase),
     raiseTicketAlerts(context, ticketCase),

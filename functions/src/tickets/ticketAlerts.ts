@@ -122,11 +122,7 @@ export async function raiseTicketAlerts(
     const circles = await Promise.all(
       circlesFor(event).map(async circle => circle(context, ticketCase, event)),
     );
-    raiseAlert(
-      context,
-      event,
-      circles.flat(),
-    );
+    raiseAlert(context, event, circles.flat());
   };
   await Promise.all(
     ticketCase.events
