@@ -1,3 +1,5 @@
+// pdf.js reads page text with `for await` on a ReadableStream, which WebKit on iOS lacks.
+import '@sec-ant/readable-stream/polyfill/asyncIterator';
 import { toByteArray } from 'base64-js';
 import {
   getDocument,

@@ -13,6 +13,7 @@ import {
 import type { Spot } from '@models/manuals/DocumentViewerMessages';
 import { loadPdf } from './loadPdf';
 import { markPassage, measureAround, showSpot } from './passage';
+import { findUprightRotation, rotateBox } from './rotation';
 import { enableSearch } from './search';
 import { enableZoom } from './zoom';
 
@@ -37,10 +38,15 @@ linkService.externalLinkEnabled = false;
 const next = (event: string): Promise<unknown> =>
   new Promise(resolve => eventBus.on(event, resolve, { once: true }));
 
-async function open(size: number, spot: Spot): Promise<void> {
+async function open(size: number, { page, boxes }: Spot): Promise<void> {
   const pdf = await loadPdf(size);
+  const rotation = await findUprightRotation(await pdf.getPage(page), boxes);
+  const spot = { page, boxes: boxes.map(box => rotateBox(box, rotation)) };
   // pdf.js starts to draw what is in view right after this event, and that must not be page 1.
-  eventBus.on('pagesinit', () => showSpot(viewer, spot));
+  eventBus.on('pagesinit', () => {
+    viewer.getPageView(page - 1).update({ rotation });
+    showSpot(viewer, spot);
+  });
   const drawn = next('pagerendered');
   markPassage(viewer, spot);
   viewer.setDocument(pdf);
@@ -54,8 +60,8 @@ async function open(size: number, spot: Spot): Promise<void> {
   );
   report({ type: 'at', page: viewer.currentPageNumber });
   onCommand('showPassage', () => showSpot(viewer, spot));
-  onCommand('goTo', ({ page }) =>
-    viewer.scrollPageIntoView({ pageNumber: page }),
+  onCommand('goTo', ({ page: pageNumber }) =>
+    viewer.scrollPageIntoView({ pageNumber }),
   );
   enableZoom(viewer);
   enableSearch(eventBus);

@@ -35,6 +35,20 @@ export const position = (page: Page, at: number, pages: number) =>
 export const expectPage = (page: Page, at: number, pages: number) =>
   expect(position(page, at, pages)).toBeEnabled(SLOW);
 
+const MAX_HIGHLIGHT_OFFSET_PX = 5;
+
+/** Asserts that the last highlight is in view and starts where `text` does. Returns its bounds. */
+export async function expectHighlightOn(page: Page, text: string) {
+  const highlight = sheets(page).locator('mark').last();
+  await expect(highlight).toBeInViewport({ ratio: 1 });
+  const highlightBox = (await highlight.boundingBox())!;
+  const textBox = (await sheets(page).getByText(text).boundingBox())!;
+  expect(
+    Math.hypot(highlightBox.x - textBox.x, highlightBox.y - textBox.y),
+  ).toBeLessThan(MAX_HIGHLIGHT_OFFSET_PX);
+  return highlightBox;
+}
+
 /** The link that a citation of the passage with these words opens. */
 export async function pathToPassage(
   { document, sourceId }: { document: ManualDocument; sourceId: string },
