@@ -81,6 +81,9 @@ export const SECTIONS = {
 };
 
 export const UNRELATED_QUESTION = 'Who won the football world cup?';
+/** On a subject of `SECTIONS`, but not answered there. */
+export const UNCOVERED_QUESTION =
+  'Which supplier sells a kevlar drive belt, and at what price?';
 
 const plainPages = Object.entries(SECTIONS).map(
   ([heading, text]): PagePart[] => [{ heading }, text],

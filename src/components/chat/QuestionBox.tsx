@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { CHAT_LIMITS } from '@models/manuals/Chat';
 import { glyphs, IconButton, layout, Notice, sizes, TextBox } from '@ui';
 import type { Asking } from '@viewmodels/chat/AskingViewModel';
@@ -15,6 +15,11 @@ export default function QuestionBox({
   isOnline,
 }: Props): ReactElement {
   const { t } = useTranslation('chat');
+  const submit = (): void => {
+    // The keyboard would cover most of the answer.
+    Keyboard.dismiss();
+    send();
+  };
   return (
     <>
       {!isOnline && (
@@ -27,7 +32,7 @@ export default function QuestionBox({
           placeholder={t('question')}
           value={text}
           onChangeText={type}
-          onSubmitEditing={isOnline ? send : undefined}
+          onSubmitEditing={isOnline ? submit : undefined}
           enterKeyHint="send"
           maxLength={CHAT_LIMITS.questionLength}
           boxStyle={layout.fill}
@@ -39,7 +44,7 @@ export default function QuestionBox({
           label={t('ask')}
           busy={busy}
           disabled={!isOnline || text.trim() === ''}
-          onPress={send}
+          onPress={submit}
         />
       </View>
     </>

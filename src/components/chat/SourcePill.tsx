@@ -20,7 +20,7 @@ interface Props {
   citation: Cited;
   machineId?: string | null;
   lapse?: SourceLapse;
-  /** For a page whose words are not shown beside the pill. */
+  /** For a page that is not quoted: the pill is grey and titled with the page's heading. */
   withHeading?: boolean;
 }
 
@@ -34,6 +34,7 @@ export default function SourcePill({
   const { t } = useTranslation('chat');
   const { kind, sourceTitle, page, printedPage, heading } = citation;
   const isArticle = kind === 'article';
+  const title = (withHeading && heading) || sourceTitle;
   const details = [
     isArticle ? t('source.article') : t('source.page', { page }),
     printedPage &&
@@ -42,9 +43,10 @@ export default function SourcePill({
     citation.ocr && t('source.scanned'),
     citation.staffOnly && t('source.staffOnly'),
     lapse && t(`lapse.${lapse}.title`),
-    withHeading && heading !== sourceTitle && heading,
+    title !== sourceTitle && sourceTitle,
   ];
-  const { wash, border, text } = tones[lapse ? 'neutral' : 'info'];
+  const { wash, border, text } =
+    tones[lapse || withHeading ? 'neutral' : 'info'];
   return (
     <Touchable
       testID="source"
@@ -58,8 +60,8 @@ export default function SourcePill({
     >
       <Icon name={isArticle ? glyphs.article : glyphs.manual} color={text} />
       <View style={layout.fill}>
-        <Text variant="label" color={text}>
-          {sourceTitle}
+        <Text variant="label" color={text} numberOfLines={3}>
+          {title}
         </Text>
         <Text variant="caption" color={palette.mutedOnFill} numberOfLines={3}>
           {details.filter(Boolean).join(' · ')}

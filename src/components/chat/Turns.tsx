@@ -19,6 +19,7 @@ interface Props {
   lapses: Lapses;
   /** Tells where the newest question begins, so that its answer is read from the top. */
   onNewest(y: number): void;
+  onAskAgain: TurnProps['onAskAgain'];
 }
 
 function Question({ text }: { text: string }): ReactElement {
@@ -53,6 +54,7 @@ export default function Turns({
   pending,
   lapses,
   onNewest,
+  onAskAgain,
 }: Props): ReactElement {
   const { t } = useTranslation('chat');
   const shownId = useRef<string>(undefined);
@@ -73,7 +75,7 @@ export default function Turns({
           onLayout={event => reportOnce(turn.id, event)}
           style={styles.turn}
         >
-          <Turn turn={turn} lapses={lapses} />
+          <Turn turn={turn} lapses={lapses} onAskAgain={onAskAgain} />
         </View>
       ))}
       {!!pending && (

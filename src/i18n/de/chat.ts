@@ -18,21 +18,24 @@ const strings: typeof english = {
     message:
       'Fragen Sie in eigenen Worten oder geben Sie einen Fehlercode ein. Antworten stammen aus den Handbüchern dieses Modells und nennen ihre Seite.',
     recorded: 'Fragen bleiben im Verlauf der Maschine.',
-    try: 'Zum Beispiel',
+    try: 'Fragen und Themen zum Einstieg',
   },
   answer: {
     safety: 'Sicherheitshinweis',
+    safetyBelow: 'Zuerst den Sicherheitshinweis unten lesen',
+    fromScan: 'Von einer gescannten Seite',
+    context: 'Im Zusammenhang',
     pinned: 'Vom Serviceteam gewählt',
     corrected: 'Gesucht wurde „{{used}}“ statt „{{typed}}“.',
     written: 'Von einem Sprachmodell verfasst',
     ownWords: 'Im Wortlaut des Handbuchs',
     variants:
-      'Das unterscheidet sich zwischen {{names}}. Prüfen Sie auf dem Typenschild, welche Ausführung Sie haben.',
+      'Der Wert hängt von der Ausführung ab: {{names}}. Prüfen Sie auf dem Typenschild, welche Sie haben.',
     scanned:
-      'Per Texterkennung von einer gescannten Seite gelesen. Prüfen Sie Werte auf der Seite selbst.',
+      'Die Texterkennung kann Werte falsch lesen. Prüfen Sie sie auf der Seite selbst.',
     sources_one: 'Quelle',
     sources_other: 'Quellen',
-    further: 'Auch einen Blick wert',
+    further: 'Weitere mögliche Treffer',
   },
   noAnswer: {
     title: 'In den Handbüchern wurde keine Antwort gefunden',
@@ -49,6 +52,7 @@ const strings: typeof english = {
     staffOnly: 'Nur intern',
   },
   lapse: {
+    askAgain: 'Erneut fragen',
     superseded: {
       title: 'Überholt',
       message:

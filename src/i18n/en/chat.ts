@@ -12,21 +12,24 @@ export default {
     message:
       "Ask in your own words or type a fault code. Answers come from this model's manuals and name their page.",
     recorded: "Questions are kept in the machine's history.",
-    try: 'Try asking',
+    try: 'Try a question or topic',
   },
   answer: {
     safety: 'Safety notice',
+    safetyBelow: 'Read the safety notice below first',
+    fromScan: 'From a scanned page',
+    context: 'Nearby in the manual',
     pinned: 'Chosen by the service team',
     corrected: 'Searched for “{{used}}” instead of “{{typed}}”.',
     written: 'Written by a language model',
     ownWords: "In the manual's words",
     variants:
-      'This differs between {{names}}. Check on the plate which one you have.',
+      'The value depends on the variant: {{names}}. Check on the plate which one you have.',
     scanned:
-      'Read from a scanned page by text recognition. Check values on the page itself.',
+      'Text recognition can misread values. Check them on the page itself.',
     sources_one: 'Source',
     sources_other: 'Sources',
-    further: 'Also worth a look',
+    further: 'Other possible matches',
   },
   noAnswer: {
     title: 'No answer was found in the manuals',
@@ -42,6 +45,7 @@ export default {
     staffOnly: 'Staff only',
   },
   lapse: {
+    askAgain: 'Ask again',
     superseded: {
       title: 'Superseded',
       message:

@@ -53,6 +53,8 @@ export interface ChatAnswer extends Omit<Answer, 'citations'> {
   pinned: boolean;
   /** A language model's wording of the first citation. */
   written: string | null;
+  /** The numbers with a unit in the lead blocks, such as "45 Nm". The screen highlights them. */
+  measurements: string[];
 }
 
 /** Within a conversation, `createdAt` strictly increases. */

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { refusalText } from '@i18n/messages';
 import { isStaff } from '@models/accounts/Access';
 import { mayRun } from '@models/common/Operation';
@@ -27,6 +28,8 @@ export interface Chat {
   /** Questions that these manuals are known to answer. */
   starters: string[];
   asking: Asking;
+  /** Null while no question can be sent. Its identity is stable, so typing re-renders no turn. */
+  askAgain: ((question: string) => void) | null;
   lapses: Lapses;
   isOnline: boolean;
   goBack(): void;
@@ -80,15 +83,20 @@ export function useChat(): Chat {
   const open = place?.phase === 'ready' && !place.barrier ? place.ids : null;
   const asking = useAsking(open);
   const { result: shelf } = useFreshRequest(findStarters, open);
+  const obstacle = useObstacle(place, shelf?.hasSources ?? true);
+  const isOnline = useIsOnline();
+  const askAgain = useLatestCallback(asking.ask);
+  const canAsk = open !== null && !obstacle && isOnline && !asking.busy;
   return {
     place,
     mayChooseModel: isStaff(useMember()),
     choose: chosen => navigator.push('ManualChat', chosen),
-    obstacle: useObstacle(place, shelf?.hasSources ?? true),
+    obstacle,
     starters: shelf?.questions ?? [],
     asking,
+    askAgain: canAsk ? askAgain : null,
     lapses: useLapses(open, asking.conversationId, asking.turns.items),
-    isOnline: useIsOnline(),
+    isOnline,
     goBack: navigator.goBack,
   };
 }

@@ -55,6 +55,7 @@ export default function ManualChatScreen(): ReactElement {
           turns={turns.items}
           pending={pending}
           lapses={chat.lapses}
+          onAskAgain={chat.askAgain}
           onNewest={y => scroller.current?.scrollTo({ y, animated: false })}
         />
       )}

@@ -16,6 +16,7 @@ import { answerAt, standingAlone } from '@server/manuals/modelServer/leads';
 import { writtenAnswer } from '@server/manuals/modelServer/writtenAnswer';
 import type { Server } from '@server/server';
 import { chatCitation, type ChatEnquiry } from './enquiries';
+import { findMeasurements } from './measurements';
 import { holdsPin } from './pinWithdrawal';
 import type { PinEntry } from './sheets';
 
@@ -91,6 +92,9 @@ export async function chatAnswer(
     ),
     pinned: pinned !== null,
     written: worded?.text ?? null,
+    measurements: answer.blocks
+      .filter(({ role }) => role === 'lead')
+      .flatMap(({ text }) => findMeasurements(text)),
   };
 }
 
