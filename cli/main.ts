@@ -42,4 +42,16 @@ program
   .argument('<file>', 'due, elapsed and ticket cases; see docs/clocks.md')
   .action(async (file: string) => (await import('./sla')).sla(file));
 
+program
+  .command('verify')
+  .description("check a machine's exported history")
+  .argument('<file>', 'a JSON export; see docs/history.md')
+  .option(
+    '--head <hash>',
+    'a hash from an earlier export or resolution mail, which the history must contain',
+  )
+  .action(async (file: string, options) =>
+    (await import('./verify')).verifyFile(file, options),
+  );
+
 program.parseAsync().catch(printFailure);

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { cloneDeepWith } from 'es-toolkit';
 import {
   contentDigest,
   emptyHead,
@@ -37,6 +38,12 @@ function seal(value: string): SealedText {
   const salt = newSalt();
   return { value, salt, digest: textDigest(salt, value) };
 }
+
+/** Firestore stores UTF-8, so it would alter a lone surrogate after it was hashed. */
+const replaceLoneSurrogates = (draft: EventDraft): EventDraft =>
+  cloneDeepWith(draft, value =>
+    typeof value === 'string' ? value.toWellFormed() : undefined,
+  );
 
 /** Commands that append to one machine's log take effect one after another. */
 export async function openLog(
@@ -104,5 +111,5 @@ export function newLog(
     return event;
   }
 
-  return { head, append };
+  return { head, append: draft => append(replaceLoneSurrogates(draft)) };
 }

@@ -11,14 +11,17 @@ export const UNBOUNDED_RANGE: DateRange = { from: null, to: null };
 export const isReversed = ({ from, to }: DateRange): boolean =>
   from !== null && to !== null && from > to;
 
-/** The first and last millisecond of `range` in the device's time zone. */
-export function toInstantRange({ from, to }: DateRange): {
+/** The first and last millisecond of the range in `zone`, which defaults to the device's. */
+export function toInstantRange(
+  { from, to }: DateRange,
+  zone?: string,
+): {
   from?: number;
   to?: number;
 } {
   return {
-    from: from ? DateTime.fromISO(from).toMillis() : undefined,
-    to: to ? DateTime.fromISO(to).endOf('day').toMillis() : undefined,
+    from: from ? DateTime.fromISO(from, { zone }).toMillis() : undefined,
+    to: to ? DateTime.fromISO(to, { zone }).endOf('day').toMillis() : undefined,
   };
 }
 

@@ -43,7 +43,7 @@ export function useAlertInbox(): AlertInbox {
     unreadCount,
     markAllRead:
       newest && unreadCount > 0
-        ? () => void marking.run({ until: newest.at })
+        ? () => marking.run({ until: newest.at })
         : null,
     isMarking: marking.busy,
     markError: marking.error,

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { DateTime } from 'luxon';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '@context/ServicesContext';
+import { isStaff } from '@models/accounts/Access';
+import { supportedLanguage } from '@models/common/Language';
+import type { ResultOf } from '@models/common/Operation';
+import { Refusal } from '@models/common/Refusal';
+import type { DateRange } from '@models/history/DateRange';
+import {
+  type ExportFileType,
+  exportHistory,
+} from '@models/history/HistoryOperations';
+import type { StoredFile } from '@models/media/StoredFile';
+import { fileSharing } from '@services/device/fileSharing';
+import { cacheFolder } from '@services/offline/userFolders';
+import { useTask } from '@viewmodels/common/OperationViewModel';
+import { useMember } from '@viewmodels/common/SessionViewModel';
+
+type ExportResult = ResultOf<typeof exportHistory>;
+
+interface ExportOptions {
+  fileType: ExportFileType;
+  includeInternal: boolean;
+}
+
+interface HistoryExporter {
+  canIncludeInternal: boolean;
+  result: ExportResult | null;
+  busy: boolean;
+  error: string | undefined;
+  /** Opens the share sheet on a phone, and downloads the file in a browser. */
+  exportFile(options: ExportOptions): void;
+}
+
+export function useHistoryExport(
+  machineId: string,
+  range: DateRange,
+): HistoryExporter {
+  const { api, media, files } = useServices();
+  const { i18n } = useTranslation();
+  const member = useMember();
+  const exportDirectory = `${cacheFolder(member.id)}/historyExport`;
+  const [result, setResult] = useState<ExportResult | null>(null);
+
+  /** Moves the file from the server to this device, replacing the previous export. Returns its URI. */
+  async function downloadFile({ key }: StoredFile): Promise<string> {
+    const path = `${exportDirectory}/${key}`;
+    await files.remove(exportDirectory);
+    try {
+      await files.download(await media.getUrl(key), path);
+    } finally {
+      // If this fails, the sweep deletes the upload later.
+      media.remove(key).catch(() => undefined);
+    }
+    const uri = await files.uriOf(path);
+    if (!uri) {
+      throw new Refusal('storageFailed');
+    }
+    return uri;
+  }
+
+  const { run, busy, error } = useTask(async (options: ExportOptions) => {
+    setResult(null);
+    const exported = await api.call(exportHistory, {
+      ...options,
+      machineId,
+      range,
+      language: supportedLanguage(i18n.language),
+      timeZone: DateTime.local().zoneName,
+    });
+    await fileSharing.shareFile({
+      ...exported.file,
+      uri: await downloadFile(exported.file),
+    });
+    setResult(exported);
+  });
+
+  return {
+    canIncludeInternal: isStaff(member),
+    result,
+    busy,
+    error,
+    exportFile: run,
+  };
+}
