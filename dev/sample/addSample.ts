@@ -21,6 +21,7 @@ import {
 } from './actors';
 import { manualPdf } from './manualPdf';
 import { PRESS_MANUAL } from './pressManual';
+import { addSampleTelemetry } from './sampleTelemetry';
 import { addSampleTickets, type SampleMachine } from './sampleTickets';
 
 export const SAMPLE_USERS = {
@@ -143,5 +144,6 @@ export async function addSample(server: Server): Promise<void> {
     status: 'waiting_customer',
   });
   await addSampleTickets(agent, { linePress, toolRoomPress, forgePress });
+  await addSampleTelemetry(server, admin, largeModel.id, linePress.machineId);
   await addManual(server, admin, [smallModel.id, largeModel.id]);
 }

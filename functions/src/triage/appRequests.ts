@@ -20,6 +20,10 @@ type Submission = Pick<
   writtenAt: number | null;
 };
 
+/** Staff and API clients get the refusal instead of a triage item. */
+const isDivertible = ({ caller, actorType }: Context): boolean =>
+  !isStaff(caller) && actorType !== 'apiKey';
+
 async function addAppRequest(
   context: Context,
   id: string,
@@ -71,7 +75,7 @@ export async function divertOpening(
   } = opening;
   const machine = await work.get(machines, machineId);
   if (
-    isStaff(caller) ||
+    !isDivertible(context) ||
     machine?.state !== 'archived' ||
     !maySee(caller, machine)
   ) {
@@ -90,10 +94,11 @@ export async function divertOpening(
 
 /** False if the caller's reply needs a follow-up ticket, and the machine is archived or no longer theirs. */
 export async function canContinueTicket(
-  { work, caller }: Context,
+  context: Context,
   ticket: Ticket,
 ): Promise<boolean> {
-  if (isStaff(caller) || ticket.status !== 'closed') {
+  const { work, caller } = context;
+  if (!isDivertible(context) || ticket.status !== 'closed') {
     return true;
   }
   const machine = await work.get(machines, ticket.machineId);

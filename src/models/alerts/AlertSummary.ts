@@ -29,6 +29,7 @@ const PATH_BY_TOPIC: Partial<Record<EventTopic, string>> = {
   sla: '/tickets',
   triage: '/triage',
   alarm: '/alarms',
+  workOrder: '/work-orders',
 };
 
 function getRecordPath({ kind, refId, machineId }: Alert): string {
@@ -36,11 +37,14 @@ function getRecordPath({ kind, refId, machineId }: Alert): string {
   return prefix ? `${prefix}/${refId}` : `/machines/${machineId}`;
 }
 
-/** The reason of an escalation, the clock of a deadline, or the priority of a ticket. */
+/** The sensor of an alarm, the reason of an escalation, the clock of a deadline, or the priority of a ticket. */
 function getQualifier(
   { changes, facts }: Alert,
   language: Language,
 ): string | undefined {
+  if (typeof facts.sensor === 'string') {
+    return facts.sensor;
+  }
   const { clock, priority, escalationReason } = HISTORY_WORDS[language];
   const labels: Record<string, string> = {
     ...clock,

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { DAY, MINUTE } from '@models/common/Time';
+import { deleteMachine } from '@models/machines/MachineOperations';
 import {
   createApiClient,
   createProblem,
@@ -189,6 +190,16 @@ test('acceptance 11: a key reaches no ticket of another customer or organisation
     expect(responses.map(({ status }) => status)).toEqual([404, 404, 404, 404]);
     expect((await api.get('/tickets')).body.items).toEqual([]);
   }
+});
+
+test("a customer key's ticket for an archived machine is a conflict", async () => {
+  const { api, admin, operator, machineId } = await openCustomerApiWorkshop();
+  await raise(operator, machineId);
+  await admin.run(deleteMachine, { machineId });
+
+  expect(await api.post('/tickets', NEW_TICKET)).toMatchObject(
+    createProblem(409, 'machineArchived'),
+  );
 });
 
 test('a move that the status does not allow is a conflict', async () => {
