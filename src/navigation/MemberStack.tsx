@@ -12,6 +12,7 @@ import {
   useOrganization,
 } from '@viewmodels/common/SessionViewModel';
 import { useCopyReview } from '@viewmodels/documents/CopiesViewModel';
+import { useArticleRevalidation } from '@viewmodels/knowledge/ArticleCacheViewModel';
 import LocalNotifier from './LocalNotifier';
 import type { Route } from './Route';
 import { type RouteParams, routes } from './routes';
@@ -37,6 +38,7 @@ const THEME = {
 /** Mounted only after sign-in, so the link that opened the app is followed then. */
 export default function MemberStack(): ReactElement {
   useCopyReview();
+  useArticleRevalidation();
   const { role } = useMember();
   const enabledModules = useOrganization()?.enabledModules;
   const isOpen = ({ roles, module }: Route): boolean =>

@@ -1,13 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import type { InputOf } from '@models/common/Operation';
 import { kbArticles, pickArticleFields } from '@models/knowledge/Article';
 import {
   findArticles,
   saveArticle,
 } from '@models/knowledge/KnowledgeOperations';
-import { answerText } from '@models/manuals/Answer';
-import { askManuals } from '@models/manuals/ChatOperations';
 import type { Actor } from '../../dev/sample/actors';
+import { startConversation } from './chat';
 import { stored, type Workshop } from './workshop';
 
 type ArticleInput = Partial<InputOf<typeof saveArticle>>;
@@ -72,17 +70,7 @@ export async function searchTitles(
 }
 
 /** Asks the manual chat in a new conversation. */
-export async function askChat(
+export const askChat = (
   { operator, machineId }: Pick<Workshop, 'operator' | 'machineId'>,
   question: string,
-  asker = operator,
-) {
-  const turn = await asker.run(askManuals, {
-    machineId,
-    conversationId: randomUUID(),
-    turnId: randomUUID(),
-    question,
-  });
-  const { id: turnId, groupId, answer } = turn;
-  return { ...answer, turnId, groupId, text: answerText(answer) };
-}
+) => startConversation(operator, { machineId })(question);

@@ -1,19 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CHAT_LIMITS } from '@models/manuals/Chat';
+import PassageSearchDialog from '@components/knowledge/PassageSearchDialog';
 import type { Ticket } from '@models/tickets/Ticket';
-import {
-  Button,
-  Dialog,
-  EmptyState,
-  ErrorState,
-  glyphs,
-  LoadingState,
-  OfflineState,
-  palette,
-  SearchField,
-  Text,
-} from '@ui';
+import { Button, glyphs, palette, Text } from '@ui';
 import {
   type Insertion,
   insertionOf,
@@ -31,48 +20,20 @@ interface Props {
 }
 
 export default function PassageDialog({
-  visible,
-  ...props
-}: Props & { visible: boolean }): ReactElement | null {
-  return visible ? <OpenPassages {...props} /> : null;
-}
-
-function OpenPassages({
   ticket,
   isNote,
   onInsert,
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation('chat');
-  const { typed, type, result, phase, error, retry } = useTicketPassages(
-    ticket.id,
-  );
+  const search = useTicketPassages(ticket.id);
   return (
-    <Dialog
-      visible
+    <PassageSearchDialog
       title={t('passages.title')}
+      search={search}
       onClose={onClose}
-      header={
-        <SearchField
-          label={t('passages.search')}
-          value={typed}
-          onChangeText={type}
-          maxLength={CHAT_LIMITS.questionLength}
-        />
-      }
-    >
-      {phase === 'loading' && <LoadingState label={t('searching')} />}
-      {phase === 'offline' && <OfflineState message={t('passages.offline')} />}
-      {phase === 'error' && <ErrorState message={error} onRetry={retry} />}
-      {result?.length === 0 && (
-        <EmptyState
-          icon="book-search-outline"
-          title={t('passages.none')}
-          message={t('passages.tryOthers')}
-        />
-      )}
-      {result?.map((passage, at) => (
-        <PassageCard key={at} passage={passage}>
+      results={(search.result ?? []).map((passage, index) => (
+        <PassageCard key={index} passage={passage}>
           {!passage.shared && (
             <Text variant="caption" color={palette.warning}>
               {t('passages.notesOnly')}
@@ -91,6 +52,6 @@ function OpenPassages({
           />
         </PassageCard>
       ))}
-    </Dialog>
+    />
   );
 }

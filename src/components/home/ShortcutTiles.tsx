@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { API_KEY_ICON } from '@components/api/ApiKeyCard';
 import { CALL_ICONS } from '@components/calls/callIcons';
+import { REVIEW_ICON } from '@components/knowledge/knowledgeIcons';
 import { PLAN_ICON, TERMS_ICON } from '@components/plans/planIcons';
 import { ALARM_ICON } from '@components/telemetry/telemetryIcons';
 import { TRIAGE_ICON } from '@components/triage/triageLooks';
@@ -24,6 +25,7 @@ const ICONS: Record<ShortcutScreen, IconName> = {
   ApiKeys: API_KEY_ICON,
   OnCall: CALL_ICONS.onCall,
   LogCall: CALL_ICONS.log,
+  QuestionGroups: REVIEW_ICON,
   Policy: TERMS_ICON,
   Plans: PLAN_ICON,
   Invites: 'account-plus-outline',

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import PassageDialog from '@components/chat/PassageDialog';
 import type { Audience } from '@models/accounts/Access';
 import type { Ticket } from '@models/tickets/Ticket';
 import {
@@ -16,6 +17,7 @@ import {
   tones,
   Touchable,
 } from '@ui';
+import { useOrganization } from '@viewmodels/common/SessionViewModel';
 import type { Composing } from '@viewmodels/thread/ComposerViewModel';
 import { SAVED_REPLY_ICON } from './actionLooks';
 import SavedReplyDialog from './SavedReplyDialog';
@@ -30,8 +32,9 @@ export default function ComposerTools({
   composer,
   ticket,
 }: Props): ReactElement {
-  const { t } = useTranslation('thread');
-  const [source, setSource] = useState<'saved' | null>(null);
+  const { t } = useTranslation(['thread', 'chat']);
+  const [source, setSource] = useState<'saved' | 'passages' | null>(null);
+  const hasManuals = useOrganization()?.enabledModules.includes('manuals');
   const close = (): void => setSource(null);
   return (
     <View style={styles.line}>
@@ -43,11 +46,26 @@ export default function ComposerTools({
         <AudienceTab audience="everyone" composer={composer} />
         <AudienceTab audience="staff" composer={composer} />
       </View>
+      {ticket && hasManuals && (
+        <IconButton
+          icon={glyphs.manual}
+          label={t('chat:passages.title')}
+          onPress={() => setSource('passages')}
+        />
+      )}
       <IconButton
         icon={SAVED_REPLY_ICON}
         label={t('saved.insert')}
         onPress={() => setSource('saved')}
       />
+      {source === 'passages' && ticket && (
+        <PassageDialog
+          ticket={ticket}
+          isNote={composer.audience === 'staff'}
+          onInsert={composer.insert}
+          onClose={close}
+        />
+      )}
       {source === 'saved' && (
         <SavedReplyDialog
           ticket={ticket}

@@ -28,6 +28,7 @@ const strings: typeof english = {
     ApiKeys: 'API-Schlüssel',
     OnCall: 'Bereitschaft',
     LogCall: 'Anruf erfassen',
+    QuestionGroups: 'Offene Fragen',
     Policy: 'Servicefristen',
     Plans: 'Servicepläne',
     Triage: 'Eingang',

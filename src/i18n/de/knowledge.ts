@@ -107,6 +107,9 @@ const strings: typeof english = {
     pinArticleHint: 'Ein veröffentlichter Artikel erklärt es.',
     addTerm: 'Ins Glossar aufnehmen',
     addTermHint: 'Das Handbuch verwendet ein anderes Wort.',
+    termSaved:
+      'Ins Glossar aufgenommen. Stellen Sie die Frage erneut, und verwerfen Sie sie, wenn sie jetzt beantwortet wird.',
+    givenAnswer: 'Die Antwort war: {{quote}}',
     examples: 'Letzte Fragen',
     shortfall: { unanswered: 'Keine Antwort', unhelpful: 'Nicht hilfreich' },
     dismiss: 'Verwerfen',
@@ -115,7 +118,8 @@ const strings: typeof english = {
   pins: {
     title: 'Angeheftete Antworten',
     current: 'Angeheftete Antwort',
-    pin: 'Diese Stelle anheften',
+    pinPassage: 'Diese Stelle anheften',
+    pinArticle: 'Diesen Artikel anheften',
     staffOnlyHint: 'Kunden erhalten diese Antwort nicht.',
     withdrawnHint:
       'Die Quelle wurde ersetzt oder entfernt und antwortet nicht mehr.',

@@ -164,7 +164,7 @@ const strings: typeof english = {
   rival: {
     title: 'Von jemand anderem geändert',
     message:
-      'Ein anderer Admin hat inzwischen gespeichert. Laden Sie dessen Fassung, oder behalten Sie Ihre und überschreiben Sie die andere beim Speichern.',
+      'Jemand anderes hat inzwischen gespeichert. Laden Sie diese Fassung, oder behalten Sie Ihre und überschreiben Sie die andere beim Speichern.',
     takeTheirs: 'Andere Fassung laden',
     keepMine: 'Meine behalten',
   },
@@ -241,7 +241,7 @@ const strings: typeof english = {
   },
   refusals: {
     editedMeanwhile:
-      'Ein anderer Admin war schneller, daher wurde nichts gespeichert.',
+      'Jemand anderes war schneller, daher wurde nichts gespeichert.',
     unknownCountry:
       'Für dieses Land oder diese Region sind keine Feiertage bekannt. Wählen Sie neu, oder tragen Sie die Tage selbst ein.',
     planNameTaken: 'Es gibt bereits einen Plan namens {{name}}.',

@@ -26,6 +26,7 @@ export default {
     ApiKeys: 'API keys',
     OnCall: 'On-call',
     LogCall: 'Log a call',
+    QuestionGroups: 'Questions to review',
     Policy: 'Service terms',
     Plans: 'Service plans',
     Triage: 'Triage',

@@ -99,6 +99,9 @@ export default {
     pinArticleHint: 'A published article covers it.',
     addTerm: 'Add to the glossary',
     addTermHint: 'The manual uses another word for it.',
+    termSaved:
+      'Added to the glossary. Try the question again, and dismiss it if it is now answered.',
+    givenAnswer: 'The answer was: {{quote}}',
     examples: 'Latest questions',
     shortfall: { unanswered: 'No answer', unhelpful: 'Not helpful' },
     dismiss: 'Dismiss',
@@ -107,7 +110,8 @@ export default {
   pins: {
     title: 'Pinned answers',
     current: 'Pinned answer',
-    pin: 'Pin this passage',
+    pinPassage: 'Pin this passage',
+    pinArticle: 'Pin this article',
     staffOnlyHint: 'Customers will not get this answer.',
     withdrawnHint:
       'Its source was replaced or removed, so it no longer answers.',

@@ -161,7 +161,7 @@ export default {
   rival: {
     title: 'Changed by someone else',
     message:
-      'Another admin saved this while you were editing. Load their version, or keep yours and save it over theirs.',
+      'A colleague saved this while you were editing. Load their version, or keep yours and save it over theirs.',
     takeTheirs: 'Load their version',
     keepMine: 'Keep mine',
   },
@@ -234,7 +234,7 @@ export default {
     withdrawConfirm: 'Require a plan',
   },
   refusals: {
-    editedMeanwhile: 'Another admin changed this first, so nothing was saved.',
+    editedMeanwhile: 'A colleague changed this first, so nothing was saved.',
     unknownCountry:
       'No holidays are known for this country or region. Choose another, or add the days yourself.',
     planNameTaken: 'There is already a plan named {{name}}.',

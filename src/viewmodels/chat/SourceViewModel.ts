@@ -23,6 +23,7 @@ export function useSourceOpener(
       ? navigator.navigate('Article', {
           articleId: sourceRefOf(citation.sourceId).recordId,
           ...(machineId && { machineId }),
+          ...(citation.heading && { heading: citation.heading }),
         })
       : navigator.navigate('Viewer', viewerParamsOf(citation, machineId));
 }

@@ -8,7 +8,7 @@ import {
   useRequest,
 } from '@viewmodels/common/RequestViewModel';
 
-const TYPING_PAUSE_MS = 500;
+const DEBOUNCE_MS = 500;
 
 export interface Insertion {
   text: string;
@@ -18,8 +18,8 @@ export interface Insertion {
 }
 
 interface TicketPassages extends Requested<TicketPassage[]> {
-  typed: string;
-  type(text: string): void;
+  searchText: string;
+  setSearchText(text: string): void;
 }
 
 export const insertionOf = ({
@@ -33,7 +33,11 @@ export const insertionOf = ({
 });
 
 export function useTicketPassages(ticketId: string): TicketPassages {
-  const [typed, type] = useState('');
-  const [search] = useDebounce(typed.trim() || undefined, TYPING_PAUSE_MS);
-  return { ...useRequest(suggestPassages, { ticketId, search }), typed, type };
+  const [searchText, setSearchText] = useState('');
+  const [search] = useDebounce(searchText.trim() || undefined, DEBOUNCE_MS);
+  return {
+    ...useRequest(suggestPassages, { ticketId, search }),
+    searchText,
+    setSearchText,
+  };
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@context/ServicesContext';
 import { refusalText } from '@i18n/messages';
 import type { InputOf, Operation, ResultOf } from '@models/common/Operation';
-import { reasonOf } from '@models/common/Refusal';
+import { isWorthRetrying, reasonOf } from '@models/common/Refusal';
 import type { LoadPhase } from './LiveViewModel';
 import type { Outcome } from './OperationViewModel';
 import { useIsOnline } from './SessionViewModel';
@@ -12,6 +12,8 @@ export interface Requested<Result> {
   result: Result | null;
   phase: LoadPhase;
   error: string | undefined;
+  /** The error is permanent, such as denied access, so `retry` would fail again. */
+  isRefused: boolean;
   retry(): void;
 }
 
@@ -51,7 +53,7 @@ export function useRequest<O extends Operation>(
   }, [api, operation, question, isOnline, attempt]);
 
   const answer = answered?.question === question ? answered : null;
-  const nothing = { result: null, error: undefined, retry };
+  const nothing = { result: null, error: undefined, isRefused: false, retry };
   if (!question || answer?.ok) {
     return {
       ...nothing,
@@ -64,6 +66,7 @@ export function useRequest<O extends Operation>(
       ...nothing,
       phase: 'error',
       error: refusalText(i18n, answer.reason),
+      isRefused: !isWorthRetrying(answer.reason),
     };
   }
   return { ...nothing, phase: isOnline ? 'loading' : 'offline' };

@@ -8,7 +8,9 @@ import {
   useLabels,
 } from '@viewmodels/machines/PickerViewModel';
 
-export const useModelNames = ({ modelIds }: ManualDocument): string =>
+export const useModelNames = ({
+  modelIds,
+}: Pick<ManualDocument, 'modelIds'>): string =>
   useLabels(modelDirectory, modelIds).join(', ');
 
 /** Names the customer or the serials, where a document is limited to those. */

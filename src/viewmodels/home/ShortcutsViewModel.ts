@@ -19,6 +19,7 @@ export type ShortcutScreen =
   | 'ApiKeys'
   | 'OnCall'
   | 'LogCall'
+  | 'QuestionGroups'
   | 'Policy'
   | 'Plans'
   | 'Invites';
@@ -34,6 +35,7 @@ const SHORTCUTS: {
   { screen: 'ManualChat', module: 'manuals' },
   { screen: 'Documents', module: 'manuals', roles: STAFF_ROLES },
   { screen: 'Articles', module: 'knowledge' },
+  { screen: 'QuestionGroups', module: 'manuals', roles: STAFF_ROLES },
   { screen: 'Contacts', roles: STAFF_ROLES },
   { screen: 'Alarms', module: 'iot', roles: STAFF_ROLES },
   { screen: 'Mailbox', roles: ['admin'] },

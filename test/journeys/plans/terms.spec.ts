@@ -105,7 +105,7 @@ test("an admin sets a calendar, and saves over a colleague's edit only knowingly
 
   await setPolicy(admin, respondingIn(45));
   await button(page, 'Save terms').click();
-  await expect(shown(page, 'Another admin changed this first')).toBeVisible();
+  await expect(shown(page, 'A colleague changed this first')).toBeVisible();
   await button(page, 'Keep mine').click();
   await button(page, 'Save terms').click();
   await expect(shown(page, 'Terms saved')).toBeVisible();
