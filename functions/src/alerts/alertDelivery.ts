@@ -10,6 +10,7 @@ import {
 import { summarizeAlert } from '@models/alerts/AlertSummary';
 import { supportedLanguage } from '@models/common/Language';
 import { HOUR } from '@models/common/Time';
+import { topicOf } from '@models/history/HistoryEvent';
 import { machines } from '@models/machines/Machine';
 import { smsNumbers } from '@models/sms/SmsNumber';
 import { addEffect } from '@server/effects/effect';
@@ -22,8 +23,12 @@ import {
 } from './alertMessages';
 
 /** Per user, counted separately for urgent and routine mail. */
-export const MAX_ALERT_MAILS_PER_HOUR = 60;
-export const SMS_VALIDITY_MS = HOUR;
+const MAX_ALERT_MAILS_PER_HOUR = 60;
+const SMS_VALIDITY_MS = HOUR;
+
+/** Anyone can cause triage alerts by sending mail, so they must not exhaust the quota of urgent tickets. */
+const usesUrgentQuota = ({ urgent, kind }: Alert): boolean =>
+  urgent && topicOf(kind) !== 'triage';
 
 /**
  * Adds at most one mail and one SMS effect for these alerts of `userId`. Access is checked again,
@@ -66,11 +71,14 @@ export async function enqueueAlertMessages(
         ...summarizeAlert(alert, language),
         serial: work.current(machines, alert.machineId)?.serial ?? null,
       }));
+  const purpose = userAlerts.some(usesUrgentQuota)
+    ? 'urgentAlert'
+    : 'routineAlert';
   const effectContext = { work, now, caller: member };
 
   const mailEntries = listEntries('email');
   const mailLimit = {
-    key: `${userId}_${urgent ? 'urgent' : 'routine'}AlertMail`,
+    key: `${userId}_${purpose}Mail`,
     most: MAX_ALERT_MAILS_PER_HOUR,
     perMs: HOUR,
   };
@@ -83,7 +91,7 @@ export async function enqueueAlertMessages(
   if (smsEntries.length > 0 && smsNumber && server.smsSender) {
     addEffect(effectContext, {
       kind: 'sms',
-      purpose: urgent ? 'urgentAlert' : 'routineAlert',
+      purpose,
       userId,
       orgId,
       text: composeAlertSms(smsEntries, options),

@@ -1,7 +1,6 @@
 import { difference, union } from 'es-toolkit';
 import { profiles } from '@models/accounts/User';
 import {
-  type Escalation,
   ESCALATION_LEVELS,
   type EscalationLevel,
   type EscalationReason,
@@ -91,12 +90,18 @@ export async function triggerEscalation(
   };
 }
 
-/** Moves to the next level that has a responder. Past the last level, reminds all levels. */
-export async function advanceEscalation(
+/**
+ * Moves to the next level that has a responder; past the last level, reminds all levels.
+ * Null if no step is due, as when a concurrent sweep has taken it.
+ */
+export async function advanceDueEscalation(
   context: Context,
-  escalation: Escalation,
+  { escalation, escalationDueAt }: EscalationState,
   assigneeId: string | null,
-): Promise<EscalationStep> {
+): Promise<EscalationStep | null> {
+  if (!escalation || !escalationDueAt || escalationDueAt > context.now) {
+    return null;
+  }
   const responders = await loadResponders(context, assigneeId);
   const nextIndex = ESCALATION_LEVELS.indexOf(escalation.level) + 1;
   const level = findStaffedLevel(responders, nextIndex);

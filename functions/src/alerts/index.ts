@@ -4,8 +4,12 @@ import {
   acknowledgeTicketHandler,
   escalateDueTickets,
 } from './ticketEscalationHandlers';
+import {
+  acknowledgeTriageHandler,
+  escalateDueTriageItems,
+} from './triageEscalation';
 
 export const alerts: Subject = {
-  handlers: [acknowledgeTicketHandler],
-  sweeps: [deliverDueAlerts, escalateDueTickets],
+  handlers: [acknowledgeTicketHandler, acknowledgeTriageHandler],
+  sweeps: [deliverDueAlerts, escalateDueTickets, escalateDueTriageItems],
 };

@@ -1,3 +1,4 @@
+import { NO_ESCALATION } from '@models/alerts/Escalation';
 import { Refusal } from '@models/common/Refusal';
 import { DAY } from '@models/common/Time';
 import { foldTicket } from '@models/sla/TicketClocks';
@@ -15,6 +16,7 @@ import { raiseTriageAlert } from './triageAlerts';
 
 export const markDismissed = (item: TriageItem, now: number): TriageItem => ({
   ...item,
+  ...NO_ESCALATION,
   state: 'dismissed',
   nextCheckAt: now + DISMISSED_RETENTION_DAYS * DAY,
 });
@@ -41,6 +43,7 @@ async function createItem(
   return {
     ...request,
     ...hints,
+    ...NO_ESCALATION,
     id,
     orgId,
     audience: request.mail ? 'staff' : 'everyone',

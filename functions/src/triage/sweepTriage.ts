@@ -25,13 +25,11 @@ async function deleteItem(context: Context, item: TriageItem): Promise<void> {
 async function alertOnClock(context: Context, item: TriageItem): Promise<void> {
   const { dueAt } = item.clock;
   const isBreached = context.now > dueAt;
-  context.work.put(triageItems, {
-    ...item,
-    nextCheckAt: isBreached ? null : dueAt + 1,
-  });
+  const checkedItem = { ...item, nextCheckAt: isBreached ? null : dueAt + 1 };
+  context.work.put(triageItems, checkedItem);
   await raiseTriageAlert(
     context,
-    item,
+    checkedItem,
     isBreached ? 'triage.breach' : 'triage.amber',
   );
 }

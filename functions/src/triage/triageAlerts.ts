@@ -1,8 +1,13 @@
 import { STAFF_ROLES } from '@models/accounts/User';
-import { alerts } from '@models/alerts/Alert';
+import { alerts, type AlertSource } from '@models/alerts/Alert';
 import { HOUR } from '@models/common/Time';
-import type { TriageItem } from '@models/triage/TriageItem';
-import { idsWithRole, raiseAlert } from '@server/alerts/raiseAlert';
+import { type TriageItem, triageItems } from '@models/triage/TriageItem';
+import { triggerEscalation } from '@server/alerts/escalationPolicy';
+import {
+  idsWithRole,
+  raiseAlert,
+  raiseUrgentAlert,
+} from '@server/alerts/raiseAlert';
 import type { Context } from '@server/pipeline/context';
 import { tryToSpend } from '@server/pipeline/rateLimit';
 import { alertsAbout } from '@server/tickets/ticketAlerts';
@@ -11,18 +16,37 @@ const ALERT_KINDS = [
   'triage.received',
   'triage.amber',
   'triage.breach',
+  'triage.escalated',
 ] as const;
+type TriageAlertKind = (typeof ALERT_KINDS)[number];
 
 /** Per organisation and kind. Anyone can send mail, and a flood of it must not flood the alerts. */
 export const MAX_TRIAGE_ALERTS_PER_HOUR = 60;
 
-/** Alerts all staff, as for an unassigned ticket. */
+export const buildTriageEvent = (
+  { caller, actorType, now }: Context,
+  item: TriageItem,
+  kind: TriageAlertKind,
+): AlertSource => ({
+  id: `${item.id}_${kind}`,
+  orgId: item.orgId,
+  customerId: null,
+  audience: 'staff',
+  machineId: '',
+  kind,
+  refId: item.id,
+  actor: { type: actorType, id: caller.id },
+  at: now,
+  changes: {},
+  facts: { responseDueAt: item.clock.dueAt },
+});
+
+/** Alerts all staff, and escalates a critical or at-risk item, as for an unassigned ticket. `item` must be current. */
 export async function raiseTriageAlert(
   context: Context,
   item: TriageItem,
-  kind: (typeof ALERT_KINDS)[number],
+  kind: TriageAlertKind,
 ): Promise<void> {
-  const { caller, actorType, now } = context;
   const [isWithinLimit, staffIds] = await Promise.all([
     tryToSpend(context, {
       key: `${item.orgId}_${kind}`,
@@ -34,23 +58,16 @@ export async function raiseTriageAlert(
   if (!isWithinLimit) {
     return;
   }
-  raiseAlert(
-    context,
-    {
-      id: `${item.id}_${kind}`,
-      orgId: item.orgId,
-      customerId: null,
-      audience: 'staff',
-      machineId: '',
-      kind,
-      refId: item.id,
-      actor: { type: actorType, id: caller.id },
-      at: now,
-      changes: {},
-      facts: { responseDueAt: item.clock.dueAt },
-    },
-    staffIds,
-  );
+  const event = buildTriageEvent(context, item, kind);
+  raiseAlert(context, event, staffIds);
+
+  const isAtRisk = kind !== 'triage.received';
+  if (isAtRisk || item.priority === 'critical') {
+    const reason = isAtRisk ? 'atRisk' : 'critical';
+    const step = await triggerEscalation(context, item, [reason], null);
+    context.work.put(triageItems, { ...item, ...step.state });
+    await raiseUrgentAlert(context, event, step.recipientIds);
+  }
 }
 
 /** For an item that has left the queue. */

@@ -1,3 +1,4 @@
+import { NO_ESCALATION } from '@models/alerts/Escalation';
 import { Refusal } from '@models/common/Refusal';
 import { type TriageItem, triageItems } from '@models/triage/TriageItem';
 import {
@@ -87,6 +88,7 @@ async function markFiled(
   });
   desk.work.put(triageItems, {
     ...item,
+    ...NO_ESCALATION,
     state: 'filed',
     ticketId: ticket.id,
     title: '',

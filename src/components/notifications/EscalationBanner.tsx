@@ -2,23 +2,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import HeaderBanner from '@components/common/HeaderBanner';
 import type { Escalation } from '@models/alerts/Escalation';
+import type { InputOf, Operation } from '@models/common/Operation';
 import { dotted } from '@models/history/EventWording';
 import { Button } from '@ui';
+import { useOperation } from '@viewmodels/common/OperationViewModel';
 
-interface Props {
+interface Props<O extends Operation> {
   escalation: Escalation;
-  busy: boolean;
-  error: string | undefined;
-  onAcknowledge(): void;
+  /** The command that acknowledges the escalation, and its payload. */
+  operation: O;
+  payload: InputOf<O>;
 }
 
-export default function EscalationBanner({
+export default function EscalationBanner<O extends Operation>({
   escalation: { reasons, level },
-  busy,
-  error,
-  onAcknowledge,
-}: Props): ReactElement {
+  operation,
+  payload,
+}: Props<O>): ReactElement {
   const { t } = useTranslation('notifications');
+  const { run, busy, error } = useOperation(operation);
   return (
     <HeaderBanner
       testID="escalation-banner"
@@ -31,7 +33,7 @@ export default function EscalationBanner({
         variant="danger"
         label={t('escalation.acknowledge')}
         busy={busy}
-        onPress={onAcknowledge}
+        onPress={() => run(payload)}
       />
     </HeaderBanner>
   );

@@ -5,7 +5,6 @@ import EscalationBanner from '@components/notifications/EscalationBanner';
 import { acknowledgeTicket } from '@models/alerts/EscalationOperations';
 import type { Ticket } from '@models/tickets/Ticket';
 import type { TicketInternals } from '@models/tickets/TicketInternals';
-import { useTicketCommand } from '@viewmodels/thread/TicketCommandViewModel';
 
 interface Props {
   ticket: Ticket;
@@ -17,16 +16,14 @@ export default function TicketBanners({
   ticket,
   internals,
 }: Props): ReactElement {
-  const { run, busy, error } = useTicketCommand(acknowledgeTicket, ticket);
   return (
     <>
       <ConnectionBanner />
       {internals?.escalation && (
         <EscalationBanner
           escalation={internals.escalation}
-          busy={busy}
-          error={error}
-          onAcknowledge={() => run({})}
+          operation={acknowledgeTicket}
+          payload={{ ticketId: ticket.id, machineId: ticket.machineId }}
         />
       )}
       {ticket.callRequest && (

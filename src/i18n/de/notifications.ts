@@ -51,7 +51,7 @@ const strings: typeof english = {
   },
   escalation: {
     callRequested: 'Rückruf angefordert',
-    critical: 'Kritisches Ticket',
+    critical: 'Kritisch',
     atRisk: 'Frist gefährdet',
     level: {
       assignee: 'Zuständige alarmiert',

@@ -46,7 +46,7 @@ export default {
   },
   escalation: {
     callRequested: 'Call requested',
-    critical: 'Critical ticket',
+    critical: 'Critical',
     atRisk: 'Deadline at risk',
     level: {
       assignee: 'Assignee alerted',

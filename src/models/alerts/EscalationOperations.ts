@@ -10,3 +10,10 @@ export const acknowledgeTicket = defineCommand({
   payload: z.object({ ticketId: idSchema, machineId: idSchema.optional() }),
   result: z.null(),
 });
+
+export const acknowledgeTriageItem = defineCommand({
+  type: 'triage.acknowledge',
+  roles: STAFF_ROLES,
+  payload: z.object({ itemId: idSchema }),
+  result: z.null(),
+});

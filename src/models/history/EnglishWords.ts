@@ -79,6 +79,7 @@ export const englishWords = {
     'message.noted': 'Internal note',
     'triage.received': 'New request in triage',
     'triage.amber': 'Request in triage at risk',
+    'triage.escalated': 'Request in triage not acknowledged',
     'triage.breach': 'Request in triage overdue',
     'sla.amber': 'Deadline at risk',
     'sla.breach': 'Deadline missed',

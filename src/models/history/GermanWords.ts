@@ -79,6 +79,7 @@ export const germanWords: HistoryWords = {
     'message.noted': 'Interne Notiz',
     'triage.received': 'Neue Anfrage im Eingang',
     'triage.amber': 'Frist einer Anfrage im Eingang gefährdet',
+    'triage.escalated': 'Anfrage im Eingang nicht quittiert',
     'triage.breach': 'Anfrage im Eingang überfällig',
     'sla.amber': 'Frist gefährdet',
     'sla.breach': 'Frist überschritten',

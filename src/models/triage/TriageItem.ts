@@ -1,4 +1,5 @@
 import type { Audience } from '@models/accounts/Access';
+import type { EscalationState } from '@models/alerts/Escalation';
 import { defineCollection } from '@models/common/Collection';
 import { defineQuery } from '@models/common/Query';
 import type { Channel } from '@models/history/HistoryEvent';
@@ -44,7 +45,10 @@ export interface TriageHints {
 }
 
 /** A request that staff have to route. Once `filed`, its content is in the ticket and is empty here. */
-export interface TriageItem extends IncomingRequest, TriageHints {
+export interface TriageItem
+  extends IncomingRequest,
+    TriageHints,
+    EscalationState {
   /** Becomes the id of its ticket or message. */
   id: string;
   orgId: string;

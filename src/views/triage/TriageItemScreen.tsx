@@ -6,10 +6,12 @@ import ConnectionBanner from '@components/common/ConnectionBanner';
 import LeaveDialog from '@components/common/LeaveDialog';
 import OriginalMailButton from '@components/mail/OriginalMailButton';
 import AttachmentList from '@components/media/AttachmentList';
+import EscalationBanner from '@components/notifications/EscalationBanner';
 import ConversionFields from '@components/triage/ConversionFields';
 import FiledState from '@components/triage/FiledState';
 import JoinControls from '@components/triage/JoinControls';
 import TriageSummary from '@components/triage/TriageSummary';
+import { acknowledgeTriageItem } from '@models/alerts/EscalationOperations';
 import { MAX_INBOUND_MEGABYTES } from '@models/mail/MailLimits';
 import {
   DISMISSED_RETENTION_DAYS,
@@ -39,7 +41,18 @@ export default function TriageItemScreen(): ReactElement {
   const frame = {
     title: t('item.title'),
     onBack: goBack,
-    banner: <ConnectionBanner />,
+    banner: (
+      <>
+        <ConnectionBanner />
+        {record?.escalation && (
+          <EscalationBanner
+            escalation={record.escalation}
+            operation={acknowledgeTriageItem}
+            payload={{ itemId: record.id }}
+          />
+        )}
+      </>
+    ),
   };
   return record ? (
     <LoadedItem
