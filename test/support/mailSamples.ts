@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createTransport, type SendMailOptions } from 'nodemailer';
+import { Webhook } from 'standardwebhooks';
 
 export const SERVICE_ADDRESS = 'service@maker.example';
 
@@ -70,3 +71,17 @@ export const composeDeliveryReport = ({
     '',
     '--part--',
   ]);
+
+export function signIntakeRequest(
+  secret: string,
+  body: Buffer,
+  signedAt = new Date(),
+) {
+  const id = randomUUID();
+  return {
+    'content-type': 'message/rfc822',
+    'webhook-id': id,
+    'webhook-timestamp': String(Math.floor(signedAt.getTime() / 1000)),
+    'webhook-signature': new Webhook(secret).sign(id, signedAt, body),
+  };
+}

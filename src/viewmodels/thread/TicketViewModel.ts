@@ -29,6 +29,7 @@ export function useTicket(ticketId: string): TicketDetail {
   const member = useMember();
   const now = useNow(MINUTE);
   const queued = useQueued(openTicket).find(({ id }) => id === ticketId);
+  const wentToTriage = queued?.result?.number === null;
   // The rules deny a ticket that does not exist yet.
   const storedId = queued?.sent === false ? null : ticketId;
   const { record, phase, retry } = useRecord(tickets, storedId);
@@ -46,7 +47,7 @@ export function useTicket(ticketId: string): TicketDetail {
 
   return {
     ticket: record && { ...record, status: statusAt(record, now) },
-    queued: record ? null : queued ?? null,
+    queued: record || wentToTriage ? null : queued ?? null,
     internals,
     side: sideOf(member),
     // An unsent ticket has no messages on the server that could be missing.

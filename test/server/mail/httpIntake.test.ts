@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { Webhook } from 'standardwebhooks';
 import { beforeEach, expect, test } from 'vitest';
 import { MINUTE } from '@models/common/Time';
 import { MAIL_LIMITS } from '@models/mail/MailLimits';
@@ -7,7 +5,7 @@ import { disableIntake, rotateIntakeSecret } from '@models/mail/MailOperations';
 import { handleIntakeRequest } from '@server/mail/inbound/httpIntake';
 import { openServer } from '@server/openServer';
 import { rateWindowOf } from '@server/pipeline/rateLimit';
-import { joinMailLines } from '../../support/mailSamples';
+import { joinMailLines, signIntakeRequest } from '../../support/mailSamples';
 import {
   createMailboxFields,
   getServerAt,
@@ -36,17 +34,7 @@ beforeEach(async () => {
   );
 });
 
-function signBody(body: Buffer, signedAt = new Date()) {
-  const id = randomUUID();
-  return {
-    'content-type': 'message/rfc822',
-    'webhook-id': id,
-    'webhook-timestamp': String(Math.floor(signedAt.getTime() / 1000)),
-    'webhook-signature': new Webhook(secret).sign(id, signedAt, body),
-  };
-}
-
-const postSource = (headers = signBody(source)) =>
+const postSource = (headers = signIntakeRequest(secret, source)) =>
   fetch(`${stack().functionsUrl}/mailIntake/${workshop.orgId}`, {
     method: 'POST',
     headers,
@@ -57,7 +45,7 @@ const callHandler = (body: Buffer, at?: number) =>
   handleIntakeRequest(getServerAt(workshop, at), {
     method: 'POST',
     path: `/${workshop.orgId}`,
-    headers: signBody(source),
+    headers: signIntakeRequest(secret, source),
     body,
   });
 
@@ -70,14 +58,18 @@ test('a signed 8-bit mail opens one ticket, however often it is posted', async (
 });
 
 test('the signature of another body is refused', async () => {
-  const response = await postSource(signBody(Buffer.from('other')));
+  const response = await postSource(
+    signIntakeRequest(secret, Buffer.from('other')),
+  );
   expect(response.status).toBe(401);
   expect(await listTickets(workshop)).toEqual([]);
 });
 
 test('an expired signature is refused', async () => {
   const signedAt = new Date(Date.now() - 10 * MINUTE);
-  expect((await postSource(signBody(source, signedAt))).status).toBe(401);
+  expect(
+    (await postSource(signIntakeRequest(secret, source, signedAt))).status,
+  ).toBe(401);
 });
 
 test.each([rotateIntakeSecret, disableIntake])(

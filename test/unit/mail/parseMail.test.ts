@@ -165,6 +165,21 @@ test('rejects input that is not a mail', async () => {
   );
 });
 
+test('rejects a file whose lines end in a bare CR', async () => {
+  await expect(
+    parseMail(Buffer.from(`Subject: Ram\r${FROM}\r\rText`)),
+  ).rejects.toThrow('no line ends in CRLF or LF');
+});
+
+test.each([
+  ['text', 'Log line\n'.repeat(20_000)],
+  ['html', `Log line${'<i></i>'.repeat(80_000)}`],
+])('reports that an overlong %s body was cut', async (type, body) => {
+  const mail = await parseMail(await composeMail({ [type]: body }));
+  expect(mail.isTruncated).toBe(true);
+  expect(mail.text).toMatch(/^Log line/);
+});
+
 test('the base subject has no prefixes or ticket tag', () => {
   expect(
     getBaseSubject('[EXTERN] AW: Re: [#12-0123456789] Fwd: Ram: stops'),

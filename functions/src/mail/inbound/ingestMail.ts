@@ -74,6 +74,7 @@ function describeUnreadable({ source, size, arrivedAt }: RawMail): InboundMail {
     subject: '',
     text: '',
     fullText: '',
+    isTruncated: false,
     language: null,
     attachments: source.length > 0 ? [wrapSource(source)] : [],
     automaticKind: null,
@@ -84,13 +85,11 @@ function describeUnreadable({ source, size, arrivedAt }: RawMail): InboundMail {
 
 /** Attaches the whole source where a limit cuts files or text, so that nothing is lost. */
 function selectAttachments(
-  { attachments, fullText }: InboundMail,
+  { attachments, isTruncated }: InboundMail,
   source: Buffer,
 ): MailAttachment[] {
-  const { attachmentCount, originalTextLength } = MAIL_LIMITS;
-  const isComplete =
-    attachments.length <= attachmentCount &&
-    fullText.length < originalTextLength;
+  const { attachmentCount } = MAIL_LIMITS;
+  const isComplete = attachments.length <= attachmentCount && !isTruncated;
   return isComplete
     ? attachments
     : [...attachments.slice(0, attachmentCount), wrapSource(source)];

@@ -1,8 +1,10 @@
 import { compile } from 'html-to-text';
 import type { ParsedMail } from 'mailparser';
-import { getHeader } from './headers';
+import { MAIL_LIMITS } from '@models/mail/MailLimits';
+import { getHeader, truncateText } from './headers';
 
-export const MAX_HTML_LENGTH = 2_000_000;
+/** Parsing time grows quadratically with the nesting depth. */
+export const MAX_HTML_LENGTH = 500_000;
 
 const SINGLE_SPACED = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
 
@@ -43,16 +45,24 @@ const normalizeText = (text: string): string =>
     .replace(/\n{3,}/g, '\n\n')
     .trim();
 
-/** The whole body as plain text, quotations included. */
-export function extractBodyText(mail: ParsedMail): string {
+/** The body as plain text, quotations included, and whether a length limit has cut it. */
+export function extractBodyText(mail: ParsedMail): {
+  fullText: string;
+  isTruncated: boolean;
+} {
   const plainText = mail.text ?? '';
   // mailparser's own conversion of an HTML body wraps lines and prints image addresses.
   const isHtmlOnly =
     !plainText.trim() ||
     /^text\/html/i.test(getHeader(mail, 'content-type') ?? '');
-  return normalizeText(
-    mail.html && isHtmlOnly
-      ? convertHtml(removeDataUrls(mail.html).slice(0, MAX_HTML_LENGTH))
-      : plainText,
-  );
+  const html = mail.html && isHtmlOnly ? removeDataUrls(mail.html) : '';
+  const text = html ? convertHtml(html.slice(0, MAX_HTML_LENGTH)) : plainText;
+  const maxLength = MAIL_LIMITS.originalTextLength;
+  return {
+    fullText: normalizeText(truncateText(text, maxLength)),
+    isTruncated:
+      html.length > MAX_HTML_LENGTH ||
+      text.length > maxLength ||
+      (!html && mail.textConversionError !== undefined),
+  };
 }

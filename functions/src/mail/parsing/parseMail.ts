@@ -3,7 +3,6 @@ import { uniq } from 'es-toolkit';
 import { type Attachment, type ParsedMail, simpleParser } from 'mailparser';
 import { type Language, LANGUAGES } from '@models/common/Language';
 import type { MailAddress } from '@models/contacts/Contact';
-import { MAIL_LIMITS } from '@models/mail/MailLimits';
 import {
   type AutomaticKind,
   type Bounce,
@@ -17,7 +16,6 @@ import {
   getHeader,
   listAddresses,
   toSingleLine,
-  truncateText,
 } from './headers';
 import { removeQuotes } from './quotes';
 import { isForwardSubject, isReplySubject } from './subject';
@@ -41,6 +39,8 @@ export interface InboundMail {
   /** The body without quotations. */
   text: string;
   fullText: string;
+  /** A length limit has cut `fullText`. */
+  isTruncated: boolean;
   language: Language | null;
   attachments: MailAttachment[];
   automaticKind: AutomaticKind | null;
@@ -112,6 +112,9 @@ function computeFingerprint(mail: ParsedMail): string {
 
 /** Parses an RFC 5322 message. Throws if `source` is not one. */
 export async function parseMail(source: Buffer): Promise<InboundMail> {
+  if (!source.includes('\n')) {
+    throw new Error('Not an RFC 5322 message: no line ends in CRLF or LF.');
+  }
   const mail = await simpleParser(source, {
     checksumAlgo: 'sha256',
     keepCidLinks: true,
@@ -125,10 +128,7 @@ export async function parseMail(source: Buffer): Promise<InboundMail> {
     );
   }
   const subject = toSingleLine(mail.subject ?? '', MAX_SUBJECT_LENGTH);
-  const fullText = truncateText(
-    extractBodyText(mail),
-    MAIL_LIMITS.originalTextLength,
-  );
+  const { fullText, isTruncated } = extractBodyText(mail);
   const automaticKind = classifyAutomatic(mail);
   const bounce =
     automaticKind === 'bounce' ? parseBounce(mail, fullText) : null;
@@ -150,6 +150,7 @@ export async function parseMail(source: Buffer): Promise<InboundMail> {
     subject,
     text: isReply ? removeQuotes(fullText) : fullText,
     fullText,
+    isTruncated,
     language: getLanguage(mail),
     attachments: listAttachments(mail, bounce !== null),
     automaticKind,
