@@ -84,5 +84,24 @@ export const FIGURE_CAPTION =
 export const NOTE_LABEL =
   /^\P{L}*(?:notes?|nb|tip|hinweis|tipp|nota|remarque|注|メモ)\P{L}*$/iu;
 
+/** Labels that recur inside every entry of a reference, such as "Description:" under each parameter. */
+export const FIELD_LABEL = new RegExp(
+  `^(?:${anyOf(`description, function, meaning, (?:possible )?causes?, remed(?:y|ies), solutions?, actions?, procedure, process,
+    results?, examples?, prerequisites?, requirements?, options, values, legend,
+    beschreibung, funktion, bedeutung, (?:mögliche )?ursachen?, abhilfe, lösung, vorgehen(?:sweise)?, ergebnis, beispiele?,
+    voraussetzung(?:en)?, legende, descripción, función, significado, causas?, solución, procedimiento, resultado,
+    ejemplos?, requisitos, fonction, signification, remèdes?, procédure, résultat, exemples?, prérequis, légende,
+    descrizione, funzione, significato, rimedio, soluzione, procedura, risultato, esempio?, requisiti`)})\\s*:?$`,
+  'iu',
+);
+
+/** "P136 - Torque boost": a parameter's or fault's code, then its name. */
+export const CODE_TITLE =
+  /^(?:\p{L}{1,3}[-.]?|\d{1,2}-)\d{2,}(?:[-.]\d+)?[\s:–—-]+[[(“"]?\p{Lu}/u;
+
+/** "6.2.5 Draining". */
+export const SUBSECTION_TITLE =
+  /^\d{1,2}(\.\d{1,2})+\.?\s*(\p{Lu}\p{L}{2}|\p{Lo})/u;
+
 /** "Weight: 75 kg". */
 export const LABELLED_VALUE = /^([^:：•]{2,48})(?:: |：)\s*(\S.*)$/s;

@@ -60,6 +60,17 @@ function withLabelsJoined(line: Line, bodySize: number): Line {
   return lineOf(runs.map(joinPhrases) as Run<Phrase>);
 }
 
+/** A title and the note in smaller type at the far end of its line are two lines, not a table row. */
+function splitTitleFromNote(line: Line, bodySize: number): Line[] {
+  const [title, note, third] = line.phrases;
+  return note &&
+    !third &&
+    title.words.length > 1 &&
+    title.size > 1.15 * Math.max(bodySize, note.size)
+    ? [lineOf([title]), lineOf([note])]
+    : [line];
+}
+
 /** A signal word under a pictogram stands halfway down its text, which the file gives straight after it. */
 function atTopOfItsNotice(label: Phrase, phrases: Phrase[]): Phrase {
   const first =
@@ -126,7 +137,9 @@ export function blocksOf(
     phrase.bold && phrase.size > 1.3 * bodySize;
 
   const flowing = (run: Phrase[]): Block[] => {
-    const lines = linesOf(run).map(line => withLabelsJoined(line, bodySize));
+    const lines = linesOf(run)
+      .map(line => withLabelsJoined(line, bodySize))
+      .flatMap(line => splitTitleFromNote(line, bodySize));
     return alignedTablesIn(lines, typesetting).flatMap<Block>(part =>
       Array.isArray(part) ? paragraphsOf(part, typesetting) : [part],
     );

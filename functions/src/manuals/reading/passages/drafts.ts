@@ -4,6 +4,7 @@ import type { Paragraph } from '../layout/paragraphs';
 import { bestOf, lastOf, runsOf } from '../lists';
 import type { TableRecord } from '../tables/records';
 import {
+  FIELD_LABEL,
   FIGURE_CAPTION,
   LABELLED_VALUE,
   NOTE_LABEL,
@@ -56,7 +57,9 @@ function proseDrafts(paragraphs: Paragraph[]): Draft[] {
     paragraphs.filter(({ text }) => !isBareFigureLabel(text)),
     (paragraph, open) => {
       const before = lastOf(open).text;
-      const announced = /[:：]$/.test(before) || NOTE_LABEL.test(before);
+      const announced = [/[:：]$/, NOTE_LABEL, FIELD_LABEL].some(pattern =>
+        pattern.test(before),
+      );
       return (
         !announced &&
         (paragraph.ruledOff ||

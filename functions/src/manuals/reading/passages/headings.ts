@@ -8,9 +8,12 @@ import {
   afterSignalWord,
   BULLET,
   CJK,
+  CODE_TITLE,
+  FIELD_LABEL,
   FIGURE_CAPTION,
   LABELLED_VALUE,
   NOTE_LABEL,
+  SUBSECTION_TITLE,
   TABLE_CAPTION,
 } from '../vocabulary';
 
@@ -70,6 +73,7 @@ function leadsInto(
     (isTable(next) ||
       nextIsHeading ||
       next.text.length > 25 ||
+      FIELD_LABEL.test(next.text) ||
       (paragraph.bold && !next.bold))
   );
 }
@@ -85,14 +89,19 @@ function isHeading(
     return false;
   }
   const following = next && !isTable(next) && !nextIsHeading ? next : null;
+  const isCodeTitle = CODE_TITLE.test(text) && text.length < 50;
+  // The name of a parameter often ends in an abbreviation.
   const sentence =
-    /[.!]$/.test(text) && (text.split(' ').length > 3 || gapAbove < 0.4);
+    !isCodeTitle &&
+    /[.!]$/.test(text) &&
+    (text.split(' ').length > 3 || gapAbove < 0.4);
   const larger =
     size > 1.12 * body.size &&
     !(following && following.size > 0.95 * size && following.bold === bold);
   if (larger) {
     const heads =
       /^\p{N}/u.test(text) ||
+      isCodeTitle ||
       gapAbove > 3 ||
       paragraph.ruledOff ||
       leadsInto(paragraph, next, nextIsHeading);
@@ -100,16 +109,14 @@ function isHeading(
   }
   if (
     sentence ||
+    FIELD_LABEL.test(text) ||
     /^\p{Ll}+(?: |$)/u.test(text) ||
     (BULLET.test(text) && !(bold && /^[■-◿]/.test(text)))
   ) {
     return false;
   }
-  const subsection = /^\d{1,2}(\.\d{1,2})+\.?\s*(\p{Lu}\p{L}{2}|\p{Lo})/u.test(
-    text,
-  );
   if (
-    subsection &&
+    SUBSECTION_TITLE.test(text) &&
     (bold || (lines.length === 1 && text.length < 60 && gapAbove > 0.5))
   ) {
     return true;

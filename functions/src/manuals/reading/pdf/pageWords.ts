@@ -1,5 +1,6 @@
 import type { Rect } from '../geometry';
 import type { Turns, Word } from '../pageContent';
+import { COMPOSED_ACCENT, composeAccents } from './accents';
 import {
   alphabetOf,
   characterText,
@@ -140,12 +141,23 @@ export function readWords(
     guessedCount: 0,
   };
   const count = calls.FPDFText_CountChars(textPage);
+  const getBox = (index: number): Rect => {
+    calls.FPDFText_GetLooseCharBox(textPage, index, scratch);
+    return scratchRect(engine, frame.matrix);
+  };
+  const rawCodes = Array.from({ length: count }, (_, index) =>
+    calls.FPDFText_GetUnicode(textPage, index),
+  );
+  const codes = composeAccents(rawCodes, getBox);
   let styled = 0;
   let style: Style | null = null;
   let spaced = true;
 
   for (let index = 0; index < count; index++) {
-    const code = calls.FPDFText_GetUnicode(textPage, index);
+    const code = codes[index] as number;
+    if (code === COMPOSED_ACCENT) {
+      continue;
+    }
     if (code === 0x20 || code === 0x0d || code === 0x0a) {
       spaced = true;
       continue;
@@ -161,8 +173,7 @@ export function readWords(
       spaced = true;
       continue;
     }
-    calls.FPDFText_GetLooseCharBox(textPage, index, scratch);
-    const box = scratchRect(engine, frame.matrix);
+    const box = getBox(index);
     if (isOffPage(box, frame) || style.size < SMALLEST_LEGIBLE) {
       continue;
     }
@@ -180,6 +191,10 @@ export function readWords(
     }
     const list = upright ? found.words : found.sideways;
     const last = list[list.length - 1];
+    // PDFium generates a space where the pen steps back from an accent to its letter.
+    if (last && code !== rawCodes[index]) {
+      spaced &&= Math.abs(box.left - last.right) > 0.12 * size;
+    }
     if (
       last &&
       upright &&

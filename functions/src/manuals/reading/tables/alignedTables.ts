@@ -7,6 +7,7 @@ import {
   afterSignalWord,
   FIGURE_CAPTION,
   SENTENCE_END,
+  SUBSECTION_TITLE,
   TABLE_CAPTION,
 } from '../vocabulary';
 import { rowsOf } from './rowBreaks';
@@ -84,6 +85,9 @@ const interrupts = ({ phrases: [{ text }] }: Line): boolean =>
   FIGURE_CAPTION.test(text) ||
   afterSignalWord(text) !== null;
 
+const isSubsectionTitle = ({ phrases: [first, second] }: Line): boolean =>
+  !second && first.bold && SUBSECTION_TITLE.test(first.text);
+
 /** Where a line without gaps stands, given the rows above it: among the values, among the keys, or across both. */
 function placeOf(line: Line, rows: Run<Line>): 'value' | 'key' | 'across' {
   const keysEnd = Math.min(
@@ -115,7 +119,10 @@ function endOfTable(
     const line = lines[index] as Line;
     const above = lines[index - 1] as Line;
     const gap = (line.top - above.bottom) / line.size;
-    if (line.size > 1.15 * Math.max(bodySize, first.size)) {
+    if (
+      line.size > 1.15 * Math.max(bodySize, first.size) ||
+      isSubsectionTitle(line)
+    ) {
       break;
     }
     const fits = (row: Line) =>

@@ -1,4 +1,4 @@
-import { countOf, shareOf } from '../lists';
+import { countOf, pairsOf, shareOf } from '../lists';
 import { COLUMN_TITLE, SENTENCE_END } from '../vocabulary';
 import { phrasesIn, type Cell, type Row } from './table';
 
@@ -171,12 +171,31 @@ function extendsHeader(
   );
 }
 
+/** "Default:" followed by "4 kHz" is a labelled value, whatever its type. */
+const hasLabelledValue = (row: Row, textOf: TextOf): boolean =>
+  pairsOf(row.map(textOf)).some(
+    ([label, value]) => /[:：]$/.test(label) && isQuantity(value),
+  );
+
+/** A header in several tiers has a grid of its own where a group's label interrupts the rules below it. */
+const isDetachedHeader = (rows: Row[], textOf: TextOf): boolean =>
+  rows.length <= MAX_HEADER_ROWS &&
+  rows.every(
+    row =>
+      row.length > 2 &&
+      row[0] === rows[0]?.[0] &&
+      row.every(cell => cell.phrases[0]?.bold && !isQuantity(textOf(cell))),
+  );
+
 /** The rows at the top of a table that name its columns. */
 export function headerRowsOf(
   all: Row[],
   textOf: TextOf,
   ruled: boolean,
 ): Row[] {
+  if (isDetachedHeader(all, textOf)) {
+    return all;
+  }
   // A cell that runs down the table's side names no column.
   const side =
     all[0]?.filter(cell => all[MAX_HEADER_ROWS]?.includes(cell)) ?? [];
@@ -184,6 +203,7 @@ export function headerRowsOf(
   const [first, ...body] = rows;
   if (
     !first ||
+    hasLabelledValue(first, textOf) ||
     !(
       isEvidentHeader(first, body, textOf) ||
       isLikelyHeader(first, body, textOf, ruled)
