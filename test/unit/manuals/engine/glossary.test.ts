@@ -3,7 +3,9 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { LANGUAGES } from '@server/manuals/engine/text/languages';
 import { isContentTerm } from '@server/manuals/engine/text/terms';
+import { findConcepts } from '@server/manuals/engine/vocabulary/glossary';
 import { phrasesOf } from '@server/manuals/engine/vocabulary/Phrasebook';
+import relatedConcepts from '@server/manuals/engine/vocabulary/relatedConcepts.json';
 
 const TOPICS_DIRECTORY = 'functions/src/manuals/engine/vocabulary/topics';
 const lines: string[] = readdirSync(TOPICS_DIRECTORY).flatMap(name =>
@@ -25,4 +27,9 @@ test('no single word is a function word, which would match everywhere', () => {
       .filter(({ terms }) => terms.length < 2 && !terms.some(isContentTerm))
       .map(({ text }) => text),
   ).toEqual([]);
+});
+
+test('every related concept is in the glossary', () => {
+  const names = Object.entries(relatedConcepts).flat(2);
+  expect(names.filter(name => findConcepts(name).length === 0)).toEqual([]);
 });

@@ -17,8 +17,8 @@ import { type Quotation, quotationsFor } from './quotations';
 import { forModel } from './variants';
 
 const CITED_PAGES = 3;
-/** The confidence from which a passage is the answer. Above a half, as a wrong answer costs more than none. */
-const ANSWER_FROM = 0.58;
+/** The confidence from which a passage is the answer. Chosen from the last table of bench/manuals/fit.ts. */
+const MIN_CONFIDENCE = 0.5;
 
 const bestPages = (places: Place[]): Place[] =>
   uniqWith(places, onSamePage).slice(0, CITED_PAGES);
@@ -44,7 +44,7 @@ function blocksOf(
       role,
       kind,
       heading:
-        heading === quotations[at - 1]?.headings.at(-1)
+        heading === text || heading === quotations[at - 1]?.headings.at(-1)
           ? null
           : heading ?? null,
       text: cells.length > 0 ? '' : text,
@@ -98,10 +98,14 @@ function answerWith(lead: Place, ranking: Ranking): Answer {
 }
 
 /** Answers with the pinned passage, else with the best one if it is trusted; else refuses. */
-export function answerFrom(ranking: Ranking, pinned?: Place): Answer {
+export function answerFrom(
+  ranking: Ranking,
+  pinned?: Place,
+  minConfidence: number = MIN_CONFIDENCE,
+): Answer {
   const [best] = ranking.candidates;
   const lead =
     pinned ??
-    (best && ranking.confidence(best) >= ANSWER_FROM ? best : undefined);
+    (best && ranking.confidence(best) >= minConfidence ? best : undefined);
   return lead ? answerWith(lead, ranking) : refusal(ranking);
 }

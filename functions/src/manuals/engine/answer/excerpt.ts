@@ -6,6 +6,7 @@ import {
   placeIn,
 } from '@server/manuals/engine/ranking/Place';
 import type { Ranking } from '@server/manuals/engine/ranking/Ranking';
+import { isTitleOnly } from '@server/manuals/engine/ranking/Scene';
 
 /** About one phone screen. */
 const SCREEN_CHARACTERS = 800;
@@ -15,6 +16,12 @@ const MOST_FURTHER_STEPS = 4;
 
 const inSameSection = (a: Place, b: Place): boolean =>
   isEqual(passageAt(a).headings, passageAt(b).headings);
+
+/** The rows of a table have its caption as a further heading. */
+const isInSectionOf = (lead: Place, place: Place): boolean =>
+  inSameSection(place, lead) ||
+  (place.span.kind === 'row' &&
+    isEqual(passageAt(place).headings.slice(0, -1), passageAt(lead).headings));
 
 const isFirstStep = (place: Place): boolean =>
   /^\D{0,8}1\b/.test(passageAt(place).text);
@@ -52,6 +59,7 @@ function rivalsOf(lead: Place, { candidates }: Ranking): Place[] {
     other =>
       best?.passageNumber === lead.passageNumber &&
       onSamePage(other, lead) &&
+      !isTitleOnly(other.scene) &&
       other.score > best.score - margin &&
       other.features.codeEntry === best.features.codeEntry &&
       (other.namesModel || !best.namesModel),
@@ -65,7 +73,7 @@ function sectionAround(lead: Place): Place[] {
     Math.abs(number - lead.passageNumber - 0.75);
   return range(first, last + 1)
     .map(number => placeIn(lead.source, number))
-    .filter(place => inSameSection(place, lead))
+    .filter(place => isInSectionOf(lead, place))
     .sort((a, b) => distance(a.passageNumber) - distance(b.passageNumber));
 }
 

@@ -51,7 +51,12 @@ export function quotationsFor(lead: Place, ranking: Ranking): Quotation[] {
   const isEntry =
     kind === 'row' ||
     (!opensEntry(scene.heading) && scene.sentences.some(opensEntry));
-  const mayCut = kind === 'text' && !isEntry && !question.cues.has('procedure');
+  const isValueInSteps =
+    kind === 'steps' && question.quantities.length > 0 && !question.isNarrative;
+  const mayCut =
+    (kind === 'text' || isValueInSteps) &&
+    !isEntry &&
+    !question.cues.has('procedure');
   const { opening, answer } = mayCut
     ? cutAtAnswer(text, scene)
     : {

@@ -14,6 +14,9 @@ import { questionLanguage, questionWords } from './splitQuestion';
 
 /** Bounds the work for a pasted mail; a typed question is far shorter. */
 const LONGEST_QUESTION = 600;
+const MIN_NARRATIVE_WORDS = 6;
+/** "Up to what height" has its interrogative among the first four words. */
+const OPENING_WORD_COUNT = 4;
 
 /** What a question says, before any manual is looked at. */
 export interface Question {
@@ -28,6 +31,8 @@ export interface Question {
   essentials: string[];
   cues: Set<Cue>;
   quantities: string[];
+  /** It describes a situation before asking, or instead of asking, so many of its words are incidental. */
+  isNarrative: boolean;
 }
 
 function withoutCodes(text: string, codes: AskedCode[]): string {
@@ -48,6 +53,12 @@ function cuesOf({ cues, concepts, quantities }: QuestionWord): Cue[] {
   const said = cues.filter(cue => cue !== 'procedure' || !asksValue);
   return sorts.size === 1 && sorts.has('symptom') ? [...said, 'trouble'] : said;
 }
+
+const isNarrative = (words: QuestionWord[]): boolean =>
+  words.length >= MIN_NARRATIVE_WORDS &&
+  !words
+    .slice(0, OPENING_WORD_COUNT)
+    .some(word => word.cues.includes('interrogative'));
 
 /** `languageHint` is the asker's app language, which decides where the words do not. */
 export function parseQuestion(typed: string, languageHint: string): Question {
@@ -79,5 +90,6 @@ export function parseQuestion(typed: string, languageHint: string): Question {
     essentials: [],
     cues: new Set([...words.flatMap(cuesOf), ...codeCues]),
     quantities: [...new Set(words.flatMap(word => word.quantities))],
+    isNarrative: isNarrative(words),
   };
 }

@@ -68,6 +68,11 @@ export function describeWords(
     const isChatter =
       wordCues.includes('filler') &&
       !concepts.some(match => match.phrase.terms.length > 1);
+    // The "pressure" of "pressure switch" asks for no value.
+    const isPartOfName = concepts.some(
+      ({ meaning, phrase }) =>
+        meaning.sort === 'thing' && phrase.terms.length > 1,
+    );
     return {
       text,
       position,
@@ -75,7 +80,7 @@ export function describeWords(
       meaningful: !isFunctionWord(text, language) && !isChatter,
       concepts,
       quantities: quantityMatches
-        .filter(spansWord)
+        .filter(match => spansWord(match) && !isPartOfName)
         .map(match => match.meaning.name),
       cues: wordCues,
     };

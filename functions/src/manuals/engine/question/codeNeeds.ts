@@ -79,7 +79,7 @@ function asWords(text: string, strength: number, library: Library): Wording[] {
 
 /** A name such as "RS232" may be part of a longer one, or be spaced out. */
 function looseWordings(code: AskedCode, library: Library): Wording[] {
-  const isName = code.family === null && /[a-z]{2}/i.test(code.text);
+  const isName = code.family === null && /[a-z]-?[a-z]/i.test(code.text);
   return isName || code.family === 'terminal'
     ? asWords(code.text, LOOSE_STRENGTH, library)
     : [];

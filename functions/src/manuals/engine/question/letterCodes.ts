@@ -5,13 +5,16 @@ import type { QuestionWord } from './QuestionWord';
 
 const SETTING_NAME = /\b[A-Za-z][a-z]+(?:[A-Z]+[a-z]+){2,}\b/g;
 const AS_DISPLAYED = /\b(?=[A-Za-z]{2,4}\b)[A-Za-z][a-z]*[A-Z]\w*/g;
+const NUMBER_LABEL = /^(?:no|nr|number|nummer|n[uú]m[eé]ro)$/;
 const NO_REAL_WORD = /^[a-z][b-df-hj-np-tv-xz]{1,3}$/;
 
 /** Only says that a code follows, as "error" and "the display shows" do. */
 export function announcesCode({ text, cues }: QuestionWord): boolean {
   const family = familyOfWord(text);
   return (
-    cues.includes('readout') || (family !== undefined && family !== 'terminal')
+    cues.includes('readout') ||
+    NUMBER_LABEL.test(text) ||
+    (family !== undefined && family !== 'terminal')
   );
 }
 

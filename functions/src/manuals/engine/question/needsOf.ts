@@ -19,6 +19,16 @@ function namesModel({ text, family }: AskedCode, modelName: string): boolean {
   );
 }
 
+/** The "510" of "cga 510": a number after an abbreviation names one thing, as a code does. */
+function isDesignationNumber(need: Need, previous: Need | undefined): boolean {
+  return (
+    /^\d{3,}$/.test(need.text) &&
+    previous?.sort === 'word' &&
+    previous.weight === 1 &&
+    /^[a-z]{2,3}$/.test(previous.text)
+  );
+}
+
 /** The model's own name is left out: all its manuals are about it, whether they say so or not. */
 export function needsOf(
   question: Question,
@@ -44,8 +54,9 @@ export function needsOf(
       .filter(code => !namesModel(code, modelName))
       .map(code => codeNeed(code, library)),
   ];
-  return uniqBy(needs, need => need.text).map(need =>
-    question.essentials.includes(need.text)
+  return uniqBy(needs, need => need.text).map((need, index, all) =>
+    question.essentials.includes(need.text) ||
+    (isDesignationNumber(need, all[index - 1]) && !library.hasTerm(need.text))
       ? { ...need, required: true }
       : need,
   );

@@ -5,6 +5,7 @@ import {
   withoutAccents,
 } from '@server/manuals/engine/text/languages';
 import { isIdeographic, isNumber } from '@server/manuals/engine/text/words';
+import type { Cue } from '@server/manuals/engine/vocabulary/cues';
 import { germanParts } from '@server/manuals/engine/vocabulary/germanParts';
 import type { Need } from './Need';
 import { describeWords, type QuestionWord } from './QuestionWord';
@@ -13,12 +14,17 @@ import { wordingsOf } from './wordings';
 
 /** For "machine", for words like "until" that are rare in a manual and still say little, and for a found compound's parts. */
 const MINOR_WEIGHT = 0.4;
+const MINOR_CUES: Cue[] = ['machine', 'type', 'qualifier'];
 /** For a word like "back" that is both everyday and of the trade. */
 const MIDDLING_WEIGHT = 0.75;
+const UNTRANSLATABLE_FACTOR = 0.7;
 const CORRECTED_STRENGTH = 0.9;
 
 function weightOf({ cues, concepts }: QuestionWord): number {
-  if (cues.includes('machine')) {
+  // The "hoch" of "wie hoch" only asks for a value.
+  const isValueRequest =
+    cues.includes('amount') && concepts[0]?.meaning.sort === 'condition';
+  if (cues.some(cue => MINOR_CUES.includes(cue)) || isValueRequest) {
     return MINOR_WEIGHT;
   }
   if (!cues.includes('everyday')) {
@@ -35,10 +41,9 @@ function plainNeed(
   const sorts = word.concepts
     .filter(match => !match.phrase.loose)
     .map(match => match.meaning.sort);
-  const wordSort = sorts[0] === 'property' ? 'property' : 'word';
   return {
     text: word.text,
-    sort: isNumber(word.text) ? 'number' : wordSort,
+    sort: isNumber(word.text) ? 'number' : sorts[0] ?? 'word',
     weight: weightOf(word),
     technical: sorts.some(sort => sort !== 'condition'),
     required: false,
@@ -47,7 +52,10 @@ function plainNeed(
 }
 
 const isInManuals = ({ wordings }: Need, library: Library): boolean =>
-  wordings.some(({ origin, terms }) => origin !== 'root' && library.has(terms));
+  wordings.some(
+    ({ origin, terms }) =>
+      origin !== 'root' && origin !== 'related' && library.has(terms),
+  );
 
 function correctedNeed(
   { text, concepts, cues }: QuestionWord,
@@ -100,5 +108,18 @@ export function wordNeeds(
     return [need, ...found.map(part => ({ ...part, weight: MINOR_WEIGHT }))];
   }
   const corrected = correctedNeed(word, asked, library);
-  return corrected || parts.length === 0 ? [corrected ?? need] : parts;
+  if (corrected) {
+    return [corrected];
+  }
+  if (parts.length > 0) {
+    return parts;
+  }
+  // A manual in another language lacks the word whether or not it covers the subject.
+  const isUntranslatable =
+    need.sort === 'word' && !library.languages.includes(asked);
+  return [
+    isUntranslatable
+      ? { ...need, weight: need.weight * UNTRANSLATABLE_FACTOR }
+      : need,
+  ];
 }

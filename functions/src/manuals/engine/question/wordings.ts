@@ -9,6 +9,10 @@ import {
   termOf,
 } from '@server/manuals/engine/text/terms';
 import { isIdeographic, isNumber } from '@server/manuals/engine/text/words';
+import {
+  getRelatedConcepts,
+  glossary,
+} from '@server/manuals/engine/vocabulary/glossary';
 import type { Wording } from './Need';
 import type { QuestionWord } from './QuestionWord';
 
@@ -19,6 +23,8 @@ const STRENGTH = {
   unit: 0.5,
   falseFriend: 0.5,
   relative: 0.5,
+  abbreviation: 0.7,
+  related: 0.4,
 };
 /** Factors for a lay or merely related word, in the question and in the manual. */
 const LOOSELY_ASKED = 0.85;
@@ -26,6 +32,8 @@ const LOOSELY_WRITTEN = 0.7;
 /** Words that share a root and differ more in length are compounds, not relatives. */
 const LONGEST_ENDING = 4;
 const SHORTEST_HALF = 3;
+const ABBREVIATION_LENGTHS = [3, 4, 5, 6];
+const MIN_OMITTED_LETTERS = 3;
 
 type WordingSource = (
   word: QuestionWord,
@@ -61,6 +69,17 @@ const byGlossary: WordingSource = (word, _, library) =>
     })),
   );
 
+const findRelatedWordings: WordingSource = (word, _, library) =>
+  word.concepts
+    .flatMap(({ meaning }) => getRelatedConcepts(meaning))
+    .flatMap(concept => library.languages.flatMap(concept.phrases))
+    .filter(phrase => !phrase.loose)
+    .map(({ terms }) => ({
+      terms,
+      strength: STRENGTH.related,
+      origin: 'related',
+    }));
+
 const byRoot: WordingSource = ({ text }, asked, library) => {
   const root = rootOf(text);
   const terms = new Set<string>();
@@ -90,6 +109,25 @@ const respaced: WordingSource = ({ text, runTogether }, asked, library) => {
     .map(terms => ({ terms, strength: STRENGTH.respaced, origin: 'spelling' }));
 };
 
+/** Parameter names abbreviate their words to fit a display: "Node Addr", "Accel Time". */
+const findAbbreviations: WordingSource = ({ text, concepts }, asked, library) =>
+  ABBREVIATION_LENGTHS.filter(
+    length =>
+      concepts.length > 0 && length + MIN_OMITTED_LETTERS <= text.length,
+  )
+    .map(length => termOf(text.slice(0, length), asked))
+    .filter(
+      term =>
+        isContentTerm(term) &&
+        library.hasTerm(term) &&
+        !glossary.hasTerm(term, asked),
+    )
+    .map(term => ({
+      terms: [term],
+      strength: STRENGTH.abbreviation,
+      origin: 'root',
+    }));
+
 const byUnit: WordingSource = ({ quantities }) =>
   quantities.map(name => ({
     terms: [markTerm(name)],
@@ -107,7 +145,15 @@ function sourcesFor(text: string): WordingSource[] {
   }
   return isNumber(text)
     ? [asTyped, byGlossary]
-    : [asTyped, byGlossary, byRoot, respaced, byUnit];
+    : [
+        asTyped,
+        byGlossary,
+        findRelatedWordings,
+        byRoot,
+        respaced,
+        findAbbreviations,
+        byUnit,
+      ];
 }
 
 /** Every way that the manuals may put a word of the question. */

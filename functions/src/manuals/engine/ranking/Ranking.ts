@@ -1,7 +1,8 @@
 import { sumBy } from 'es-toolkit';
+import { expandsAcronym } from './acronyms';
 import type { Features } from './passageFeatures';
 import { onSamePage } from './Place';
-import { opensEntry } from './Scene';
+import { isTitleOnly, opensEntry } from './Scene';
 import { asksForCode, type MeasuredCandidate, type Search } from './search';
 import { trustFeatures } from './trustFeatures';
 import { isAboutSibling, isVetoed } from './vetoes';
@@ -12,8 +13,12 @@ const OWN_MODEL_BONUS = 1;
 /** Where a code is explained outweighs where it is mentioned, and its own section a line in a list. */
 const ENTRY_BONUS = { section: 7, line: 5 };
 const SIBLING_PENALTY = 4;
+const TITLE_ONLY_PENALTY = 2;
+const ACRONYM_BONUS = 6;
+/** How much a passage gains from the other good passages on its page. */
+const PAGE_SUPPORT_WEIGHT = 0.5;
 /** Softens the ranking's beliefs, so that a narrow lead does not look certain. */
-const BELIEF_SHARPNESS = 0.6;
+const BELIEF_SHARPNESS = 0.8;
 
 export interface Weights {
   ranking: Features;
@@ -36,7 +41,7 @@ function weigh(features: Features, weights: Features): number {
 
 function entryBonus({ scene }: MeasuredCandidate): number {
   if (opensEntry(scene.heading)) {
-    return ENTRY_BONUS.section;
+    return isTitleOnly(scene) ? ENTRY_BONUS.line : ENTRY_BONUS.section;
   }
   return scene.sentences.some(opensEntry) ? ENTRY_BONUS.line : 0;
 }
@@ -45,9 +50,32 @@ function entryBonus({ scene }: MeasuredCandidate): number {
 function ruledScore(candidate: MeasuredCandidate, search: Search): number {
   return (
     (candidate.namesModel ? OWN_MODEL_BONUS : 0) +
-    (asksForCode(search) ? entryBonus(candidate) : 0) -
-    (isAboutSibling(candidate.scene, search.matches) ? SIBLING_PENALTY : 0)
+    (asksForCode(search) ? entryBonus(candidate) : 0) +
+    (search.matches.length === 1 &&
+    candidate.scene.sentences.some(expandsAcronym)
+      ? ACRONYM_BONUS
+      : 0) -
+    (isAboutSibling(candidate.scene, search.matches) ? SIBLING_PENALTY : 0) -
+    (isTitleOnly(candidate.scene) ? TITLE_ONLY_PENALTY : 0)
   );
+}
+
+/** Raises all scores of one page by the same amount, so the order within a page is kept. */
+function addPageSupport(
+  candidate: RankedCandidate,
+  all: RankedCandidate[],
+): RankedCandidate {
+  const pageScores = all
+    .filter(other => onSamePage(other, candidate))
+    .map(({ score }) => score);
+  const maxScore = Math.max(...pageScores);
+  const support = Math.log(
+    sumBy(pageScores, score => Math.exp(score - maxScore)),
+  );
+  return {
+    ...candidate,
+    score: candidate.score + PAGE_SUPPORT_WEIGHT * support,
+  };
 }
 
 /** A search's candidates in order, and how far each can be trusted. */
@@ -59,13 +87,14 @@ export class Ranking {
     readonly search: Search,
     private readonly weights: Weights = FITTED_WEIGHTS,
   ) {
-    this.candidates = search.candidates
-      .map(candidate => ({
-        ...candidate,
-        score:
-          weigh(candidate.features, weights.ranking) +
-          ruledScore(candidate, search),
-      }))
+    const scored = search.candidates.map(candidate => ({
+      ...candidate,
+      score:
+        weigh(candidate.features, weights.ranking) +
+        ruledScore(candidate, search),
+    }));
+    this.candidates = scored
+      .map(candidate => addPageSupport(candidate, scored))
       .sort((a, b) => b.score - a.score);
   }
 

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { isEqual, sumBy } from 'es-toolkit';
 import {
   entryTerm,
   isContentTerm,
@@ -102,6 +102,13 @@ export function shareAsked({ start, terms, hits }: Stretch): number {
   );
   return sumBy(ofWords, strength => strength) / Math.max(ofWords.length, 1);
 }
+
+/** The passage only repeats its heading: it was indexed so that the title of a drawing is found. */
+export const isTitleOnly = ({ heading, body }: Scene): boolean =>
+  isEqual(
+    heading.terms.filter(isContentTerm),
+    body.terms.filter(isContentTerm),
+  );
 
 /** An asked code is explained here, not just mentioned. */
 export function opensEntry({ terms, hits }: Stretch): boolean {

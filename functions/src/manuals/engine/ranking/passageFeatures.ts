@@ -1,10 +1,14 @@
 import { sumBy } from 'es-toolkit';
 import type { Question } from '@server/manuals/engine/question/Question';
 import type { PassageSpan } from '@server/manuals/engine/segment/format';
-import { isFunctionTerm, markTerm } from '@server/manuals/engine/text/terms';
+import {
+  isContentTerm,
+  isFunctionTerm,
+  markTerm,
+} from '@server/manuals/engine/text/terms';
 import { isNumber } from '@server/manuals/engine/text/words';
 import { greatestUnmet, type Hit, importanceMet, within } from './hits';
-import type { Candidate, WeighedMatch } from './retrieve';
+import type { Candidate, Retrieval, WeighedMatch } from './retrieve';
 import { opensEntry, type Scene, shareAsked, type Stretch } from './Scene';
 
 /** Measures of about 0 to 1 that mean the same in every manual. Those that speak against are negative. */
@@ -19,10 +23,16 @@ const VALUE_OFFSETS = [-2, -1, 1, 2, 3, 4];
 /** Running text has at least this share of function words; a list of titles has few. */
 const PROSE_SHARE = 0.25;
 const LONG_PASSAGE_TERMS = 150;
+/** Text this short and without function words is a title or a label in a drawing. */
+const MAX_LABEL_TERMS = 16;
+const WINDOW_TERMS = 10;
+/** The term of a code with letters and digits, such as "R449A". */
+const DESIGNATION_TERM = /^=[a-z]+\.\d/;
 
 /** A scene, with the means to measure it against the question. */
 interface Gauge extends Scene {
   span: PassageSpan;
+  isSectionStart: boolean;
   question: Question;
   matches: WeighedMatch[];
   /** The share of the question that some hits meet, of what the manuals can meet at all. */
@@ -45,11 +55,14 @@ function phraseHits(hits: Hit[]): Hit[] {
 }
 
 function wordFeatures(gauge: Gauge): Features {
-  const { passage, heading, body, coverage, best } = gauge;
+  const { span, passage, heading, body, sentences, coverage, best } = gauge;
   return {
     coverage: coverage(passage.hits),
     typedCoverage: coverage(
       passage.hits.filter(hit => hit.wording.origin === 'typed'),
+    ),
+    glossaryCoverage: coverage(
+      passage.hits.filter(hit => hit.wording.origin === 'glossary'),
     ),
     technicalCoverage: coverage(
       passage.hits.filter(hit => hit.match.need.technical),
@@ -58,10 +71,21 @@ function wordFeatures(gauge: Gauge): Features {
     sentenceCoverage: best(sentence => coverage(sentence.hits)),
     labelledCoverage: best(gauge.labelledCoverage),
     headingCoverage: coverage(heading.hits),
+    sectionCoverage: coverage(
+      within(passage.hits, span.start, span.headersStart),
+    ),
+    sectionStart: gauge.isSectionStart ? coverage(heading.hits) : 0,
+    windowCoverage: Math.max(
+      0,
+      ...passage.hits.map(({ position }) =>
+        coverage(within(passage.hits, position, position + WINDOW_TERMS)),
+      ),
+    ),
     nearCoverage: coverage(gauge.nearHits),
     pageCoverage: coverage(gauge.pageHits),
     phrases: coverage(phraseHits(passage.hits)),
     headingAsked: shareAsked(heading),
+    openingAsked: sentences[0] ? shareAsked(sentences[0]) : 0,
     labelAsked: best(
       sentence => shareAsked(sentence) * coverage(sentence.hits),
     ),
@@ -101,7 +125,58 @@ function valueFeatures(gauge: Gauge): Features {
       wantsNumber || properties.length > 0
         ? coverage(body.hits.filter(namesValue))
         : 0,
+    // "How many users" is answered by "32 users".
+    countedNoun: Number(
+      question.cues.has('amount') &&
+        body.hits.some(
+          ({ order, position }) => order === 0 && isUnaskedNumber(position - 1),
+        ),
+    ),
+    // An asked number that fills a cell picks its row, as the 20 of "20 TPI" does.
+    numberCell: best(({ terms, hits }) =>
+      Number(
+        gauge.span.kind === 'row' &&
+          terms.filter(isContentTerm).length === 1 &&
+          hits.some(hit => hit.match.need.sort === 'number'),
+      ),
+    ),
     propertyUnmet: -greatestUnmet(properties, passage.hits),
+  };
+}
+
+/** A direct question that asks for no procedure is mostly answered by a number or a designation. */
+function getFactFeatures({
+  question,
+  span,
+  passage,
+  body,
+  sentences,
+  coverage,
+}: Gauge): Features {
+  const asksFact = !question.isNarrative && !question.cues.has('procedure');
+  const asksDesignation =
+    question.cues.has('choice') || question.cues.has('type');
+  const getCoverageWith = (
+    isValue: (term: string, index: number) => boolean,
+  ): number =>
+    Math.max(
+      0,
+      ...(span.kind === 'row' ? [body] : sentences)
+        .filter(({ terms }) => terms.some(isValue))
+        .map(({ hits }) => coverage(hits)),
+    );
+
+  return {
+    // The number at index 0 is that of a step or an item.
+    factNumber: asksFact
+      ? getCoverageWith((term, index) => index > 0 && isNumber(term))
+      : 0,
+    designation: asksDesignation
+      ? getCoverageWith(term => DESIGNATION_TERM.test(term))
+      : 0,
+    specifications: Number(
+      asksFact && passage.terms.includes(markTerm('specifications')),
+    ),
   };
 }
 
@@ -128,6 +203,13 @@ function formFeatures({
     troubleshooting: question.cues.has('trouble')
       ? isTroubleshooting
       : -isTroubleshooting,
+    narrativeTroubleshooting: question.isNarrative ? isTroubleshooting : 0,
+    narrativeWarning: Number(question.isNarrative && span.kind === 'warning'),
+    labelOnly: -Number(
+      span.kind === 'text' &&
+        body.terms.length < MAX_LABEL_TERMS &&
+        !body.terms.some(isFunctionTerm),
+    ),
     row: Number(span.kind === 'row'),
     prose: Math.min(
       1,
@@ -141,10 +223,10 @@ function formFeatures({
 
 /** What speaks for a passage as the answer. */
 export function passageFeatures(
-  { span, keywordScore }: Candidate,
+  { source, passageNumber, span, keywordScore }: Candidate,
   scene: Scene,
   question: Question,
-  matches: WeighedMatch[],
+  { matches, candidates }: Retrieval,
 ): Features {
   const attainable = sumBy(matches, match => match.importance * match.presence);
   const coverage = (hits: Hit[]): number => importanceMet(hits) / attainable;
@@ -154,6 +236,7 @@ export function passageFeatures(
   const gauge: Gauge = {
     ...scene,
     span,
+    isSectionStart: source.segment.isSectionStart(passageNumber),
     question,
     matches,
     coverage,
@@ -165,9 +248,13 @@ export function passageFeatures(
       ),
   };
   return Object.assign(
-    { keywords: keywordScore / attainable },
+    {
+      keywords: keywordScore / attainable,
+      relativeKeywords: keywordScore / (candidates[0]?.keywordScore ?? 1),
+    },
     wordFeatures(gauge),
     valueFeatures(gauge),
+    getFactFeatures(gauge),
     formFeatures(gauge),
   );
 }

@@ -20,6 +20,12 @@ export interface Candidate extends Place {
   keywordScore: number;
 }
 
+export interface Retrieval {
+  matches: WeighedMatch[];
+  /** In descending order of `keywordScore`. */
+  candidates: Candidate[];
+}
+
 function weighMatch(
   match: Match,
   library: Library,
@@ -88,10 +94,7 @@ function admitBest(
 }
 
 /** The passages worth a closer look, and what the search learned about each need. */
-export function retrieve(
-  needs: Need[],
-  library: Library,
-): { matches: WeighedMatch[]; candidates: Candidate[] } {
+export function retrieve(needs: Need[], library: Library): Retrieval {
   const mostPassages = Math.max(
     0,
     ...library.segments.map(segment => segment.passageCount),

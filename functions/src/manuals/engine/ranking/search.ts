@@ -36,10 +36,8 @@ export function search(
   library: Library,
   modelName: string,
 ): Search {
-  const { matches, candidates } = retrieve(
-    needsOf(question, library, modelName),
-    library,
-  );
+  const retrieval = retrieve(needsOf(question, library, modelName), library);
+  const { matches, candidates } = retrieval;
   const ownTerms = modelTerms(modelName);
   return {
     question,
@@ -51,7 +49,7 @@ export function search(
       return {
         ...candidate,
         scene,
-        features: passageFeatures(candidate, scene, question, matches),
+        features: passageFeatures(candidate, scene, question, retrieval),
         namesModel: ownTerms.some(term => scene.passage.terms.includes(term)),
       };
     }),

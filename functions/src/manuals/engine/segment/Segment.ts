@@ -82,6 +82,15 @@ export class Segment {
     return { first: edge(-1), last: edge(1) };
   }
 
+  /** True where the previous passage has other headings, or there is none. */
+  isSectionStart(number: number): boolean {
+    const getHeadingKey = (span: PassageSpan | undefined): string | undefined =>
+      span && this.stream.subarray(span.start, span.headersStart).join();
+    return (
+      getHeadingKey(this.spans[number - 1]) !== getHeadingKey(this.span(number))
+    );
+  }
+
   termsBetween(start: number, end: number): string[] {
     const terms: string[] = [];
     for (let position = start; position < end; position++) {

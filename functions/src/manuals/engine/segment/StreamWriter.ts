@@ -12,12 +12,13 @@ import {
   withoutContractions,
   wordsOf,
 } from '@server/manuals/engine/text/words';
-import { cues } from '@server/manuals/engine/vocabulary/cues';
+import { type Cue, cues } from '@server/manuals/engine/vocabulary/cues';
 import { codeTerms } from './codeTerms';
 import type { PassageSpan } from './format';
 import { columnLists, sectionLists } from './listings';
 import type { TermTable } from './TermTable';
 
+const SECTION_CUES: Cue[] = ['troubleshooting', 'specifications'];
 const IDENTIFIER = /\b[A-Za-z][a-z]+(?:[A-Z]+[a-z]+)+\b/g;
 
 /** "MaxFanSpeed" is also found by "fan speed". */
@@ -34,7 +35,10 @@ export class StreamWriter {
   /** Headings and column headers repeat from passage to passage. */
   private readonly labels = new Map<string, number[]>();
 
-  constructor(private readonly table: TermTable) {}
+  constructor(
+    private readonly table: TermTable,
+    private readonly parameterPrefixes: Set<string>,
+  ) {}
 
   write(passage: Passage, language: Language): PassageSpan {
     const { page, kind, headings, cells } = passage;
@@ -74,15 +78,16 @@ export class StreamWriter {
     let ids = this.labels.get(key);
     if (!ids) {
       const text = plainForm(label);
-      const marks = quantitiesLabelled(text);
-      if (
-        cues
-          .find(wordsOf(text), language)
-          .some(cue => cue.meaning === 'troubleshooting')
-      ) {
-        marks.push('troubleshooting');
-      }
-      ids = this.sentenceIds(text, language, [], marks);
+      const sectionCues = cues
+        .find(wordsOf(text), language)
+        .map(match => match.meaning)
+        .filter(cue => SECTION_CUES.includes(cue));
+      ids = this.sentenceIds(
+        text,
+        language,
+        [],
+        [...quantitiesLabelled(text), ...sectionCues],
+      );
       this.labels.set(key, ids);
     }
     return ids;
@@ -125,7 +130,9 @@ export class StreamWriter {
       }
     }
     const extras = [
-      ...(/[\d_]/.test(sentence) ? codeTerms(sentence, listedAs) : []),
+      ...(/[\d_]/.test(sentence)
+        ? codeTerms(sentence, listedAs, this.parameterPrefixes)
+        : []),
       ...new Set([...marks, ...quantitiesStated(sentence)].map(markTerm)),
       SENTENCE_BREAK,
     ];

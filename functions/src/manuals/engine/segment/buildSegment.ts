@@ -1,6 +1,7 @@
 import type { Passage } from '@models/manuals/Passage';
 import { plainForm, wordsOf } from '@server/manuals/engine/text/words';
 import { packSegment } from './format';
+import { findParameterPrefixes } from './parameterPrefixes';
 import { withLanguages } from './passageLanguages';
 import { StreamWriter } from './StreamWriter';
 import { TermTable } from './TermTable';
@@ -17,7 +18,7 @@ export function buildSegment(passages: Passage[]): Uint8Array {
     }
   }
 
-  const writer = new StreamWriter(table);
+  const writer = new StreamWriter(table, findParameterPrefixes(passages));
   const spans = entries.map(({ passage, language }) =>
     writer.write(passage, language),
   );

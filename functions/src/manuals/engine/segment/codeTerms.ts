@@ -19,13 +19,18 @@ const DETACHED_PREFIX = /^(?:[A-Z]{1,5}|[A-Za-z][a-z]?[A-Z]|[A-Z][a-z]{1,2})$/;
 const SHORT_NUMBER = /^\d{1,2}$|^\d+,\d+$/;
 const DECIMAL = /^\d+[.,]\d+$/;
 
+const hasDetachedPrefix = ({ label, text }: CodeMention): boolean =>
+  DETACHED_PREFIX.test(label) && /^\d/.test(text);
+
 /** Every key under which the mention may be asked for. */
 function keysOf(
-  { text, label }: CodeMention,
+  mention: CodeMention,
   listedAs: CodeFamily[],
+  parameterPrefixes: Set<string>,
 ): string[] {
+  const { text, label } = mention;
   const written = [text];
-  if (DETACHED_PREFIX.test(label) && /^\d/.test(text)) {
+  if (hasDetachedPrefix(mention)) {
     written.unshift(label + text);
   }
   const keys = written.flatMap(code =>
@@ -37,7 +42,9 @@ function keysOf(
   const { prefix, number } = splitKey(keys[0] ?? '');
   const isPrefixed = prefix !== '' && !familyOfWord(prefix);
   const named =
-    familyOfWord(label) ?? familyOfWord(prefix) ?? familyOfPrefix(prefix);
+    familyOfWord(label) ??
+    familyOfWord(prefix) ??
+    (parameterPrefixes.has(prefix) ? 'parameter' : familyOfPrefix(prefix));
   for (const family of named ? [named, ...listedAs] : listedAs) {
     keys.push((isPrefixed ? prefixedFamilyKey : familyKey)(family, number));
   }
@@ -50,7 +57,7 @@ function opensEntry(
   listedAs: CodeFamily[],
 ): boolean {
   const isIntroduced =
-    DETACHED_PREFIX.test(mention.label) || familyOfWord(mention.label);
+    hasDetachedPrefix(mention) || familyOfWord(mention.label);
   const before = sentence.slice(
     0,
     isIntroduced ? mention.labelStart : mention.start,
@@ -69,10 +76,14 @@ function opensEntry(
  * The code terms of a sentence or cell. `listedAs` is what the table or section
  * lists, which makes the "14" that opens a row of alarms "alarm 14".
  */
-export function codeTerms(sentence: string, listedAs: CodeFamily[]): string[] {
+export function codeTerms(
+  sentence: string,
+  listedAs: CodeFamily[],
+  parameterPrefixes: Set<string>,
+): string[] {
   return codeMentions(sentence).flatMap(mention => {
     if (opensEntry(sentence, mention, listedAs)) {
-      const keys = keysOf(mention, listedAs);
+      const keys = keysOf(mention, listedAs, parameterPrefixes);
       const { prefix } = splitKey(keys[0] ?? '');
       return [
         ...keys.map(codeTerm),
@@ -82,6 +93,8 @@ export function codeTerms(sentence: string, listedAs: CodeFamily[]): string[] {
     }
     const isPlainNumber =
       mention.label === '' && SHORT_NUMBER.test(mention.text);
-    return isPlainNumber ? [] : keysOf(mention, []).map(codeTerm);
+    return isPlainNumber
+      ? []
+      : keysOf(mention, [], parameterPrefixes).map(codeTerm);
   });
 }

@@ -5,8 +5,9 @@ const SHORTEST_MODIFIER = 2;
 
 type PartTest = (part: string) => boolean;
 
+/** A modifier gains a linking letter, as in "Betriebs-", or drops its ending, as in "Brems-". */
 function withoutLink(modifier: string, isPart: PartTest): string | undefined {
-  return [modifier, modifier.replace(/[sn]$/, '')].find(isPart);
+  return [modifier, modifier.replace(/[sn]$/, ''), `${modifier}e`].find(isPart);
 }
 
 /** The known words that a German compound is made of, or none: "ölstandsanzeige" is öl, stands, anzeige. */

@@ -11,7 +11,7 @@ const STOP_LISTS: Record<Language, string[]> = {
 };
 
 const MISSING_FROM_LISTS: Record<Language, string> = {
-  en: 'does doing done when why whose whom will shall may its so just s t ll ve re m d us she itself myself yourself upon onto whether once via per every either',
+  en: 'does doing done when why whose whom will shall may its so just s ll ve re m us she itself myself yourself upon onto whether once via per every either',
   de: 'womit wofür worauf woran wozu worin wodurch wieviel wieviele bitte',
   es: 'es son está están esta este estos estas esto esa esos esas ser estar ha han he hay hace hacer hago tiene tienen tengo tener puede pueden puedo debe deben debo unos unas cómo cuál cuáles cuándo dónde cuánto cuánta cuántos cuántas quién si yo sea fue les mis todo toda todos todas cada entre e',
   fr: 'comment combien quand quoi pourquoi faut fait fais dois doit doivent peut peux puis peuvent si ça chaque tout toute tous toutes lors entre plus très dont',

@@ -34,6 +34,7 @@ export function sentencesOf(text: string): string[] {
 /** Spells out English negations, so that "won't start" meets "does not start". */
 export function withoutContractions(text: string): string {
   return text
+    .replace(/'d\b/g, ' would')
     .replace(/\b(?:can'?t|cannot|won'?t)\b/gi, 'can not')
     .replace(
       /\b(do|does|did|is|are|was|has|have|[cw]ould|should)n'?t\b/gi,

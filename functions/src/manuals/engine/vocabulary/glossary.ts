@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit';
 import {
   type Language,
   perLanguage,
@@ -8,6 +9,7 @@ import {
   type PhraseLine,
   phrasesOf,
 } from './Phrasebook';
+import relatedConcepts from './relatedConcepts.json';
 import actions from './topics/actions.json';
 import conditions from './topics/conditions.json';
 import controls from './topics/controls.json';
@@ -51,15 +53,26 @@ const TOPICS: [ConceptSort, PhraseLine[]][] = [
   ['condition', conditions],
 ];
 
-/** The general workshop glossary. */
-export const glossary = new Phrasebook<Concept & { line: PhraseLine }>(
-  TOPICS.flatMap(([sort, lines]) =>
+const CONCEPTS: (Concept & { line: PhraseLine })[] = TOPICS.flatMap(
+  ([sort, lines]) =>
     lines.map(line => ({
       name: line.replace(/ ?[,|].*/, ''),
       sort,
       line,
       phrases: perLanguage(language => phrasesOf(line, language)),
     })),
-  ),
-  concept => concept.line,
 );
+
+/** The general workshop glossary. */
+export const glossary = new Phrasebook(CONCEPTS, concept => concept.line);
+
+const CONCEPTS_BY_NAME = groupBy(CONCEPTS, concept => concept.name);
+
+export const findConcepts = (name: string): Concept[] =>
+  CONCEPTS_BY_NAME[name] ?? [];
+
+const RELATED_NAMES: Record<string, string[]> = relatedConcepts;
+
+/** The concepts under which manuals usually treat this one: "freeze" is treated under "antifreeze". */
+export const getRelatedConcepts = ({ name }: Concept): Concept[] =>
+  (RELATED_NAMES[name] ?? []).flatMap(findConcepts);
