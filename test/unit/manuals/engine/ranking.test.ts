@@ -139,3 +139,11 @@ test('a German compound whose first part drops its ending is translated', () => 
     'brake lever',
   );
 });
+
+test('parameter 6-01 is not taken for section 6.1', () => {
+  const manual = source([
+    text(1, '6.1 Mounting', 'Mount the drive upright.'),
+    table(2, 'Parameters', ['No. | Name', '6-01 | Timeout function']),
+  ]);
+  expect(ask(manual, 'what is 6-01').page).toBe(2);
+});

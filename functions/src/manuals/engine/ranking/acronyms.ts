@@ -14,7 +14,7 @@ const getInitials = (terms: string[]): string =>
 export function expandsAcronym({ terms, hits }: Stretch): boolean {
   return hits.some(
     ({ match: { need } }) =>
-      need.sort === 'word' &&
+      (need.sort === 'word' || need.sort === 'code') &&
       ACRONYM.test(need.text) &&
       getInitials(terms).includes(need.text),
   );

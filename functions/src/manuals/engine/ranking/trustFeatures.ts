@@ -45,7 +45,9 @@ function getGapFeatures(
   const isMet = (match: WeighedMatch): boolean =>
     hits.some(
       hit =>
-        hit.match === match && hit.wording.strength >= MIN_EQUIVALENT_STRENGTH,
+        hit.match === match &&
+        (hit.wording.strength >= MIN_EQUIVALENT_STRENGTH ||
+          hit.wording.origin === 'related'),
     );
   const isAbsentTechnicalWord = ({ need, presence }: WeighedMatch): boolean =>
     need.technical &&

@@ -20,6 +20,8 @@ const CODE =
 const LABEL =
   /(\p{Script=Latin}[\p{Script=Latin}/]*)(?:[ .-]+(?:no|nr|n°|n|num|number|nummer|número|numéro|numero|code))?[ .:#°"'(-]{1,4}$/iu;
 const HEX_MARK = /^0x|(?<=^\d[\da-f]+)h$/;
+/** Not those after another number: parameter 6-01 is not section 6.1. */
+const LEADING_ZEROS = /(?<!\d[-.,]?)0+(?=\d)/g;
 const LONGEST_LABEL = 32;
 
 function familiesBy(list: 'words' | 'prefixes'): Map<string, CodeFamily> {
@@ -79,8 +81,9 @@ export function codeKey(code: string): string {
     .toLowerCase()
     .replace(HEX_MARK, '')
     .replace(/(?<=\d) (?=\d)/g, '')
+    .replace(LEADING_ZEROS, '')
     .match(/[a-z$]+|\d+/g);
-  return (pieces ?? []).map(piece => piece.replace(/^0+(?=\d)/, '')).join('.');
+  return (pieces ?? []).join('.');
 }
 
 /** The key of a code typed without its separators: "14-03" as "1403". */
