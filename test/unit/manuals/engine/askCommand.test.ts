@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { manualPdf } from '../../../support/pdfs/manualPdf';
+import { manualPdf } from '../../../../dev/sample/manualPdf';
 
 const QUESTIONS = JSON.stringify({
   files: ['press.pdf'],
