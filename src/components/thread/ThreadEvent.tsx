@@ -30,7 +30,8 @@ interface Props {
 /** A routine event takes one line until it is tapped, so that messages stay in view. */
 export default function ThreadEvent({ event, onRedact }: Props): ReactElement {
   const { t } = useTranslation('thread');
-  const summary = summarizeEvent(event, useTelling(event));
+  const telling = useTelling(event);
+  const summary = summarizeEvent(event, telling);
   // An id, because the list recycles this component's state for other events.
   const [expandedId, setExpandedId] = useState<string | null>(null);
   const isExpanded = expandedId === event.id;
@@ -40,6 +41,7 @@ export default function ThreadEvent({ event, onRedact }: Props): ReactElement {
   return (
     <View style={styles.row}>
       <Touchable
+        aria-label={isExpanded ? undefined : `${summary}, ${telling.when}`}
         aria-expanded={isExpanded}
         onPress={() => setExpandedId(isExpanded ? null : event.id)}
         style={styles.toggle}

@@ -7,12 +7,13 @@ const KINDS_SUMMARIZED_BY_DETAIL = [
   'ticket.priorityChanged',
 ];
 
+const FOLLOWER_KINDS = ['ticket.followed', 'ticket.unfollowed'];
+
 const ROUTINE_KINDS = [
+  ...FOLLOWER_KINDS,
   ...KINDS_SUMMARIZED_BY_DETAIL,
   'ticket.assigned',
   'ticket.tagged',
-  'ticket.followed',
-  'ticket.unfollowed',
   'ticket.linked',
   'ticket.unlinked',
   'ticket.redacted',
@@ -23,10 +24,17 @@ const ROUTINE_KINDS = [
 /** The one-line text for a routine event. Null for an event that the thread shows in full. */
 export function summarizeEvent(
   { kind, topic }: Pick<HistoryEvent, 'kind' | 'topic'>,
-  { title, details: [firstDetail] }: Pick<Telling, 'title' | 'details'>,
+  {
+    title,
+    who,
+    details: [firstDetail],
+  }: Pick<Telling, 'title' | 'who' | 'details'>,
 ): string | null {
   if (!ROUTINE_KINDS.includes(kind)) {
     return null;
+  }
+  if (FOLLOWER_KINDS.includes(kind)) {
+    return `${title}: ${who}`;
   }
   if (firstDetail && KINDS_SUMMARIZED_BY_DETAIL.includes(kind)) {
     return `${firstDetail.label}: ${firstDetail.value}`;
