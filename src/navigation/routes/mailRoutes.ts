@@ -20,5 +20,5 @@ export const mailRoutes: RouteTable<MailParams> = {
     path: 'triage/:itemId',
     roles: STAFF_ROLES,
   },
-  Mailbox: { screen: MailboxScreen, path: 'mailbox', roles: ['admin'] },
+  Mailbox: { screen: MailboxScreen, path: 'service-mailbox', roles: ['admin'] },
 };

@@ -10,9 +10,10 @@ import { MAIL_LIMITS } from '@models/mail/MailLimits';
 import { TICKET_LIMITS } from '@models/tickets/TicketLimits';
 import { createMailboxSender } from '@server/mail/mailboxSender';
 import { toSingleLine, truncateText } from '@server/mail/parsing/headers';
-import type {
-  InboundMail,
-  MailAttachment,
+import {
+  type InboundMail,
+  type MailAttachment,
+  parseMail,
 } from '@server/mail/parsing/parseMail';
 import { getBaseSubject } from '@server/mail/parsing/subject';
 import { storeFile } from '@server/media/attachments';
@@ -53,8 +54,7 @@ const wrapSource = (bytes: Buffer): MailAttachment => ({
   bytes,
 });
 
-async function tryToParse(source: Buffer): Promise<InboundMail | null> {
-  const { parseMail } = await import('@server/mail/parsing/parseMail');
+function tryToParse(source: Buffer): Promise<InboundMail | null> {
   return parseMail(source).catch(error => {
     logger.warn('An inbound mail could not be parsed.', {
       cause: String(error),

@@ -1,4 +1,4 @@
-import { compile } from 'html-to-text';
+import type { HtmlToTextOptions } from 'html-to-text';
 import type { ParsedMail } from 'mailparser';
 import { MAIL_LIMITS } from '@models/mail/MailLimits';
 import { getHeader, truncateText } from './headers';
@@ -8,7 +8,7 @@ export const MAX_HTML_LENGTH = 500_000;
 
 const SINGLE_SPACED = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
 
-const convertHtml = compile({
+const CONVERSION_OPTIONS: HtmlToTextOptions = {
   wordwrap: false,
   limits: { maxDepth: 200 },
   formatters: {
@@ -31,7 +31,12 @@ const convertHtml = compile({
       options: { uppercase: false },
     })),
   ],
-});
+};
+
+async function convertHtml(html: string): Promise<string> {
+  const { convert } = await import('html-to-text');
+  return convert(html.slice(0, MAX_HTML_LENGTH), CONVERSION_OPTIONS);
+}
 
 /** Inline images can be megabytes of Base64, which would push the text past `MAX_HTML_LENGTH`. */
 const removeDataUrls = (html: string): string =>
@@ -46,17 +51,17 @@ const normalizeText = (text: string): string =>
     .trim();
 
 /** The body as plain text, quotations included, and whether a length limit has cut it. */
-export function extractBodyText(mail: ParsedMail): {
+export async function extractBodyText(mail: ParsedMail): Promise<{
   fullText: string;
   isTruncated: boolean;
-} {
+}> {
   const plainText = mail.text ?? '';
   // mailparser's own conversion of an HTML body wraps lines and prints image addresses.
   const isHtmlOnly =
     !plainText.trim() ||
     /^text\/html/i.test(getHeader(mail, 'content-type') ?? '');
   const html = mail.html && isHtmlOnly ? removeDataUrls(mail.html) : '';
-  const text = html ? convertHtml(html.slice(0, MAX_HTML_LENGTH)) : plainText;
+  const text = html ? await convertHtml(html) : plainText;
   const maxLength = MAIL_LIMITS.originalTextLength;
   return {
     fullText: normalizeText(truncateText(text, maxLength)),

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { uniq } from 'es-toolkit';
-import { type Attachment, type ParsedMail, simpleParser } from 'mailparser';
+import type { Attachment, ParsedMail } from 'mailparser';
 import { type Language, LANGUAGES } from '@models/common/Language';
 import type { MailAddress } from '@models/contacts/Contact';
 import {
@@ -115,6 +115,7 @@ export async function parseMail(source: Buffer): Promise<InboundMail> {
   if (!source.includes('\n')) {
     throw new Error('Not an RFC 5322 message: no line ends in CRLF or LF.');
   }
+  const { simpleParser } = await import('mailparser');
   const mail = await simpleParser(source, {
     checksumAlgo: 'sha256',
     keepCidLinks: true,
@@ -128,7 +129,7 @@ export async function parseMail(source: Buffer): Promise<InboundMail> {
     );
   }
   const subject = toSingleLine(mail.subject ?? '', MAX_SUBJECT_LENGTH);
-  const { fullText, isTruncated } = extractBodyText(mail);
+  const { fullText, isTruncated } = await extractBodyText(mail);
   const automaticKind = classifyAutomatic(mail);
   const bounce =
     automaticKind === 'bounce' ? parseBounce(mail, fullText) : null;
