@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { isStaff } from '@models/accounts/Access';
-import { layout, SectionHeading } from '@ui';
+import { Button, glyphs, layout, SectionHeading } from '@ui';
 import {
   useMember,
   useOrganization,
@@ -12,6 +12,7 @@ import OnCallStatusCards from './OnCallStatusCards';
 
 interface Props {
   onOpenRota(): void;
+  onOpenNotifications(): void;
 }
 
 export default function OnCallHomeSection(props: Props): ReactElement | null {
@@ -20,9 +21,13 @@ export default function OnCallHomeSection(props: Props): ReactElement | null {
 }
 
 /** Customers see the section only when a shift is active or upcoming. */
-function StatusSection({ onOpenRota }: Props): ReactElement | null {
+function StatusSection({
+  onOpenRota,
+  onOpenNotifications,
+}: Props): ReactElement | null {
   const { t } = useTranslation('onCall');
-  const isStaffMember = isStaff(useMember());
+  const member = useMember();
+  const isStaffMember = isStaff(member);
   const status = useOnCallStatus();
   const primaryShifts = status.activeShifts.slice(0, 1);
   if (!isStaffMember && primaryShifts.length === 0 && !status.nextShift) {
@@ -36,6 +41,15 @@ function StatusSection({ onOpenRota }: Props): ReactElement | null {
         action={isStaffMember ? rotaAction : undefined}
       />
       <OnCallStatusCards {...status} activeShifts={primaryShifts} />
+      {status.activeShifts.some(({ agentId }) => agentId === member.id) && (
+        <Button
+          compact
+          variant="outline"
+          icon={glyphs.alerts}
+          label={t('status.checkAlerts')}
+          onPress={onOpenNotifications}
+        />
+      )}
     </View>
   );
 }

@@ -6,6 +6,7 @@ const strings: typeof english = {
     current: 'Bereitschaft bis {{end}}',
     callNow: 'Jetzt anrufen',
     callAgent: 'Jetzt anrufen: {{name}}',
+    checkAlerts: 'Erreichbarkeit prüfen',
     nobody: 'Niemand hat Bereitschaft',
     next: '{{name}} beginnt am {{start}}.',
     staffHint: 'Dringende Tickets gehen an die Admins, bis ein Dienst beginnt.',

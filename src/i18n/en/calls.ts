@@ -26,7 +26,7 @@ export default {
     callType: 'Kind of call',
     type: {
       inbound: 'Customer called',
-      outbound: 'We reached the customer',
+      outbound: 'Customer reached',
       unanswered: 'No answer',
     },
     duration: 'Duration in minutes',

@@ -4,6 +4,7 @@ export default {
     current: 'On call until {{end}}',
     callNow: 'Call now',
     callAgent: 'Call now: {{name}}',
+    checkAlerts: 'Check how alerts reach you',
     nobody: 'Nobody is on call',
     next: '{{name}} starts on {{start}}.',
     staffHint: 'Urgent tickets go to the admins until a shift starts.',

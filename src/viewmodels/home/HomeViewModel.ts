@@ -39,7 +39,9 @@ export interface Home {
   tickets: LiveList<TicketRow>;
   machines: LiveList<Machine>;
   claimsToConfirm: number;
-  open(screen: 'Scanner' | 'Alerts' | 'Account' | 'OnCall'): void;
+  open(
+    screen: 'Scanner' | 'Alerts' | 'Account' | 'OnCall' | 'Notifications',
+  ): void;
   openQueue(queue: Queue): void;
   openTicket(row: TicketRow): void;
   openMachines(group?: MachineGroup): void;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { DateTime, IANAZone } from 'luxon';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -107,12 +107,20 @@ export function useShiftForm(shift: OnCallShift | null): ShiftForm {
     recurrence: 'none',
     repeatUntil: null,
   }));
-  const { control, handleSubmit, formState } = useSchemaForm(
+  const { control, handleSubmit, formState, trigger } = useSchemaForm(
     shiftScheduleSchema,
     defaultValues,
   );
   const values = useWatch({ control });
   const parsed = shiftScheduleSchema.safeParse(values);
+  // The form revalidates only the changed field, but an issue can depend on several.
+  const issueKey = parsed.error?.message;
+  const { isSubmitted } = formState;
+  useEffect(() => {
+    if (isSubmitted) {
+      void trigger();
+    }
+  }, [issueKey, isSubmitted, trigger]);
   const guard = useLeaveGuard(formState.isDirty);
 
   const language = supportedLanguage(useTranslation().i18n.language);

@@ -86,7 +86,10 @@ export default function HomeScreen(): ReactElement {
       )}
       <TriageRow />
       <TicketSection {...home} />
-      <OnCallHomeSection onOpenRota={() => home.open('OnCall')} />
+      <OnCallHomeSection
+        onOpenRota={() => home.open('OnCall')}
+        onOpenNotifications={() => home.open('Notifications')}
+      />
       <MachineSection {...home} />
       <SectionHeading title={t('shortcuts')} />
       <ShortcutTiles />

@@ -25,9 +25,9 @@ export default function NotificationsScreen(): ReactElement {
         <>
           <Text>{t(isSmsAvailable ? 'intro' : 'introWithoutSms')}</Text>
           <PermissionNotice />
+          {isSmsAvailable && <SmsNumberCard phone={settings.verifiedPhone} />}
           <ChannelsCard {...settings} />
           <Text variant="caption">{t('delayHint')}</Text>
-          {isSmsAvailable && <SmsNumberCard phone={settings.verifiedPhone} />}
         </>
       ) : (
         <AbsentRecord phase={phase} retry={retry} />

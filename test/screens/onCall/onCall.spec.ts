@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 import { logCall, requestCall } from '@models/calls/CallOperations';
 import { HOUR } from '@models/common/Time';
+import { machines } from '@models/machines/Machine';
 import { addShifts } from '@models/onCall/OnCallOperations';
 import { setModuleFree } from '@models/plans/PlanOperations';
 import { shown } from '../../journeys/machines/steps';
@@ -23,7 +24,7 @@ import {
   HOTLINE,
 } from '../../support/onCall';
 import { raise } from '../../support/tickets';
-import { openWorkshop } from '../../support/workshop';
+import { openWorkshop, overwrite } from '../../support/workshop';
 
 const getDate = days =>
   DateTime.now().setZone('Europe/Berlin').plus({ days }).toISODate();
@@ -112,6 +113,30 @@ test('on-call for a customer', async ({ page }) => {
   await picture(page, 'onCall/customer-not-in-plan');
 });
 
+test('the on-call status while loading and after a failure', async ({
+  page,
+}) => {
+  const pendingRoutes = [];
+  await page.route('**/request', route => pendingRoutes.push(route));
+  await signIn(page, (await openWorkshop()).operator, '/on-call');
+  await expect.poll(() => pendingRoutes.length).toBeGreaterThan(0);
+  await picture(page, 'onCall/customer-loading');
+  await Promise.all(pendingRoutes.map(route => route.abort()));
+  await expect(shown(page, t('onCall:status.unknown'))).toBeVisible();
+  await picture(page, 'onCall/customer-error');
+});
+
+test('an escalated triage item', async ({ page }) => {
+  const { admin, operator, machineId } = await openWorkshop();
+  await overwrite(machines, machineId, { state: 'archived' });
+  const itemId = await raise(operator, machineId, { priority: 'critical' });
+  await signIn(page, admin, `/triage/${itemId}`);
+  await expect(findVisible(page, 'escalation-banner')).toBeVisible();
+  await picture(page, 'onCall/triage-escalated');
+  await button(page, t('notifications:escalation.acknowledge')).click();
+  await expect(findVisible(page, 'escalation-banner')).toBeHidden();
+});
+
 test('escalation and logging a call', async ({ page }) => {
   const { agent, operator, machineId } = await openWorkshop();
   const ticketId = await raise(operator, machineId, { priority: 'critical' });
@@ -136,7 +161,12 @@ test('escalation and logging a call', async ({ page }) => {
 });
 
 test('notification settings', async ({ page, context }) => {
-  await signIn(page, (await openWorkshop()).agent, '/notifications');
+  const { agent } = await openWorkshop();
+  await addCurrentShift(agent);
+  await signIn(page, agent);
+  await button(page, t('onCall:status.checkAlerts')).scrollIntoViewIfNeeded();
+  await picture(page, 'onCall/agent-home');
+  await button(page, t('onCall:status.checkAlerts')).click();
   await expect(button(page, t('notifications:sms.add'))).toBeVisible();
   await picture(page, 'onCall/notifications');
 
