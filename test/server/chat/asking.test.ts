@@ -148,8 +148,21 @@ test('a warm answer takes one round of reads and no query, with pins and a gloss
   onTestFinished(() => [getAllSpy, querySpy].forEach(spy => spy.mockRestore()));
   await startConversation(operator, workshop)(TORQUE_QUESTION, { orgId });
 
-  expect(getAllSpy.mock.calls.map(refs => refs.length)).toEqual([11]);
+  expect(getAllSpy.mock.calls.map(refs => refs.length)).toEqual([12]);
   expect(querySpy).not.toHaveBeenCalled();
+});
+
+test('a question that starts a review group takes one round of reads too', async () => {
+  const { server, operator, orgId } = workshop;
+  const ask = startConversation(operator, workshop);
+  await ask(TORQUE_QUESTION);
+  const getAllSpy = vi.spyOn(server.db, 'getAll');
+  onTestFinished(() => getAllSpy.mockRestore());
+
+  const { groupId } = await ask('Is the canteen open?', { orgId });
+
+  expect(groupId).not.toBeNull();
+  expect(getAllSpy).toHaveBeenCalledOnce();
 });
 
 test('the limits on length, conversation and rate are kept', async () => {

@@ -19,7 +19,7 @@ import { handle, type Read } from '@server/pipeline/handler';
 import { findOwn } from './conversations';
 import { loadAnswering, loadEnquiry } from './enquiries';
 import { addToGroup } from './groups';
-import { glossarySheet, pinSheet } from './sheets';
+import { glossarySheet, groupSheet, pinSheet } from './sheets';
 
 type Asking = PayloadOf<typeof askManuals>;
 
@@ -33,7 +33,7 @@ function askingReads(asking: Asking): Read[] {
     [conversations, conversationId],
     ...sourceReads(asking),
     ...(machineId ? machineReads({ machineId }) : []),
-    ...(modelId ? [pinSheet(modelId).read] : []),
+    ...(modelId ? [pinSheet(modelId).read, groupSheet(modelId).read] : []),
     ...ofOrganization,
   ];
 }

@@ -34,11 +34,11 @@ function exampleOf(turn: ChatTurn): QuestionExample {
   };
 }
 
-/** Null for mere chatter. */
-async function groupIdFor(
+/** The group of a similar question, or a new, unsaved one. Null if the question has no key. */
+async function findOrCreateGroup(
   work: UnitOfWork,
   turn: ChatTurn,
-): Promise<string | null> {
+): Promise<QuestionGroup | null> {
   const { questionKey, mostSimilar } = await loadAnswering();
   const key = questionKey(wholeQuestion(turn), turn.lang);
   if (!key) {
@@ -48,7 +48,10 @@ async function groupIdFor(
   const entries = await sheet.load(work);
   const similar = mostSimilar(key, entries);
   if (similar) {
-    return similar.id;
+    return (
+      (await work.get(questionGroups, similar.id)) ??
+      emptyGroup(similar.id, turn)
+    );
   }
   const id = randomUUID();
   let bytes = 0;
@@ -59,7 +62,7 @@ async function groupIdFor(
       entry => (bytes += bytesOf(entry)) <= GROUP_SHEET_BYTES,
     ),
   );
-  return id;
+  return emptyGroup(id, turn);
 }
 
 const emptyGroup = (id: string, turn: ChatTurn): QuestionGroup => ({
@@ -93,10 +96,8 @@ export async function addToGroup(
   work: UnitOfWork,
   turn: ChatTurn,
 ): Promise<ChatTurn> {
-  const groupId = await groupIdFor(work, turn);
-  if (groupId) {
-    const group =
-      (await work.get(questionGroups, groupId)) ?? emptyGroup(groupId, turn);
+  const group = await findOrCreateGroup(work, turn);
+  if (group) {
     const example = exampleOf(turn);
     work.put(questionGroups, {
       ...group,
@@ -107,7 +108,7 @@ export async function addToGroup(
       lastAskedAt: Math.max(group.lastAskedAt, turn.createdAt),
     });
   }
-  return { ...turn, groupId };
+  return { ...turn, groupId: group?.id ?? null };
 }
 
 /** For an answer that helped after all. */
