@@ -4,6 +4,7 @@ import type { Observer, Stop } from '@services/server/backend';
 /** A listener that opens itself again after a failure. */
 export class RetryingListener {
   private failures = 0;
+  private isDenied = false;
   private timer?: ReturnType<typeof setTimeout>;
   private stopListening: Stop;
 
@@ -32,10 +33,15 @@ export class RetryingListener {
       next: snapshot => {
         if (snapshot.confirmed) {
           this.failures = 0;
+          this.isDenied = false;
         }
-        this.observer.next(snapshot);
+        // The SDK's cache still holds denied or deleted records, and replays them when offline.
+        if (!this.isDenied) {
+          this.observer.next(snapshot);
+        }
       },
       fail: cause => {
+        this.isDenied ||= cause === 'denied';
         this.timer = setTimeout(
           () => this.retryNow(),
           backoffDelay(this.failures++),
