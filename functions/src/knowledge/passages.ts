@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { compact, difference, uniq } from 'es-toolkit';
 import type { ArticleFields } from '@models/knowledge/Article';
 import {
   formatBlock,
@@ -15,6 +15,9 @@ import {
 } from '@server/manuals/reading/passages/sizing';
 
 type Chunk = Pick<Passage, 'kind' | 'text'>;
+
+const PROBLEM_HEADING = /^(?:problem|symptoms?|symptome|fehlerbild):?$/i;
+const SOLUTION_HEADING = /^(?:solution|remedy|lösung|abhilfe):?$/i;
 
 const isWarning = ({ kind }: TextBlock): boolean => kind === 'warning';
 
@@ -42,36 +45,81 @@ function splitRun(run: Run<TextBlock>): Chunk[] {
   }));
 }
 
-function splitSection(section: TextSection): Chunk[] {
-  const content = section.blocks.filter(block => !isWarning(block));
-  // Warnings come last, so that one between two steps does not split the procedure.
-  const chunks = [
-    ...runsOf(content, startsNewRun).flatMap(splitRun),
-    ...listWarnings(section).map((text): Chunk => ({ kind: 'warning', text })),
-  ];
-  return chunks.length > 0
-    ? chunks
-    : [{ kind: 'text', text: section.heading ?? '' }];
+function splitSection({ heading, blocks }: TextSection): Chunk[] {
+  if (blocks.length === 0) {
+    return [{ kind: 'text', text: heading ?? '' }];
+  }
+  const content = blocks.filter(block => !isWarning(block));
+  return runsOf(content, startsNewRun).flatMap(splitRun);
 }
 
-/** Converts an article to the answer engine's input: passages on page 1, each with its warnings. */
+/** Maps each non-empty "Solution" section to the nearest "Problem" section before it. */
+function pairSolutions(sections: TextSection[]): Map<TextSection, TextSection> {
+  const problemBySolution = new Map<TextSection, TextSection>();
+  let problem: TextSection | undefined;
+  for (const section of sections) {
+    const heading = section.heading ?? '';
+    if (PROBLEM_HEADING.test(heading)) {
+      problem = section;
+    } else if (
+      problem &&
+      SOLUTION_HEADING.test(heading) &&
+      section.blocks.length > 0
+    ) {
+      problemBySolution.set(section, problem);
+    }
+  }
+  return problemBySolution;
+}
+
+const toPassage = (
+  chunk: Chunk,
+  headings: string[],
+  warnings: string[],
+): Passage => ({
+  ...chunk,
+  headings,
+  warnings,
+  page: 1,
+  printedPage: null,
+  cells: [],
+  boxes: [],
+  ocr: false,
+});
+
+/**
+ * Converts an article to the answer engine's input. A problem's text is indexed as a heading of its
+ * solution, so that a question about the symptom is answered with the solution.
+ */
 export function buildPassages({
   title,
   body,
 }: Pick<ArticleFields, 'title' | 'body'>): Passage[] {
   const sections = parseSections(body);
   const globalWarnings = sections.filter(hasGlobalScope).flatMap(listWarnings);
-  return sections.flatMap(section => {
+  const problemBySolution = pairSolutions(sections);
+
+  function listHeadings(section: TextSection): string[] {
+    const problemBlocks = problemBySolution.get(section)?.blocks ?? [];
+    const symptoms = problemBlocks
+      .filter(block => !isWarning(block))
+      .map(({ text }) => text);
+    return compact([title, ...symptoms, section.heading]);
+  }
+
+  const contentPassages = difference(sections, [
+    ...problemBySolution.values(),
+  ]).flatMap(section => {
     const warnings = uniq([...globalWarnings, ...listWarnings(section)]);
-    return splitSection(section).map(chunk => ({
-      ...chunk,
-      page: 1,
-      printedPage: null,
-      headings: section.heading ? [title, section.heading] : [title],
-      cells: [],
-      warnings: chunk.kind === 'warning' ? [] : warnings,
-      boxes: [],
-      ocr: false,
-    }));
+    return splitSection(section).map(chunk =>
+      toPassage(chunk, listHeadings(section), warnings),
+    );
   });
+  const warningPassages = sections.flatMap(section =>
+    listWarnings(section).map(text =>
+      toPassage({ kind: 'warning', text }, listHeadings(section), []),
+    ),
+  );
+  // Warnings come last, because a pinned article that matches no term answers with passage 0.
+  return [...contentPassages, ...warningPassages];
 }

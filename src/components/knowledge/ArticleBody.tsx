@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, View } from 'react-native';
 import AnswerBlockView from '@components/chat/AnswerBlockView';
 import {
+  findSectionIndex,
   formatBlock,
   parseSections,
   type TextBlock,
@@ -12,7 +13,7 @@ import { Card, glyphs, layout, Pill, Text } from '@ui';
 
 interface Props {
   body: string;
-  /** Highlights the first section with this heading. */
+  /** Highlights the section with this heading. */
   citedHeading?: string;
   onCitedLayout?(event: LayoutChangeEvent): void;
 }
@@ -41,9 +42,7 @@ export default function ArticleBody({
 }: Props): ReactElement[] {
   const { t } = useTranslation('knowledge');
   const sections = parseSections(body);
-  const citedIndex = sections.findIndex(
-    ({ heading }) => heading === citedHeading,
-  );
+  const citedIndex = findSectionIndex(sections, citedHeading);
   return sections.map(({ heading, blocks }, index) => {
     const isCited = index === citedIndex;
     return (

@@ -98,7 +98,7 @@ export default {
     pinArticle: 'Pin an article',
     pinArticleHint: 'A published article covers it.',
     addTerm: 'Add to the glossary',
-    addTermHint: 'The manual uses another word for it.',
+    addTermHint: 'The manual uses another word.',
     termSaved:
       'Added to the glossary. Try the question again, and dismiss it if it is now answered.',
     givenAnswer: 'The answer was: {{quote}}',

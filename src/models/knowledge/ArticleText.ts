@@ -61,6 +61,17 @@ export function parseSections(body: string): TextSection[] {
   return sections.filter(({ heading, blocks }) => heading || blocks.length > 0);
 }
 
+/** Returns -1 unless exactly one section has `heading`, so that a citation never marks the wrong one. */
+export function findSectionIndex(
+  sections: TextSection[],
+  heading: string | undefined,
+): number {
+  const [match, duplicate] = sections.filter(
+    section => section.heading === heading,
+  );
+  return match && !duplicate ? sections.indexOf(match) : -1;
+}
+
 export function formatBlock({ kind, marker, text }: TextBlock): string {
   const prefixes = {
     paragraph: '',

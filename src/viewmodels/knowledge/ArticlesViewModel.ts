@@ -21,6 +21,8 @@ export const STATES_BY_FILTER: Record<StateFilter, ArticleState[]> = {
 
 export interface ArticleList {
   search: ArticleSearch;
+  /** The server could not be reached, so `search.items` are cached articles. */
+  isFromCache: boolean;
   isAuthor: boolean;
   /** Set when the list is limited to one machine's model. */
   serial: string | undefined;
@@ -44,8 +46,11 @@ export function useArticles(): ArticleList {
   const search = useArticleSearch({ machineId, modelId: modelFilter, states });
   const { publications } = useArticleCache();
   const modelId = machine?.modelId ?? modelFilter;
+  const isFromCache =
+    search.phase === 'offline' ||
+    (search.phase === 'error' && search.items.length === 0);
   const items =
-    search.phase === 'offline'
+    isFromCache && !search.isRefused
       ? searchCache(publications, search.searchText)
           .filter(({ modelIds }) => !modelId || modelIds.includes(modelId))
           .map(summarizeArticle)
@@ -54,6 +59,7 @@ export function useArticles(): ArticleList {
 
   return {
     search: { ...search, items },
+    isFromCache: isFromCache && items.length > 0,
     isAuthor: mayRun(useMember(), saveArticle),
     serial: machine?.serial,
     stateFilter,

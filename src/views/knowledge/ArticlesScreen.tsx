@@ -23,8 +23,7 @@ import {
 export default function ArticlesScreen(): ReactElement {
   const { t } = useTranslation('knowledge');
   const articles = useArticles();
-  const { search, isAuthor } = articles;
-  const isFromCache = search.phase === 'offline' && search.items.length > 0;
+  const { search, isAuthor, isFromCache } = articles;
   return (
     <ListFrame
       body="list"

@@ -130,7 +130,7 @@ test('articles for customers', async ({ page }) => {
 
   await failRequests(page);
   await page.goto('/articles');
-  await captureScreen(page, t('ui:error.loadTitle'), 'customer-list-error');
+  await captureScreen(page, t('ui:error.stale'), 'customer-list-error');
   await page.context().setOffline(true);
   await captureScreen(
     page,

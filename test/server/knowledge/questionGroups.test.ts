@@ -36,6 +36,14 @@ test('an article written for a group answers the next similar question', async (
   expect(answer.text).toContain(ARTICLE.body);
 });
 
+test('a pinned article that starts with a warning answers with more than the warning', async () => {
+  const body = `Warning: Lock the main switch.\n# Cleaning\n${ARTICLE.body}`;
+  await createArticle(workshop, { ...ARTICLE, body, groupId });
+  const { text } = await askChat(workshop, QUESTION);
+  expect(text).toContain(ARTICLE.body);
+  expect(text).toContain('Lock the main switch.');
+});
+
 test('a draft settles its group only when it is published', async () => {
   const articleId = await createGroupArticle(false);
   expect(await loadGroup()).toMatchObject({ state: 'open' });

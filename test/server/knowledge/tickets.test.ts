@@ -6,7 +6,9 @@ import {
 } from '@models/knowledge/KnowledgeOperations';
 import { suggestPassages } from '@models/manuals/ChatOperations';
 import type { MessageCitation } from '@models/tickets/TicketMessage';
+import { createContact } from '../../support/contacts';
 import {
+  askChat,
   CHAIN_ARTICLE,
   createArticle,
   updateArticle,
@@ -54,6 +56,28 @@ describe('a draft from a resolved ticket', () => {
       '# Solution',
       'Set the relief valve to 180 bar, as [name] advised.',
     ]);
+  });
+
+  test('answers a question about the symptom with the solution once published', async () => {
+    await createArticle(workshop, { ...draft, audience: 'everyone', ticketId });
+    const { blocks } = await askChat(
+      workshop,
+      'Why does the ram stop when cold?',
+    );
+    expect(blocks[0].text).toContain('180 bar');
+  });
+
+  test("has no name of the customer's contacts", async () => {
+    const { agent, machineId } = workshop;
+    await createContact(workshop, { name: 'Shift Foreman' });
+    const contactTicketId = await raise(agent, machineId, {
+      title: 'Foreman reports a leak',
+    });
+    await resolve(agent, contactTicketId);
+    const { title } = await agent.run(draftFromTicket, {
+      ticketId: contactTicketId,
+    });
+    expect(title).toBe('[name] reports a leak');
   });
 
   test('is refused to the customer', async () => {

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { buildPreview, parseSections } from '@models/knowledge/ArticleText';
+import {
+  buildPreview,
+  findSectionIndex,
+  parseSections,
+} from '@models/knowledge/ArticleText';
 import { buildPassages } from '@server/knowledge/passages';
 import { MAX_PASSAGE } from '@server/manuals/reading/passages/sizing';
 
@@ -33,6 +37,15 @@ describe('parseSections', () => {
   });
 });
 
+test.each([
+  ['Oil', 1],
+  ['Steps', -1],
+  ['Belt', -1],
+])('findSectionIndex maps the heading "%s" to %i', (heading, expected) => {
+  const sections = parseSections('# Steps\n# Oil\n# Steps');
+  expect(findSectionIndex(sections, heading)).toBe(expected);
+});
+
 describe('buildPreview', () => {
   test('omits headings and warnings', () => {
     expect(buildPreview('Warning: Hot\n# Cause\nWorn\nseal')).toBe('Worn seal');
@@ -59,12 +72,29 @@ describe('buildPassages', () => {
     const passages = splitBody(
       '# Oil\nWarning: Hot\n1. Drain\n# Belt\n1. Slacken',
     );
-    expect(passages.at(-1)).toMatchObject({ text: '1. Slacken', warnings: [] });
+    expect(passages[1]).toMatchObject({ text: '1. Slacken', warnings: [] });
   });
 
   test('attaches the warnings of a safety section to every procedure', () => {
     const passages = splitBody('# Safety\nDanger: 400 V\n# Belt\n1. Slacken');
-    expect(passages.at(-1)?.warnings).toEqual(['Danger: 400 V']);
+    expect(passages[0]).toMatchObject({
+      text: '1. Slacken',
+      warnings: ['Danger: 400 V'],
+    });
+  });
+
+  test('indexes each problem as a heading of its own solution', () => {
+    const passages = splitBody(
+      '# Problem\nLeak\n# Solution\nSeal\n# Problem\nNoise\n# Lösung\nOil',
+    );
+    expect(passages).toMatchObject([
+      { text: 'Seal', headings: ['Title', 'Leak', 'Solution'] },
+      { text: 'Oil', headings: ['Title', 'Noise', 'Lösung'] },
+    ]);
+  });
+
+  test('keeps a problem that has no solution as a passage', () => {
+    expect(splitBody('# Problem\nLeak')).toMatchObject([{ text: 'Leak' }]);
   });
 
   test('splits a long paragraph into passages of bounded length', () => {
