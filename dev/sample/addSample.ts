@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { DateTime } from 'luxon';
 import { users } from '@models/accounts/User';
 import { DAY } from '@models/common/Time';
+import { saveArticle } from '@models/knowledge/KnowledgeOperations';
 import {
   addCustomer,
   addMachine,
   addMachineModel,
 } from '@models/machines/MachineOperations';
 import { addDocument } from '@models/manuals/DocumentOperations';
+import { addShifts } from '@models/onCall/OnCallOperations';
 import { assignPlan, savePlan } from '@models/plans/PlanOperations';
 import { storeSavedReply } from '@models/tickets/TicketOperations';
 import { storeFile } from '@server/media/attachments';
@@ -58,6 +61,41 @@ async function addManual(
     audience: 'everyone',
     fileKey,
   });
+}
+
+async function addArticle(agent: Actor, modelIds: string[]): Promise<void> {
+  await agent.run(saveArticle, {
+    title: 'Preparing the press for a holiday shutdown',
+    body: [
+      'Warning: Insert the ram safety block before you work in the tool space.',
+      '1. Lower the ram onto the safety block.\n2. Wipe the ram and the table with corrosion protection oil.\n3. Lock the main switch.',
+    ].join('\n\n'),
+    modelIds,
+    audience: 'everyone',
+    publish: true,
+  });
+}
+
+async function addDailyShifts(agent: Actor): Promise<void> {
+  const today = DateTime.utc();
+  await agent.run(
+    addShifts,
+    {
+      schedule: {
+        agentId: agent.id,
+        // From a number block that the German regulator reserves for fiction.
+        phone: '+493023125000',
+        timeZone: 'UTC',
+        startDate: today.toISODate(),
+        startTime: '05:00',
+        endDate: today.toISODate(),
+        endTime: '21:00',
+        recurrence: 'daily',
+        repeatUntil: today.plus({ weeks: 2 }).toISODate(),
+      },
+    },
+    { at: today.toMillis() },
+  );
 }
 
 /** Creates the sample organisation through the command pipeline. Does nothing if it exists. */
@@ -145,5 +183,8 @@ export async function addSample(server: Server): Promise<void> {
   });
   await addSampleTickets(agent, { linePress, toolRoomPress, forgePress });
   await addSampleTelemetry(server, admin, largeModel.id, linePress.machineId);
-  await addManual(server, admin, [smallModel.id, largeModel.id]);
+  await addDailyShifts(agent);
+  const modelIds = [smallModel.id, largeModel.id];
+  await addArticle(agent, modelIds);
+  await addManual(server, admin, modelIds);
 }
