@@ -9,7 +9,7 @@ import { phrasesOf } from './vocabulary/Phrasebook';
 
 const SUGGESTIONS = 4;
 /** Stricter than for an answer: a poor suggestion is the engine's own fault. */
-const SUGGEST_FROM = 0.85;
+const MIN_CONFIDENCE = 0.75;
 const HEADINGS_PER_SOURCE = 24;
 const MOST_TOPICS = 12;
 const LONGEST_TOPIC = 50;
@@ -59,7 +59,7 @@ export function suggestQuestions(sources: Source[], language = 'en'): string[] {
     .slice(0, MOST_TOPICS);
   const isAnswered = (question: string): boolean =>
     rankPassages({ question, language, sources }, 1).some(
-      ({ confidence }) => confidence >= SUGGEST_FROM,
+      ({ confidence }) => confidence >= MIN_CONFIDENCE,
     );
 
   const suggestions: string[] = [];

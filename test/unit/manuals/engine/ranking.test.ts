@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { mill, press } from './manuals';
-import { ask, leaflet, source, table, text } from './support';
+import { ask, leaflet, source, steps, table, text } from './support';
 
 describe('a manual that numbers its parameters A10, A11 and its faults F10, F11', () => {
   const drive = source([
@@ -146,4 +146,33 @@ test('parameter 6-01 is not taken for section 6.1', () => {
     table(2, 'Parameters', ['No. | Name', '6-01 | Timeout function']),
   ]);
   expect(ask(manual, 'what is 6-01').page).toBe(2);
+});
+
+test('a value that stands in a late step leads the answer', () => {
+  const procedure = steps(1, 'Loading wire', [
+    '1. Open the side door and put the new spool on its spindle so that it unwinds clockwise.',
+    '2. Thread the end through the inlet guide and over the feed roller, then close the arm.',
+    '3. Cut the wire to a stickout length of 12 mm.',
+  ]);
+  const { blocks } = ask(
+    [source([procedure], 'welder'), press],
+    'stickout length',
+  );
+  expect(blocks[0].text).toBe('3. Cut the wire to a stickout length of 12 mm.');
+});
+
+test('a letter tells apart passages that are otherwise alike', () => {
+  const manual = leaflet([
+    'Gear A is held by a 19 mm nut.',
+    'Gear D is held by a 17 mm nut.',
+  ]);
+  expect(ask(manual, 'Which nut holds gear D?').citations[0].page).toBe(2);
+});
+
+test('a part is refused where the manual has only another part of that kind', () => {
+  const parts = source(
+    table(1, 'Parts', ['Item | Description', '11 | Oil pump']),
+    'parts',
+  );
+  expect(ask([parts, mill], 'Where is the coolant pump?').answered).toBe(false);
 });

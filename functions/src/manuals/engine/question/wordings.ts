@@ -20,7 +20,7 @@ const STRENGTH = {
   glossary: 0.9,
   respaced: 0.9,
   cognate: 0.7,
-  unit: 0.5,
+  unit: 0.6,
   falseFriend: 0.5,
   relative: 0.5,
   abbreviation: 0.7,

@@ -113,7 +113,7 @@ export class Ranking {
 
   /** The estimated chance that the candidate's page answers the question. */
   confidence(candidate: RankedCandidate): number {
-    if (isVetoed(candidate.scene, this.search.matches)) {
+    if (isVetoed(candidate.scene, this.search)) {
       return 0;
     }
     return (

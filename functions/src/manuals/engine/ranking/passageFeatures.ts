@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import type { Question } from '@server/manuals/engine/question/Question';
 import type { PassageSpan } from '@server/manuals/engine/segment/format';
+import type { Language } from '@server/manuals/engine/text/languages';
 import {
   isContentTerm,
   isFunctionTerm,
@@ -28,6 +29,13 @@ const MAX_LABEL_TERMS = 16;
 const WINDOW_TERMS = 10;
 /** The term of a code with letters and digits, such as "R449A". */
 const DESIGNATION_TERM = /^=[a-z]+\.\d/;
+const CONDITION_TERMS: Record<Language, string> = {
+  en: '_if',
+  de: '_wenn',
+  es: '_si',
+  fr: '_si',
+  it: '_se',
+};
 
 /** A scene, with the means to measure it against the question. */
 interface Gauge extends Scene {
@@ -204,6 +212,11 @@ function formFeatures({
       ? isTroubleshooting
       : -isTroubleshooting,
     narrativeTroubleshooting: question.isNarrative ? isTroubleshooting : 0,
+    // A described situation is mostly answered by a sentence of the form "If ..., do ...".
+    narrativeCondition: Number(
+      question.isNarrative &&
+        body.terms.includes(CONDITION_TERMS[span.language]),
+    ),
     narrativeWarning: Number(question.isNarrative && span.kind === 'warning'),
     labelOnly: -Number(
       span.kind === 'text' &&

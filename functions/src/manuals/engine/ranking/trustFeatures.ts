@@ -1,37 +1,13 @@
 import { sumBy } from 'es-toolkit';
-import { type Hit, within } from './hits';
+import { isCompoundSplit } from './compoundNames';
 import type { Features } from './passageFeatures';
 import type { WeighedMatch } from './retrieve';
-import { asksForCode, type MeasuredCandidate, type Search } from './search';
+import type { MeasuredCandidate, Search } from './search';
 
 const FEW_PAGES = 5;
+const MAX_TERSE_WORDS = 4;
 /** A weaker wording is only associated with the asked word. */
 const MIN_EQUIVALENT_STRENGTH = 0.65;
-/** The parts of one name stand at most this many terms apart: "pump for the coolant". */
-const MAX_COMPOUND_DISTANCE = 4;
-
-/** The question names a "coolant pump", and the passage has the two words only apart, or one of them. */
-function isCompoundSplit({ question, matches }: Search, hits: Hit[]): boolean {
-  const questionText = question.text.toLowerCase();
-  const followsPreviousNeed = ({ order, position }: Hit): boolean =>
-    within(
-      hits,
-      position - MAX_COMPOUND_DISTANCE,
-      position + MAX_COMPOUND_DISTANCE + 1,
-    ).some(other => other.order === order - 1);
-
-  return matches.some(({ need }, order) => {
-    const modifier = matches[order - 1]?.need;
-    const isCompoundHead =
-      need.sort === 'thing' &&
-      (modifier?.sort === 'thing' || modifier?.sort === 'word') &&
-      questionText.includes(`${modifier.text} ${need.text}`);
-    return (
-      isCompoundHead &&
-      !hits.some(hit => hit.order === order && followsPreviousNeed(hit))
-    );
-  });
-}
 
 /** What the question asks for and the passage lacks. All are between -1 and 0. */
 function getGapFeatures(
@@ -49,15 +25,12 @@ function getGapFeatures(
         (hit.wording.strength >= MIN_EQUIVALENT_STRENGTH ||
           hit.wording.origin === 'related'),
     );
-  const isAbsentTechnicalWord = ({ need, presence }: WeighedMatch): boolean =>
-    need.technical &&
-    need.weight === 1 &&
-    !hits.some(
-      hit => hit.match.need === need && hit.wording.origin === 'unit',
-    ) &&
-    presence < MIN_EQUIVALENT_STRENGTH;
+  const isAbsentTechnicalWord = (match: WeighedMatch): boolean =>
+    match.need.technical &&
+    match.need.weight === 1 &&
+    match.presence < MIN_EQUIVALENT_STRENGTH &&
+    !hits.some(hit => hit.match === match);
   const actions = matches.filter(match => match.need.sort === 'action');
-  const metCount = new Set(hits.map(hit => hit.match)).size;
   const asksProcedure = question.cues.has('procedure');
   const asksQuantity =
     question.quantities.length > 0 && !question.isNarrative && !asksProcedure;
@@ -66,19 +39,13 @@ function getGapFeatures(
     technicalAbsent: -Number(
       !question.isNarrative && matches.some(isAbsentTechnicalWord),
     ),
-    compoundSplit: -Number(
-      !question.isNarrative && isCompoundSplit(search, hits),
-    ),
-    loneWord: -Number(
-      metCount === 1 && matches.length > 1 && !asksForCode(search),
-    ),
+    compoundSplit: -Number(isCompoundSplit(search, hits)),
     actionUnmet: -Number(asksProcedure && !actions.every(isMet)),
     shortProcedure: asksProcedure ? getShortfall('length') : 0,
     noUnit: -Number(
       asksQuantity &&
         !scene.nearHits.some(hit => hit.wording.origin === 'unit'),
     ),
-    unitElsewhere: asksQuantity ? getShortfall('unitInPlace') : 0,
     noAmount: question.cues.has('amount') ? getShortfall('numberInPlace') : 0,
   };
 }
@@ -104,7 +71,9 @@ export function trustFeatures(
     bias: -1,
     keywords: ofWholeQuestion('keywords'),
     labelledCoverage: ofWholeQuestion('labelledCoverage'),
-    pageCoverage: ofWholeQuestion('pageCoverage'),
+    unitInPlace: measured('unitInPlace'),
+    phrases: measured('phrases'),
+    headingMatch: measured('headingAsked') * measured('headingCoverage'),
     evidence: Math.log1p(measured('coverage') * attainable),
     // Leading is easy among a few pages, or where most of the question is unknown.
     lead:
@@ -115,7 +84,15 @@ export function trustFeatures(
     ),
     codeEntry: measured('codeEntry'),
     translated: 1 - measured('sameLanguage'),
+    terse: Number(
+      question.words.length <= MAX_TERSE_WORDS &&
+        !question.cues.has('interrogative'),
+    ),
     narrative: Number(question.isNarrative),
+    narrativeRemedy: Math.max(
+      measured('narrativeCondition'),
+      measured('narrativeTroubleshooting'),
+    ),
     ...getGapFeatures(candidate, search),
   };
 }

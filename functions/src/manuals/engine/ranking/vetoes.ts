@@ -1,7 +1,9 @@
 import { codeKey, splitKey } from '@server/manuals/engine/text/codes';
 import { codeTerm } from '@server/manuals/engine/text/terms';
+import { isCompoundIncomplete } from './compoundNames';
 import type { WeighedMatch } from './retrieve';
 import type { Scene } from './Scene';
+import type { Search } from './search';
 
 /** No source has one of the question's codes, or another need that is required. */
 export function lacksEssential(matches: WeighedMatch[]): boolean {
@@ -31,11 +33,15 @@ export function isAboutSibling(
 }
 
 /** Grounds for refusal that no score outweighs: the neighbour of a code is worse than no answer. */
-export function isVetoed(scene: Scene, matches: WeighedMatch[]): boolean {
+export function isVetoed(scene: Scene, search: Search): boolean {
+  const { matches } = search;
   const hasOnlyTheUnit = scene.passage.hits.every(
     hit => hit.wording.origin === 'unit',
   );
   return (
-    hasOnlyTheUnit || lacksEssential(matches) || isAboutSibling(scene, matches)
+    hasOnlyTheUnit ||
+    lacksEssential(matches) ||
+    isAboutSibling(scene, matches) ||
+    isCompoundIncomplete(search, scene.pageHits)
   );
 }
