@@ -78,8 +78,14 @@ const exportedEventSchema = z.strictObject({
     .nullable(),
 });
 
-export const isExportedEvent = (value: unknown): value is ExportedEvent =>
-  exportedEventSchema.safeParse(value).success;
+export function isExportedEvent(value: unknown): value is ExportedEvent {
+  if (!exportedEventSchema.safeParse(value).success) {
+    return false;
+  }
+  // Zod skips a record's `__proto__` key, so that entry has not been validated.
+  const texts = (value as ExportedEvent).content?.texts ?? {};
+  return !Object.keys(texts).includes('__proto__');
+}
 
 /** Leaves the events unparsed, so that verification can name a malformed one. */
 export const exportEnvelopeSchema = z.strictObject({

@@ -114,6 +114,17 @@ describe('the header', () => {
   });
 });
 
+test('a text named __proto__ makes its event malformed', () => {
+  const text = JSON.stringify(createExport(1)).replace(
+    '"texts":{}',
+    '"texts":{"__proto__":null}',
+  );
+  expect(verifyExport(JSON.parse(text))).toMatchObject({
+    seq: 1,
+    reason: 'malformed',
+  });
+});
+
 test('the native SHA-256 agrees with the portable one', () => {
   const exported = createMemoryLog([
     createMessageDraft('Öl 液压泵 😀'),

@@ -16,7 +16,7 @@ const english = {
   broken: 'This history failed verification',
   headHash: (seq: number): string => `Hash of entry ${seq}`,
   withheld: (count: string): string =>
-    `Entries that are not shared with you, and so not printed: ${count}.`,
+    `Entries that are not shared with the customer, and not printed: ${count}. Only their place in the history was checked.`,
   redacted: (count: string): string =>
     `Entries with a recorded redaction: ${count}.`,
   proof:
@@ -48,7 +48,7 @@ const german: RecordStrings = {
   broken: 'Dieser Verlauf hat die Prüfung nicht bestanden',
   headHash: seq => `Hash von Eintrag ${seq}`,
   withheld: count =>
-    `Nicht für Sie freigegebene und daher nicht gedruckte Einträge: ${count}.`,
+    `Nicht für den Kunden freigegebene und nicht gedruckte Einträge: ${count}. Geprüft wurde nur ihre Stelle im Verlauf.`,
   redacted: count => `Einträge mit erfasster Schwärzung: ${count}.`,
   proof:
     'Bewahren Sie diesen Hash auf. Unter Verlauf › Prüfen können Sie damit später feststellen, ob bis zu diesem Eintrag alles unverändert ist. Der Hash sichert die erfassten Einträge, nicht diesen Ausdruck und nicht die Namen darin, die dem Stand beim Export entsprechen. Bewahren Sie als Beleg auch den JSON-Export auf.',
