@@ -1,8 +1,7 @@
 import type { HistoryEvent } from '@models/history/HistoryEvent';
 import type { Machine } from '@models/machines/Machine';
 import type { Alarm } from '@models/telemetry/Alarm';
-import { newLog } from '@server/history/machineLog';
-import { getModuleAudience } from '@server/machines/moduleAudience';
+import { appendModuleEvent } from '@server/history/moduleEvents';
 import type { Context } from '@server/pipeline/context';
 
 type AlarmEventKind = `alarm.${
@@ -13,18 +12,17 @@ type AlarmEventKind = `alarm.${
   | 'dismissed'}`;
 
 /** Requires the machine's history head to be loaded. */
-export async function appendAlarmEvent(
+export function appendAlarmEvent(
   context: Context,
   machine: Machine,
   { id, customerId, sensor, unit, direction, threshold }: Alarm,
   kind: AlarmEventKind,
   facts: HistoryEvent['facts'] = {},
 ): Promise<HistoryEvent> {
-  return newLog(context, machine.id).append({
+  return appendModuleEvent(context, machine, 'iot', {
     kind,
     refId: id,
     customerId,
-    audience: await getModuleAudience(context, machine, 'iot'),
     facts: { sensor, unit, direction, threshold, ...facts },
   });
 }

@@ -17,9 +17,8 @@ import {
   getSensorChart,
   removeSensor,
 } from '@models/telemetry/TelemetryOperations';
-import { newLog } from '@server/history/machineLog';
+import { appendModuleEvent } from '@server/history/moduleEvents';
 import { machineReads, requireModule } from '@server/machines/loadMachine';
-import { getModuleAudience } from '@server/machines/moduleAudience';
 import {
   type Context,
   loadInOrganization,
@@ -87,11 +86,10 @@ export const sensorHandlers = [
         ...telemetry,
         sensors: telemetry.sensors.filter(other => other !== sensor),
       });
-      newLog(context, machine.id).append({
+      await appendModuleEvent(context, machine, 'iot', {
         kind: 'machine.sensorRemoved',
         refId: machine.id,
         customerId: machine.customerId,
-        audience: await getModuleAudience(context, machine, 'iot'),
         facts: { serial: machine.serial, sensor: sensor.name },
       });
       for (const alarmId of getActiveAlarmIds(sensor)) {

@@ -3,8 +3,7 @@ import { defineCollection } from '@models/common/Collection';
 import type { HistoryEvent } from '@models/history/HistoryEvent';
 import type { Machine } from '@models/machines/Machine';
 import { type WorkOrder, workOrders } from '@models/workOrders/WorkOrder';
-import { newLog } from '@server/history/machineLog';
-import { getModuleAudience } from '@server/machines/moduleAudience';
+import { appendModuleEvent } from '@server/history/moduleEvents';
 import type { Context } from '@server/pipeline/context';
 
 export type WorkOrderDraft = Pick<
@@ -17,18 +16,17 @@ export const workOrderCounters = defineCollection<{ id: string; last: number }>(
   'workOrderCounters',
 );
 
-async function appendWorkOrderEvent(
+function appendWorkOrderEvent(
   context: Context,
   machine: Machine,
   { id, customerId, number }: WorkOrder,
   kind: 'workOrder.created' | 'workOrder.cancelled',
   facts: HistoryEvent['facts'] = {},
 ): Promise<HistoryEvent> {
-  return newLog(context, machine.id).append({
+  return appendModuleEvent(context, machine, 'maintenance', {
     kind,
     refId: id,
     customerId,
-    audience: await getModuleAudience(context, machine, 'maintenance'),
     facts: { workOrderNumber: number, ...facts },
   });
 }

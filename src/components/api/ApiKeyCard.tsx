@@ -6,7 +6,7 @@ import { dotted } from '@models/history/EventWording';
 import { IconButton, Pill, RowCard } from '@ui';
 import { useKeyCustomerName } from '@viewmodels/api/ApiKeysViewModel';
 
-export const API_KEY_ICON = 'key-chain-variant';
+export const API_KEY_ICON = 'key-outline';
 
 interface Props {
   apiKey: ApiKey;

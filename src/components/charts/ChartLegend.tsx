@@ -52,5 +52,5 @@ export default function ChartLegend({
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: space.lg, rowGap: space.xxs },
+  legend: { marginTop: space.sm, columnGap: space.lg, rowGap: space.xxs },
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CHART_HEIGHT } from '@components/charts/ChartFrame';
 import LineChart, { type ReferenceLine } from '@components/charts/LineChart';
 import { useFormats } from '@i18n/formats';
+import type { Alarm } from '@models/telemetry/Alarm';
 import type { Sensor } from '@models/telemetry/Sensor';
 import type { ChartSpan } from '@models/telemetry/TelemetryOperations';
 import {
@@ -26,25 +27,31 @@ import { useTelemetryFormats } from '@viewmodels/telemetry/TelemetryFormatsViewM
 interface Props {
   machineId: string;
   sensor: Sensor;
-  /** The time to start on. Without it, the chart follows the latest reading. */
-  centerAt?: number;
+  /** Starts the chart on this alarm and draws its threshold, even if the limit has changed since. */
+  alarm?: Alarm;
 }
 
 const SPANS: ChartSpan[] = ['hour', 'day', 'week'];
 
+const getAlarmBound = ({ direction, threshold }: Alarm): Partial<ChartData> =>
+  direction === 'below' ? { lower: threshold } : { upper: threshold };
+
 export default function SensorChart({
   machineId,
   sensor,
-  centerAt,
+  alarm,
 }: Props): ReactElement {
   const { t } = useTranslation('telemetry');
   const { dateTime } = useFormats();
   const { chart, span, setSpan, showEarlier, showLater } = useSensorChart(
     machineId,
     sensor,
-    centerAt ?? null,
+    alarm?.triggeredAt ?? null,
   );
-  const data = chart.result;
+  const data = chart.result && {
+    ...chart.result,
+    ...(alarm && getAlarmBound(alarm)),
+  };
   return (
     <View style={layout.stack}>
       <ChipRow
@@ -114,10 +121,9 @@ function ChartDrawing({
     return <Notice message={t('chart.empty')} />;
   }
 
-  const valueRange = t('chart.range', {
-    min: formatValue(Math.min(...values), unit),
-    max: formatValue(Math.max(...values), unit),
-  });
+  const min = formatValue(Math.min(...values), unit);
+  const max = formatValue(Math.max(...values), unit);
+  const valueRange = min === max ? min : t('chart.range', { min, max });
   const limitLines = (['lower', 'upper'] as const).flatMap(
     (bound): ReferenceLine[] => {
       const value = data[bound];

@@ -48,7 +48,7 @@ const strings: typeof english = {
   },
   alarm: {
     title: 'Alarm',
-    open: 'Alarm öffnen',
+    open: 'Alarm ansehen',
     status: {
       active: 'Aktiv',
       recovered: 'Wieder normal',
@@ -65,7 +65,7 @@ const strings: typeof english = {
     createTicket: 'Ticket aus Alarm erstellen',
     ticketHint: 'Der Kunde sieht das Ticket, und die Fristen laufen sofort.',
     confirmTicket: 'Ticket erstellen',
-    openTicket: 'Ticket öffnen',
+    openTicket: 'Ticket ansehen',
   },
   limits: {
     title: 'Grenzwerte',

@@ -43,7 +43,7 @@ export default {
   },
   alarm: {
     title: 'Alarm',
-    open: 'Open alarm',
+    open: 'View alarm',
     status: {
       active: 'Active',
       recovered: 'Recovered',
@@ -60,7 +60,7 @@ export default {
     ticketHint:
       'The customer sees the ticket, and its deadlines start at once.',
     confirmTicket: 'Create ticket',
-    openTicket: 'Open ticket',
+    openTicket: 'View ticket',
   },
   limits: {
     title: 'Sensor limits',

@@ -12,7 +12,6 @@ import {
 } from '@components/telemetry/telemetryIcons';
 import { useFormats } from '@i18n/formats';
 import { MINUTE } from '@models/common/Time';
-import { dotted } from '@models/history/EventWording';
 import type { Alarm } from '@models/telemetry/Alarm';
 import {
   Card,
@@ -68,11 +67,7 @@ export default function AlarmScreen(): ReactElement {
       )}
       {sensor && (
         <Card key={alarm.id}>
-          <SensorChart
-            machineId={machineId}
-            sensor={sensor}
-            centerAt={alarm.triggeredAt}
-          />
+          <SensorChart machineId={machineId} sensor={sensor} alarm={alarm} />
         </Card>
       )}
       {alarm.status === 'active' && (
@@ -111,7 +106,7 @@ function AlarmSummary({
   const { formatTitle, formatValue } = useTelemetryFormats();
   const { status, unit, lastBreach, recoveredAt } = alarm;
   const formatReading = (at: number, value: number): string =>
-    dotted(dateTime(at), formatValue(value, unit));
+    `${dateTime(at)}\n${formatValue(value, unit)}`;
   const facts: Fact[] = [
     {
       label: t('alarm.firstBreach'),

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import AbsentRecord from '@components/common/AbsentRecord';
 import ConnectionBanner from '@components/common/ConnectionBanner';
@@ -106,7 +106,7 @@ function Checklist({ items }: { items: string[] }): ReactElement {
     <Card>
       {items.length === 0 && <Text>{t('noChecklist')}</Text>}
       {items.map((item, index) => (
-        <View key={index} style={layout.row}>
+        <View key={index} style={[layout.row, styles.checklistItem]}>
           <Text variant="label">{index + 1}.</Text>
           <Text selectable style={layout.shrink}>
             {item}
@@ -116,3 +116,7 @@ function Checklist({ items }: { items: string[] }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  checklistItem: { alignItems: 'baseline' },
+});
