@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { Ticket } from '@models/tickets/Ticket';
 import type { TicketInternals } from '@models/tickets/TicketInternals';
@@ -11,6 +11,7 @@ import {
   layout,
   Notice,
   SectionHeading,
+  space,
 } from '@ui';
 import { usePersonName } from '@viewmodels/common/SessionViewModel';
 import { useRecipients } from '@viewmodels/contacts/RecipientsViewModel';
@@ -70,7 +71,7 @@ export default function RecipientsDialog({
           title={name || undefined}
           message={t('cc.proposed', { address })}
         >
-          <View style={layout.wrap}>
+          <View style={[layout.wrap, styles.decision]}>
             <Button
               compact
               label={t('cc.approve')}
@@ -115,3 +116,5 @@ export default function RecipientsDialog({
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({ decision: { marginTop: space.sm } });

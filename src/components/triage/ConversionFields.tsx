@@ -8,6 +8,7 @@ import type { TriageItem } from '@models/triage/TriageItem';
 import { FormCard, FormChips, FormText, glyphs } from '@ui';
 import { NOBODY, personOrNull } from '@viewmodels/tickets/PeopleViewModel';
 import type { Conversion } from '@viewmodels/triage/TriageItemViewModel';
+import { useNewContactHint } from '@viewmodels/triage/TriageSenderViewModel';
 
 interface Props {
   item: TriageItem;
@@ -26,7 +27,8 @@ export default function ConversionFields({
     newContact: NOBODY,
     unrelated: null,
   }[senderStatus];
-  const address = item.mail?.from?.address;
+  const senderName = item.mail?.from?.name || item.mail?.from?.address;
+  const newContactHint = useNewContactHint(item, customerId);
   const createsContact = senderStatus === 'newContact' && !requester.value;
   return (
     <FormCard
@@ -47,14 +49,12 @@ export default function ConversionFields({
           value={requester.value ?? senderValue}
           onChange={value => requester.onChange(personOrNull(value))}
           defaultOption={
-            senderStatus === 'newContact' && address
-              ? { value: NOBODY, label: address }
+            senderStatus === 'newContact' && senderName
+              ? { value: NOBODY, label: senderName }
               : undefined
           }
           hint={
-            createsContact
-              ? t('becomesContact', { address })
-              : t('tickets:form.requesterHint')
+            createsContact ? newContactHint : t('tickets:form.requesterHint')
           }
         />
       )}

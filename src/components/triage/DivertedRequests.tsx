@@ -5,11 +5,11 @@ import AttachmentList from '@components/media/AttachmentList';
 import { useFormats } from '@i18n/formats';
 import type { TriageItem } from '@models/triage/TriageItem';
 import { Button, LogCard, space, Text } from '@ui';
+import { usePersonName } from '@viewmodels/common/SessionViewModel';
 import {
   useDivertedOpening,
   useDivertedReplies,
 } from '@viewmodels/triage/DivertedRequestsViewModel';
-import { useSenderLabel } from '@viewmodels/triage/TriageSenderViewModel';
 import FiledState from './FiledState';
 import { TRIAGE_ICON } from './triageLooks';
 
@@ -23,6 +23,7 @@ interface CardProps {
 function DivertedCard({ item, title, onOpen }: CardProps): ReactElement {
   const { t } = useTranslation('triage');
   const { dateTime } = useFormats();
+  const senderName = usePersonName(item.senderId);
   const state = item.state === 'dismissed' ? 'dismissed' : 'waiting';
   return (
     <LogCard
@@ -32,7 +33,7 @@ function DivertedCard({ item, title, onOpen }: CardProps): ReactElement {
         icon: TRIAGE_ICON,
         label: t(`diverted.${state}.label`),
       }}
-      author={useSenderLabel(item)}
+      author={item.mail?.from?.address ?? senderName}
       time={dateTime(item.arrivedAt)}
       title={title}
       body={item.text}

@@ -6,6 +6,7 @@ import { ticketLabel } from '@models/tickets/Ticket';
 import type { TriageItem } from '@models/triage/TriageItem';
 import { Button, Checkbox, Dialog, Text } from '@ui';
 import type { Joining } from '@viewmodels/triage/TriageItemViewModel';
+import { useNewContactHint } from '@viewmodels/triage/TriageSenderViewModel';
 
 interface Props {
   item: TriageItem;
@@ -50,6 +51,10 @@ export default function JoinControls({ item, joining }: Props): ReactElement {
 function JoinDialog({ item, joining }: Props): ReactElement | null {
   const { t } = useTranslation('triage');
   const { pending, request, dialog, selectedTicket, senderStatus } = joining;
+  const newContactHint = useNewContactHint(
+    item,
+    selectedTicket?.customerId ?? null,
+  );
   if (!pending || !selectedTicket) {
     return null;
   }
@@ -75,9 +80,7 @@ function JoinDialog({ item, joining }: Props): ReactElement | null {
         onChange={asNote => request({ ...pending, asNote })}
       />
       {senderStatus === 'newContact' && !pending.asNote && (
-        <Text>
-          {t('becomesContact', { address: item.mail?.from?.address })}
-        </Text>
+        <Text>{newContactHint}</Text>
       )}
     </Dialog>
   );

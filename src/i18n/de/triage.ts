@@ -11,7 +11,7 @@ const strings: typeof english = {
   waitingCount_other: '{{count}} Anfragen im Eingang',
   noSubject: '(Kein Betreff)',
   noSender: 'Kein Absender',
-  becomesContact: '{{address}} wird zum Kontakt dieses Kunden.',
+  becomesContact: '{{address}} wird zum Kontakt von {{customer}}.',
   empty: {
     waiting: {
       title: 'Nichts zuzuordnen',

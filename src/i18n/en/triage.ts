@@ -9,7 +9,7 @@ export default {
   waitingCount_other: '{{count}} requests in triage',
   noSubject: '(No subject)',
   noSender: 'No sender',
-  becomesContact: '{{address}} becomes a contact of this customer.',
+  becomesContact: '{{address}} becomes a contact of {{customer}}.',
   empty: {
     waiting: {
       title: 'Nothing to sort',

@@ -19,3 +19,13 @@ export function useSenderLabel({
     : personName || t('noSender');
   return customerName ? `${sender} · ${customerName}` : sender;
 }
+
+/** Tells staff that filing the item creates a contact of `customerId`. */
+export function useNewContactHint(
+  { mail }: TriageItem,
+  customerId: string | null,
+): string {
+  const { t } = useTranslation('triage');
+  const customer = useRecord(customers, customerId).record?.name ?? '…';
+  return t('becomesContact', { address: mail?.from?.address, customer });
+}

@@ -16,7 +16,7 @@ import { picture } from '../../journeys/support/picture';
 import { button, field, signIn } from '../../journeys/support/signIn';
 import { t } from '../../journeys/support/strings';
 import { expect, test } from '../../journeys/support/test';
-import { dialog } from '../../journeys/thread/support';
+import { dialog, message } from '../../journeys/thread/support';
 import { createContact } from '../../support/contacts';
 import { waitForMail } from '../../support/mailbox';
 import {
@@ -112,6 +112,8 @@ test('triage', async ({ page }) => {
   await captureAt(page, 'item-reply', joinLabel);
   await button(page, joinLabel).click();
   await captureAt(page, 'item-join', t('triage:join.asNote'));
+  await button(page, t('triage:join.confirm')).click();
+  await expect(message(page, 'spare seal')).toBeVisible();
   await page.goto('/triage');
   await getTriageCard(page, 'Guard door').click();
   await pick(page, 'machine', 'SN-001');
