@@ -15,6 +15,7 @@ import { onCall } from './onCall';
 import type { Handler } from './pipeline/handler';
 import type { Subject } from './pipeline/subject';
 import { plans } from './plans';
+import { reports } from './reports';
 import { sms } from './sms';
 import { telemetry } from './telemetry';
 import { tickets } from './tickets';
@@ -35,6 +36,7 @@ const features: Subject[] = [
   mail,
   onCall,
   plans,
+  reports,
   sms,
   telemetry,
   tickets,

@@ -12,4 +12,4 @@ export interface Route {
   slidesUp?: boolean;
 }
 
-export type RouteTable<Params> = Partial<Record<keyof Params, Route>>;
+export type RouteTable<Params> = Record<keyof Params, Route>;

@@ -3,12 +3,13 @@ import { tickets } from '@models/tickets/Ticket';
 import { ticketsByUrgency } from '@models/tickets/TicketQueries';
 import type { Context } from '@server/pipeline/context';
 import { readPages } from '@server/pipeline/runQuery';
+import { queueTicketRow } from '@server/reports/pendingRows';
 import { indexSerial } from './search/wordIndex';
 
 const PAGE_SIZE = 200;
 
 /**
- * Gives all of a machine's tickets its corrected serial and model, with two small writes each.
+ * Gives all of a machine's tickets its corrected serial and model, with up to three small writes each.
  * Call it with the machine's head read: the head's precondition guards the query.
  */
 export async function restampTickets(
@@ -26,6 +27,7 @@ export async function restampTickets(
   for await (const page of readPages(context.server.db, query)) {
     for (const ticket of page) {
       context.work.merge(tickets, ticket.id, { serial, modelId });
+      queueTicketRow(context.work, ticket, { ...ticket, modelId });
       indexSerial(context, { ...ticket, serial });
     }
   }

@@ -31,6 +31,7 @@ import { isFinished } from '@models/tickets/TicketStatus';
 import type { TicketMove } from '@models/tickets/TicketStep';
 import { type EventDraft, newLog } from '@server/history/machineLog';
 import type { Context } from '@server/pipeline/context';
+import { queueTicketRow } from '@server/reports/pendingRows';
 
 type EventDetails = Omit<EventDraft, 'kind' | 'refId' | 'customerId'>;
 
@@ -53,8 +54,10 @@ export class TicketCase {
   ) {}
 
   update(fields: Partial<Ticket>): void {
+    const { work } = this.context;
     this.ticket = { ...this.ticket, ...fields };
-    this.context.work.put(tickets, this.ticket);
+    queueTicketRow(work, work.current(tickets, this.ticket.id), this.ticket);
+    work.put(tickets, this.ticket);
   }
 
   updateInternals(fields: Partial<TicketInternals>): void {

@@ -12,6 +12,7 @@ import { useNow } from '@viewmodels/common/SessionViewModel';
 
 interface Props {
   initialRange: DateRange;
+  applyLabel?: string;
   onApply(range: DateRange): void;
   onClose(): void;
 }
@@ -20,6 +21,7 @@ const PRESET_DAY_COUNTS = [7, 30, 365];
 
 export default function DateRangeDialog({
   initialRange,
+  applyLabel,
   onApply,
   onClose,
 }: Props): ReactElement {
@@ -36,7 +38,7 @@ export default function DateRangeDialog({
       title={t('filter.byDate')}
       onClose={onClose}
       action={{
-        label: t('filter.apply'),
+        label: applyLabel ?? t('filter.apply'),
         disabled: isReversed(range),
         onPress: () => applyRange(range),
       }}

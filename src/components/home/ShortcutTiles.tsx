@@ -4,6 +4,7 @@ import { API_KEY_ICON } from '@components/api/ApiKeyCard';
 import { CALL_ICONS } from '@components/calls/callIcons';
 import { REVIEW_ICON } from '@components/knowledge/knowledgeIcons';
 import { PLAN_ICON, TERMS_ICON } from '@components/plans/planIcons';
+import { REPORT_ICON } from '@components/reports/ReportBody';
 import { ALARM_ICON } from '@components/telemetry/telemetryIcons';
 import { TRIAGE_ICON } from '@components/triage/triageLooks';
 import { glyphs, type IconName, TileGrid } from '@ui';
@@ -26,6 +27,7 @@ const ICONS: Record<ShortcutScreen, IconName> = {
   OnCall: CALL_ICONS.onCall,
   LogCall: CALL_ICONS.log,
   QuestionGroups: REVIEW_ICON,
+  Reports: REPORT_ICON,
   Policy: TERMS_ICON,
   Plans: PLAN_ICON,
   Invites: 'account-plus-outline',

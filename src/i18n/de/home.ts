@@ -29,6 +29,7 @@ const strings: typeof english = {
     OnCall: 'Bereitschaft',
     LogCall: 'Anruf erfassen',
     QuestionGroups: 'Offene Fragen',
+    Reports: 'Berichte',
     Policy: 'Servicefristen',
     Plans: 'Servicepläne',
     Triage: 'Eingang',

@@ -14,6 +14,7 @@ import mail from './mail';
 import media from './media';
 import notifications from './notifications';
 import onCall from './onCall';
+import reports from './reports';
 import sla from './sla';
 import telemetry from './telemetry';
 import thread from './thread';
@@ -39,6 +40,7 @@ export default {
   media,
   notifications,
   onCall,
+  reports,
   sla,
   telemetry,
   thread,

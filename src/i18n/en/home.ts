@@ -27,6 +27,7 @@ export default {
     OnCall: 'On-call',
     LogCall: 'Log a call',
     QuestionGroups: 'Questions to review',
+    Reports: 'Reports',
     Policy: 'Service terms',
     Plans: 'Service plans',
     Triage: 'Triage',

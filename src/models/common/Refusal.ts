@@ -9,6 +9,7 @@ import type { DocumentRefusal } from '@models/manuals/DocumentOperations';
 import type { MediaRefusal } from '@models/media/MediaOperations';
 import type { OnCallRefusal } from '@models/onCall/OnCallOperations';
 import type { PlanRefusal } from '@models/plans/PlanOperations';
+import type { ReportRefusal } from '@models/reports/ReportOperations';
 import type { SmsRefusal } from '@models/sms/SmsOperations';
 import type { TelemetryRefusal } from '@models/telemetry/TelemetryOperations';
 import type { TicketRefusal } from '@models/tickets/TicketOperations';
@@ -47,6 +48,7 @@ export type RefusalCode =
   | TicketRefusal
   | PlanRefusal
   | OnCallRefusal
+  | ReportRefusal
   | SmsRefusal
   | HistoryRefusal
   | DocumentRefusal

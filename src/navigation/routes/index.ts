@@ -9,6 +9,7 @@ import { type MachineParams, machineRoutes } from './machineRoutes';
 import { type MailParams, mailRoutes } from './mailRoutes';
 import { type OnCallParams, onCallRoutes } from './onCallRoutes';
 import { type PlanParams, planRoutes } from './planRoutes';
+import { type ReportParams, reportRoutes } from './reportRoutes';
 import { type TelemetryParams, telemetryRoutes } from './telemetryRoutes';
 import { type ThreadParams, threadRoutes } from './threadRoutes';
 import { type TicketParams, ticketRoutes } from './ticketRoutes';
@@ -22,6 +23,7 @@ export type RouteParams = AccountParams &
   MailParams &
   OnCallParams &
   PlanParams &
+  ReportParams &
   ApiParams &
   TelemetryParams &
   WorkOrderParams &
@@ -38,6 +40,7 @@ export const routes: RouteTable<RouteParams> = {
   ...mailRoutes,
   ...onCallRoutes,
   ...planRoutes,
+  ...reportRoutes,
   ...apiRoutes,
   ...telemetryRoutes,
   ...workOrderRoutes,

@@ -20,6 +20,7 @@ export type ShortcutScreen =
   | 'OnCall'
   | 'LogCall'
   | 'QuestionGroups'
+  | 'Reports'
   | 'Policy'
   | 'Plans'
   | 'Invites';
@@ -36,6 +37,7 @@ const SHORTCUTS: {
   { screen: 'Documents', module: 'manuals', roles: STAFF_ROLES },
   { screen: 'Articles', module: 'knowledge' },
   { screen: 'QuestionGroups', module: 'manuals', roles: STAFF_ROLES },
+  { screen: 'Reports' },
   { screen: 'Contacts', roles: STAFF_ROLES },
   { screen: 'Alarms', module: 'iot', roles: STAFF_ROLES },
   { screen: 'Mailbox', roles: ['admin'] },

@@ -16,6 +16,7 @@ import { loadMachineWithLog, machineReads } from '@server/machines/loadMachine';
 import { sourceReads } from '@server/manuals/library/sources';
 import type { Context } from '@server/pipeline/context';
 import { handle, type Read } from '@server/pipeline/handler';
+import { queueQuestionRow } from '@server/reports/pendingRows';
 import { findOwn } from './conversations';
 import { loadAnswering, loadEnquiry } from './enquiries';
 import { addToGroup } from './groups';
@@ -129,6 +130,7 @@ async function answerAnew(context: Context, asking: Asking): Promise<ChatTurn> {
   const turn = answer.answered ? asked : await addToGroup(work, asked);
 
   work.put(chatTurns, turn);
+  queueQuestionRow(work, turn);
   work.put(conversations, {
     ...conversation,
     turnCount: conversation.turnCount + 1,

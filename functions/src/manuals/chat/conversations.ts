@@ -4,6 +4,7 @@ import { chatTurns, conversations, turnsInOrder } from '@models/manuals/Chat';
 import { deleteConversation, rateAnswer } from '@models/manuals/ChatOperations';
 import type { Context } from '@server/pipeline/context';
 import { handle } from '@server/pipeline/handler';
+import { queueQuestionRow } from '@server/reports/pendingRows';
 import { addToGroup, takeFromGroup } from './groups';
 
 /** Null where there is no such record. Refuses one that is someone else's. */
@@ -35,7 +36,9 @@ export const conversationHandlers = [
       }
       if (turn.helpful !== helpful) {
         const regroup = helpful ? takeFromGroup : addToGroup;
-        work.put(chatTurns, await regroup(work, { ...turn, helpful }));
+        const ratedTurn = await regroup(work, { ...turn, helpful });
+        work.put(chatTurns, ratedTurn);
+        queueQuestionRow(work, ratedTurn);
       }
       return null;
     },

@@ -1,0 +1,28 @@
+import { IANAZone } from 'luxon';
+import { z } from 'zod';
+import { ROLES } from '@models/accounts/User';
+import { idSchema } from '@models/common/Fields';
+import { defineRequest } from '@models/common/Operation';
+import { type Report, REPORT_DIMENSIONS } from './Report';
+
+export type ReportRefusal = 'reportPeriodTooLong';
+
+export const MAX_REPORT_YEARS = 5;
+
+/** `from` and `to` are inclusive calendar days in `timeZone`. */
+export const getReport = defineRequest({
+  type: 'report.get',
+  roles: ROLES,
+  perMinute: 60,
+  payload: z
+    .object({
+      from: z.iso.date(),
+      to: z.iso.date(),
+      timeZone: z.string().max(64).refine(IANAZone.isValidZone),
+      filters: z
+        .partialRecord(z.enum(REPORT_DIMENSIONS), idSchema.nullable())
+        .default({}),
+    })
+    .refine(({ from, to }) => from <= to, { path: ['to'] }),
+  result: z.custom<Report>(),
+});

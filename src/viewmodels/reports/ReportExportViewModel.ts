@@ -1,0 +1,42 @@
+import { fromByteArray } from 'base64-js';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '@context/ServicesContext';
+import { Refusal } from '@models/common/Refusal';
+import type { Report } from '@models/reports/Report';
+import { fileSharing } from '@services/device/fileSharing';
+import { cacheFolder } from '@services/offline/userFolders';
+import { type Task, useTask } from '@viewmodels/common/OperationViewModel';
+import { useMember } from '@viewmodels/common/SessionViewModel';
+import { formatReportCsv } from './reportCsv';
+import type { ReportState } from './ReportViewModel';
+
+/** Opens the share sheet on a phone, and downloads the file in a browser. */
+export function useReportExport({
+  period: { from, to },
+  filters,
+}: ReportState): Task<[Report], void> {
+  const { files } = useServices();
+  const { i18n } = useTranslation();
+  const path = `${cacheFolder(useMember().id)}/report.csv`;
+  const scopeLabel = [
+    `${from} – ${to}`,
+    ...filters.map(({ label }) => label),
+  ].join(', ');
+
+  return useTask(async (report: Report) => {
+    const bytes = new TextEncoder().encode(
+      formatReportCsv(i18n, report, scopeLabel),
+    );
+    await files.writeBase64(path, fromByteArray(bytes));
+    const uri = await files.uriOf(path);
+    if (!uri) {
+      throw new Refusal('storageFailed');
+    }
+    await fileSharing.shareFile({
+      uri,
+      name: `serialwright_${from}_${to}.csv`,
+      contentType: 'text/csv',
+      size: bytes.length,
+    });
+  });
+}
