@@ -83,8 +83,15 @@ export default function ThreadList({
     }
   }, [listRef, justWrittenId]);
 
+  // The keyboard or a taller composer shrinks the list, which would cover the newest message.
+  function restoreEndPosition(): void {
+    if (isLaidOut && hasMessages && isAtEnd) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
   return (
-    <View style={layout.fill}>
+    <View style={layout.fill} onLayout={restoreEndPosition}>
       <FlashList
         ref={listRef}
         testID="thread"

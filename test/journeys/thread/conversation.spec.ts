@@ -147,4 +147,10 @@ test('a thread of 400 opens at its newest message and pages back to its first', 
   await reply(operator, ticketId, 'One more.');
   await button(page, 'New message').click();
   await expect(message(page, 'One more.')).toBeInViewport();
+
+  await test.step('the newest message stays in view when the viewport shrinks', async () => {
+    await expect(button(page, 'New message')).toBeHidden();
+    await page.setViewportSize({ width: 390, height: 500 });
+    await expect(message(page, 'One more.')).toBeInViewport();
+  });
 });
