@@ -21,8 +21,10 @@ interface Props {
 
 const CATEGORY_PADDING = 0.25;
 const BAR_RADIUS = 1.5;
+// A shorter y axis would get fractional ticks.
+const MIN_AXIS_END = 3;
 
-/** Grouped vertical bars, with a legend. */
+/** Counts as grouped vertical bars, with a legend. */
 export default function BarChart({
   label,
   categoryLabels,
@@ -37,7 +39,7 @@ export default function BarChart({
     <View>
       <ChartFrame
         label={label}
-        yValues={[0, 1, ...series.flatMap(({ values }) => values)]}
+        yValues={[0, MIN_AXIS_END, ...series.flatMap(({ values }) => values)]}
         formatY={formatValue}
         getXTicks={plot => {
           const scaleX = createScaleX(plot);

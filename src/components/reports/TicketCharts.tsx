@@ -12,8 +12,6 @@ export default function TicketCharts({
 }): ReactElement {
   const { t } = useTranslation('reports');
   const { formatCount, formatIntervalStart } = useMetricFormats();
-  const formatTick = (value: number): string =>
-    Number.isInteger(value) ? formatCount(value) : '';
   const categoryLabels = intervals.map(({ firstDay }) =>
     formatIntervalStart(firstDay, intervalUnit),
   );
@@ -42,7 +40,7 @@ export default function TicketCharts({
               values: intervals.map(({ metrics }) => metrics.resolvedCount),
             },
           ]}
-          formatValue={formatTick}
+          formatValue={formatCount}
         />
       </Card>
       <Card>
@@ -60,7 +58,7 @@ export default function TicketCharts({
               values: backlogCounts,
             },
           ]}
-          formatValue={formatTick}
+          formatValue={formatCount}
         />
       </Card>
     </>
