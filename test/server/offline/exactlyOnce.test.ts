@@ -2,28 +2,44 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
-import type { Endpoint, Envelope } from '@models/common/Operation';
+import type { Stored } from '@models/common/Collection';
+import type { Envelope } from '@models/common/Operation';
+import type { Query } from '@models/common/Query';
 import { Refusal } from '@models/common/Refusal';
+import { eventsInOrder } from '@models/history/HistoryQueries';
 import { addMachine } from '@models/machines/MachineOperations';
-import { openTicket, sendMessage } from '@models/tickets/TicketOperations';
+import {
+  openTicket,
+  sendMessage,
+  type TicketReference,
+} from '@models/tickets/TicketOperations';
+import { threadQuery } from '@models/tickets/TicketQueries';
+import { openServer } from '@server/openServer';
+import { readPage } from '@server/pipeline/runQuery';
 import { handlerFor } from '@server/subjects';
+import { Outbox } from '@services/offline/outbox';
+import { OutboxStorage } from '@services/offline/outboxStorage';
 import type { Actor } from '../../../dev/sample/actors';
 import { connectDevice, until } from '../../support/headlessApp';
+import { isolatedDatabase } from '../../support/isolatedDatabase';
+import { memoryDisk } from '../../support/memoryStorage';
 import { eventsOf, threadOf, ticketOf } from '../../support/tickets';
 import { unreliableLink } from '../../support/unreliableLink';
-import { historyOf, openWorkshop } from '../../support/workshop';
+import { openWorkshop } from '../../support/workshop';
 
-const queue = ({ sessions }, operation, payload, files = []) =>
-  sessions.latest.outbox.add(operation, {
+const queueCommand = (outbox: Outbox, operation, payload, files = []) =>
+  outbox.add(operation, {
     id: randomUUID(),
     lane: payload.ticketId,
     payload,
     files,
   });
-const queueMessage = (app, ticketId, body) =>
-  queue(app, sendMessage, { ticketId, messageId: randomUUID(), body });
-const waitForUnsentCount = ({ store }, count) =>
-  until(store, ({ outbox }) => outbox.unsent.length <= count);
+const queueMessage = (outbox: Outbox, ticket: TicketReference, body: string) =>
+  queueCommand(outbox, sendMessage, {
+    ...ticket,
+    messageId: randomUUID(),
+    body,
+  });
 
 test('fault 17: a ticket with a photo and two messages go out unprompted after a restart, once each, ticket first', async () => {
   const { operator, machineId } = await openWorkshop();
@@ -42,19 +58,20 @@ test('fault 17: a ticket with a photo and two messages go out unprompted after a
     key,
     ...device.disk.pick('leak.jpg', 'image/jpeg', bytes),
   });
-  await queue(
-    offline,
+  const { outbox } = offline.sessions.latest;
+  await queueCommand(
+    outbox,
     openTicket,
     { ticketId, machineId, title: 'Oil leak', attachmentKeys: [key] },
     [photo],
   );
-  await queueMessage(offline, ticketId, 'First');
-  await queueMessage(offline, ticketId, 'Second');
+  await queueMessage(outbox, { ticketId }, 'First');
+  await queueMessage(outbox, { ticketId }, 'Second');
   await offline.sessions.close();
 
   const restarted = await device.launch();
   link.mend();
-  await waitForUnsentCount(restarted, 0);
+  await until(restarted.store, state => state.outbox.unsent.length === 0);
   await restarted.sessions.close();
 
   expect((await eventsOf(ticketId)).map(({ kind }) => kind)).toEqual([
@@ -74,7 +91,7 @@ test('fault 17: a ticket with a photo and two messages go out unprompted after a
   ).toEqual(bytes);
 });
 
-/** A transport straight into the pipeline that drops a tenth of the requests and a tenth of the responses. */
+/** Delivers straight into the pipeline, dropping a tenth of the requests and a tenth of the responses. */
 function createLossyNetwork(sender: Actor, onLoss: () => void) {
   const samples = fc.sample(fc.nat(9), {
     seed: 7,
@@ -85,7 +102,7 @@ function createLossyNetwork(sender: Actor, onLoss: () => void) {
     isOnline: false,
     lostRequests: 0,
     lostResponses: 0,
-    transport,
+    deliver,
   };
   let serverTime = Date.now();
 
@@ -95,11 +112,8 @@ function createLossyNetwork(sender: Actor, onLoss: () => void) {
     throw new Refusal('unreachable');
   }
 
-  async function transport(
-    endpoint: Endpoint,
-    { id, type, payload }: Envelope,
-  ) {
-    if (!network.isOnline || endpoint !== 'command') {
+  async function deliver({ id, type, payload }: Envelope) {
+    if (!network.isOnline) {
       throw new Refusal('unreachable');
     }
     const sample = samples.pop();
@@ -113,14 +127,16 @@ function createLossyNetwork(sender: Actor, onLoss: () => void) {
     if (sample === 1) {
       dropPacket('lostResponses');
     }
-    return { result, serverTime: Date.now() };
+    return result;
   }
   return network;
 }
 
 test('1,000 queued commands survive lost requests, lost answers and restarts: none lost, none doubled, in order', async () => {
   const [ticketCount, messagesPerTicket] = [20, 49];
-  const { admin, operator, modelId, customerId } = await openWorkshop();
+  // Other tests' listeners and triggers would slow each of these commits.
+  const server = openServer({ db: isolatedDatabase() });
+  const { admin, agent, modelId, customerId } = await openWorkshop(server);
   const lanes: { ticketId: string; machineId: string }[] = [];
   for (const index of range(ticketCount)) {
     const machine = { serial: `L-${index}`, modelId, customerId };
@@ -128,40 +144,57 @@ test('1,000 queued commands survive lost requests, lost answers and restarts: no
     lanes.push({ ticketId: randomUUID(), machineId });
   }
   const bodies = range(messagesPerTicket).map(index => `Message ${index}`);
-  const skipBackoff = () =>
-    setTimeout(() => app.sessions.latest?.outbox.wake());
-  const network = createLossyNetwork(operator, skipBackoff);
-  const device = await connectDevice(operator, {
-    network: () => network.transport,
-  });
-  onTestFinished(device.disconnect);
 
-  let app = await device.launch();
+  const disk = memoryDisk();
+  const skipBackoff = () => setTimeout(() => outbox.wake());
+  const network = createLossyNetwork(agent, skipBackoff);
+  let unsentCount = 0;
+  const startOutbox = () =>
+    new Outbox({
+      storage: new OutboxStorage(disk.texts, disk.files, agent.id),
+      now: Date.now,
+      deliver: network.deliver,
+      onChange(entries) {
+        unsentCount = entries.length;
+      },
+      onSent: () => undefined,
+    });
+
+  let outbox = startOutbox();
   await Promise.all([
-    ...lanes.map(lane => queue(app, openTicket, { ...lane, title: 'Stopped' })),
+    ...lanes.map(lane =>
+      queueCommand(outbox, openTicket, { ...lane, title: 'Stopped' }),
+    ),
     ...bodies.flatMap(body =>
-      lanes.map(({ ticketId }) => queueMessage(app, ticketId, body)),
+      lanes.map(lane => queueMessage(outbox, lane, body)),
     ),
   ]);
-  expect(app.store.getState().outbox.unsent).toHaveLength(1000);
+  expect(unsentCount).toBe(1000);
 
   network.isOnline = true;
   for (const remainingCount of range(950, -1, -50)) {
-    await app.sessions.close();
-    app = await device.launch();
-    await waitForUnsentCount(app, remainingCount);
+    // Requests that are in flight still reach the server, as after a kill.
+    outbox.stop();
+    outbox = startOutbox();
+    await expect
+      .poll(() => unsentCount, { interval: 10, timeout: 120_000 })
+      .toBeLessThanOrEqual(remainingCount);
   }
-  await app.sessions.close();
+  outbox.stop();
 
   expect(network.lostRequests).toBeGreaterThan(80);
   expect(network.lostResponses).toBeGreaterThan(80);
+  const readAll = <T extends Stored>(query: Query<T>) =>
+    readPage(server.db, { ...query, pageSize: 200 });
   for (const { ticketId, machineId } of lanes) {
-    const messages = await threadOf(operator, ticketId);
-    expect(messages.map(({ body }) => body)).toEqual(bodies);
-    // The machine's registration and the ticket's opening precede the messages.
-    const events = await historyOf(machineId);
-    expect(events.map(({ seq }) => seq)).toEqual(
-      range(1, messagesPerTicket + 3),
-    );
+    const messages = await readAll(threadQuery(agent, ticketId));
+    expect(messages.map(({ body }) => body).reverse()).toEqual(bodies);
+    const events = await readAll(eventsInOrder({ machineId }));
+    expect(events.map(({ seq }) => seq)).toEqual(range(1, events.length + 1));
+    expect(
+      events.flatMap(
+        ({ texts }) => texts.title?.value ?? texts.body?.value ?? [],
+      ),
+    ).toEqual(['Stopped', ...bodies]);
   }
 }, 600_000);
