@@ -18,7 +18,7 @@ import { forModel } from './variants';
 
 const CITED_PAGES = 3;
 /** The confidence from which a passage is the answer. Chosen from the last table of bench/manuals/fit.ts. */
-const MIN_CONFIDENCE = 0.5;
+const MIN_CONFIDENCE = 0.55;
 
 const bestPages = (places: Place[]): Place[] =>
   uniqWith(places, onSamePage).slice(0, CITED_PAGES);
