@@ -120,7 +120,9 @@ test('the password is not sent to an IMAP server without STARTTLS', async () => 
     });
   }).listen(0, LOOPBACK);
   await once(plainImap, 'listening');
-  onTestFinished(() => void plainImap.close());
+  onTestFinished(() => {
+    plainImap.close();
+  });
   const endpoint = createStrictEndpoint(
     (plainImap.address() as AddressInfo).port,
   );

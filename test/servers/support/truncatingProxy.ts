@@ -19,6 +19,8 @@ export async function startTruncatingProxy(targetPort: number, bytes: number) {
   return {
     port: (proxy.address() as AddressInfo).port,
     limit,
-    stop: () => void proxy.close(),
+    stop: () => {
+      proxy.close();
+    },
   };
 }
