@@ -56,6 +56,6 @@ export async function addSampleTelemetry(
   const { batches } = resolvePack(createSamplePack(), server.now());
   await perform(server, ingestHandler, gateway, {
     id: null,
-    payload: { machineId, batches },
+    payload: { machineId, orgId: admin.orgId, modelId, batches },
   });
 }

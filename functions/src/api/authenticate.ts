@@ -33,11 +33,17 @@ function createRateLimitError(now: number): ApiError {
   );
 }
 
-/** Reads the key on every request, so that revoking takes effect at once, and counts the request. */
+interface Authentication {
+  key: ApiKey;
+  /** Counts the request once it is committed. */
+  usage: UnitOfWork;
+}
+
+/** Reads the key on every request, so that revoking takes effect at once. */
 export async function authenticateRequest(
   server: Server,
   authorization: string | undefined,
-): Promise<ApiKey> {
+): Promise<Authentication> {
   const token = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
   if (!token) {
     throw createAuthError(
@@ -74,6 +80,5 @@ export async function authenticateRequest(
   if (!rateWindow) {
     work.merge(apiKeys, keyId, { lastUsedAt: now });
   }
-  await work.commit();
-  return key;
+  return { key, usage: work };
 }

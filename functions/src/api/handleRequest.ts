@@ -65,10 +65,9 @@ const createSender = (key: ApiKey, route: Route): ExternalSender => ({
 async function callRoute(
   server: Server,
   request: ApiRequest,
+  { route, params }: RouteMatch,
+  key: ApiKey,
 ): Promise<ApiResponse> {
-  const { route, params } = findRoute(request);
-  enforceBodySize(request);
-  const key = await authenticateRequest(server, request.get('Authorization'));
   if (!key.scopes.includes(route.scope)) {
     const detail = `The API key lacks the scope "${route.scope}".`;
     throw new ApiError(403, 'missingScope', detail);
@@ -98,6 +97,27 @@ async function callRoute(
   return { status: route.status ?? 200, headers: {}, body };
 }
 
+async function dispatchRequest(
+  server: Server,
+  request: ApiRequest,
+): Promise<ApiResponse> {
+  const routeMatch = findRoute(request);
+  enforceBodySize(request);
+  const authorization = request.get('Authorization');
+  const { key, usage } = await authenticateRequest(server, authorization);
+  // Concurrent with the route, which saves a round trip. Its failure must not fail an applied request.
+  const usageCommit = usage
+    .commit()
+    .catch(error =>
+      logError(`Failed to count a request of key ${key.id}`, error),
+    );
+  try {
+    return await callRoute(server, request, routeMatch, key);
+  } finally {
+    await usageCommit;
+  }
+}
+
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
@@ -117,7 +137,7 @@ export async function handleApiRequest(
   try {
     return request.method === 'GET' && request.path === OPENAPI_PATH
       ? { status: 200, headers: {}, body: await getOpenApiDocument() }
-      : await callRoute(server, request);
+      : await dispatchRequest(server, request);
   } catch (error) {
     const { problem, headers } = toApiError(error);
     return {

@@ -1,5 +1,6 @@
 import { sortBy, sumBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
+import { organizations } from '@models/accounts/Organization';
 import { ROLES } from '@models/accounts/User';
 import { idSchema } from '@models/common/Fields';
 import { defineCommand } from '@models/common/Operation';
@@ -15,7 +16,7 @@ import {
   type Sensor,
   TELEMETRY_LIMITS,
 } from '@models/telemetry/Sensor';
-import { findLimit } from '@models/telemetry/SensorLimit';
+import { findLimit, limitSets } from '@models/telemetry/SensorLimit';
 import { newLog } from '@server/history/machineLog';
 import { machineReads, requireModule } from '@server/machines/loadMachine';
 import type { Read } from '@server/pipeline/handler';
@@ -33,6 +34,9 @@ const ingestReadings = defineCommand({
   roles: ROLES,
   payload: z.object({
     machineId: idSchema,
+    /** Prefetch hints, which save a round trip. The handler uses the stored machine's values. */
+    orgId: idSchema,
+    modelId: idSchema,
     batches: z.custom<SensorBatch[]>(),
   }),
   result: z.object({
@@ -173,14 +177,17 @@ function logFirstReadings(desk: Desk, machine: Machine): void {
 }
 
 export const ingestHandler = handleAtDesk(ingestReadings, {
-  reads: ({ machineId, batches }) => [
+  reads: ({ machineId, orgId, modelId, batches }) => [
     ...machineReads({ machineId }),
     [machineTelemetry, machineId],
+    [organizations, orgId],
+    [limitSets, machineId],
+    [limitSets, modelId],
     ...getBatchReads(machineId, batches),
   ],
   async apply(desk, { machineId, batches }) {
     const machine = await loadMachineInService(desk, machineId);
-    const [limitSets] = await Promise.all([
+    const [sets] = await Promise.all([
       loadLimitSets(desk, machine),
       requireModule(desk, machine, 'iot'),
     ]);
@@ -214,7 +221,7 @@ export const ingestHandler = handleAtDesk(ingestReadings, {
       const previous =
         telemetry?.sensors.find(({ name }) => name === batch.sensor) ?? null;
       const sensor = advanceSensor(previous, batch, added);
-      const limit = findLimit(limitSets, batch.sensor);
+      const limit = findLimit(sets, batch.sensor);
       return sensor ? [{ machine, previous, sensor, limit, added }] : [];
     });
     const { sensors, alarmsRaised } = await applyLimits(desk, machine, updates);

@@ -116,7 +116,8 @@ export const readingRoutes = [
     async handle({ context, query, body, execute }) {
       const { batches, ignoredCount } = resolveBody(body, context.now);
       const machine = await loadMachineBySerial(context, query.serial);
-      const payload = { machineId: machine.id, batches };
+      const { id: machineId, orgId, modelId } = machine;
+      const payload = { machineId, orgId, modelId, batches };
       const counts = await execute(ingestHandler, payload);
       return { ...counts, ignored: ignoredCount };
     },
