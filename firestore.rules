@@ -127,9 +127,10 @@ service cloud.firestore {
           && value.hasOnly(['urgent', 'messages', 'tickets', 'deadlines', 'machines']);
       }
 
-      allow get: if isMe(id) && isActive();
+      allow read: if isMe(resource.data.userId) && isActive();
       allow create, update: if isMe(id) && isActive()
-        && hasExactly(['id', 'device', 'email', 'sms']) && incoming().id == id
+        && hasExactly(['id', 'userId', 'device', 'email', 'sms'])
+        && incoming().id == id && incoming().userId == id
         && isCategoryList(incoming().device) && isCategoryList(incoming().email)
         && isCategoryList(incoming().sms);
     }
@@ -249,7 +250,7 @@ service cloud.firestore {
     }
 
     match /smsNumbers/{id} {
-      allow get: if isMe(id) && isActive();
+      allow read: if isMe(resource.data.userId) && isActive();
     }
 
     // Owned by the server: manuals and knowledge base

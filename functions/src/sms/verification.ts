@@ -122,7 +122,7 @@ export const verificationHandlers = [
       const { phone, codeHash, remainingAttempts } = challenge;
       const verified = isSigned(server, ['smsCode', id, phone, code], codeHash);
       if (verified) {
-        work.put(smsNumbers, { id, phone, verifiedAt: now });
+        work.put(smsNumbers, { id, userId: id, phone, verifiedAt: now });
         work.remove(smsChallenges, id);
       } else {
         work.put(smsChallenges, {

@@ -1,4 +1,5 @@
 import { defineCollection } from '@models/common/Collection';
+import { defineQuery } from '@models/common/Query';
 import { topicOf } from '@models/history/HistoryEvent';
 import type { Alert } from './Alert';
 
@@ -26,10 +27,16 @@ export type ChannelSettings = Record<AlertChannel, readonly AlertCategory[]>;
 /** Owned and written by the user whose id it has. */
 export interface AlertPreferences extends ChannelSettings {
   id: string;
+  userId: string;
 }
 
 export const alertPreferences =
   defineCollection<AlertPreferences>('alertPreferences');
+
+/** A query, because on the emulator a listener on a missing document can miss its creation. */
+export const preferencesOfUser = defineQuery(alertPreferences, {
+  where: ['userId'],
+});
 
 /** Applies until the user saves preferences. SMS also requires a verified number. */
 export const DEFAULT_CHANNEL_SETTINGS: ChannelSettings = {

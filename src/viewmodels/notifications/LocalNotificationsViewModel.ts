@@ -8,13 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@context/ServicesContext';
 import { type Alert, alertsNewestFirst } from '@models/alerts/Alert';
 import {
-  alertPreferences,
   isChannelEnabled,
+  preferencesOfUser,
 } from '@models/alerts/AlertPreferences';
 import { summarizeAlert } from '@models/alerts/AlertSummary';
 import { supportedLanguage } from '@models/common/Language';
 import { localNotifications } from '@services/device/localNotifications';
-import { useList, useRecord } from '@viewmodels/common/LiveViewModel';
+import { useList } from '@viewmodels/common/LiveViewModel';
 import { useMember } from '@viewmodels/common/SessionViewModel';
 
 /** A larger burst of alerts notifies only of the newest. */
@@ -28,7 +28,7 @@ export function useLocalNotifications(): void {
   const navigation = useContext(NavigationContainerRefContext);
   const [mountedAt] = useState(() => clock.now());
   const [handledIds] = useState(() => new Set<string>());
-  const preferences = useRecord(alertPreferences, userId);
+  const preferences = useList(preferencesOfUser({ userId }));
   const { items: newAlerts } = useList({
     ...alertsNewestFirst({ orgId, userId }, { from: mountedAt }),
     pageSize: MAX_BURST_SIZE,
@@ -45,7 +45,7 @@ export function useLocalNotifications(): void {
   const showNotification = useEffectEvent(async (alert: Alert) => {
     const shouldShow =
       !alert.read &&
-      isChannelEnabled(preferences.record, 'device', alert) &&
+      isChannelEnabled(preferences.items[0] ?? null, 'device', alert) &&
       !isRecordVisible(alert) &&
       (await localNotifications.hasPermission());
     if (!shouldShow) {

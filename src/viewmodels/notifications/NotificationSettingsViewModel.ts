@@ -7,12 +7,13 @@ import {
   type AlertChannel,
   alertPreferences,
   DEFAULT_CHANNEL_SETTINGS,
+  preferencesOfUser,
   STAFF_ONLY_CATEGORIES,
 } from '@models/alerts/AlertPreferences';
-import { smsNumbers } from '@models/sms/SmsNumber';
+import { smsNumberOfUser } from '@models/sms/SmsNumber';
 import { getSmsAvailability } from '@models/sms/SmsOperations';
 import { useNavigator } from '@navigation/hooks';
-import { type LoadPhase, useRecord } from '@viewmodels/common/LiveViewModel';
+import { type LoadPhase, useList } from '@viewmodels/common/LiveViewModel';
 import { useOwnWrite } from '@viewmodels/common/OwnWriteViewModel';
 import { useRequest } from '@viewmodels/common/RequestViewModel';
 import { useMember } from '@viewmodels/common/SessionViewModel';
@@ -33,12 +34,14 @@ export interface NotificationSettings {
 export function useNotificationSettings(): NotificationSettings {
   const member = useMember();
   const { id } = member;
-  const preferences = useRecord(alertPreferences, id);
-  const verifiedPhone = useRecord(smsNumbers, id).record?.phone ?? null;
+  const preferences = useList(preferencesOfUser({ userId: id }));
+  const [savedSettings] = preferences.items;
+  const verifiedPhone =
+    useList(smsNumberOfUser({ userId: id })).items[0]?.phone ?? null;
   const availability = useRequest(getSmsAvailability, {});
   const write = useOwnWrite();
 
-  const settings = preferences.record ?? DEFAULT_CHANNEL_SETTINGS;
+  const settings = savedSettings ?? DEFAULT_CHANNEL_SETTINGS;
   const isSmsAvailable = availability.result?.available ?? !!verifiedPhone;
   const channels = ALERT_CHANNELS.filter(
     channel => channel !== 'sms' || (isSmsAvailable && verifiedPhone),
@@ -48,7 +51,7 @@ export function useNotificationSettings(): NotificationSettings {
   );
 
   return {
-    phase: preferences.phase === 'missing' ? 'ready' : preferences.phase,
+    phase: savedSettings ? 'ready' : preferences.phase,
     channels,
     rows: categories.map(category => ({
       category,
@@ -60,7 +63,7 @@ export function useNotificationSettings(): NotificationSettings {
     verifiedPhone,
     saveError: write.error,
     setChannels(category, selected) {
-      const fields = { ...settings, id };
+      const fields = { ...settings, id, userId: id };
       for (const channel of channels) {
         fields[channel] = selected.includes(channel)
           ? union(settings[channel], [category])

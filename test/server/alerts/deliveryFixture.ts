@@ -72,6 +72,7 @@ export async function createDeliveryFixture(adapters = {}) {
     setPreferences: ({ id }, settings) =>
       mergeRecord(alertPreferences, id, {
         id,
+        userId: id,
         ...DEFAULT_CHANNEL_SETTINGS,
         ...settings,
       }),

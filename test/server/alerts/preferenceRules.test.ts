@@ -12,7 +12,12 @@ const maySavePreferences = fields =>
   isAllowed(
     world.as.owner
       .doc('alertPreferences/owner')
-      .set({ id: 'owner', ...DEFAULT_CHANNEL_SETTINGS, ...fields }),
+      .set({
+        id: 'owner',
+        userId: 'owner',
+        ...DEFAULT_CHANNEL_SETTINGS,
+        ...fields,
+      }),
   );
 
 test('the rules accept every channel and category that the app offers', async () => {
@@ -22,6 +27,7 @@ test('the rules accept every channel and category that the app offers', async ()
 test.each([
   ['a phone number', { phone: '+493023125000' }],
   ["another user's id", { id: 'agent' }],
+  ["another user's userId", { userId: 'agent' }],
   ['an unknown category', { sms: ['everything'] }],
   ['a value that is no list', { email: 'urgent' }],
   ['an oversized list', { device: Array(100).fill('urgent') }],

@@ -56,8 +56,8 @@ export const ACCESS: Record<string, Row> = {
   alerts: { ...readBy('owner'), update: ['owner'], change: { read: true } },
   alertPreferences: {
     id: 'owner',
-    fields: { device: [], email: ['tickets'], sms: [] },
-    get: ['owner'],
+    fields: { userId: 'owner', device: [], email: ['tickets'], sms: [] },
+    ...readBy('owner'),
     create: ['owner'],
     update: ['owner'],
     change: { sms: ['urgent'] },
@@ -98,7 +98,7 @@ export const ACCESS: Record<string, Row> = {
   alarms: STAFF_AND_CUSTOMER,
   workOrders: STAFF_AND_CUSTOMER,
   onCallShifts: STAFF,
-  smsNumbers: { id: 'owner', get: ['owner'] },
+  smsNumbers: { id: 'owner', ...readBy('owner') },
 
   documents: STAFF,
   kbArticles: STAFF,
