@@ -36,6 +36,7 @@ export const alertPreferences =
 /** A query, because on the emulator a listener on a missing document can miss its creation. */
 export const preferencesOfUser = defineQuery(alertPreferences, {
   where: ['userId'],
+  pageSize: 1,
 });
 
 /** Applies until the user saves preferences. SMS also requires a verified number. */

@@ -13,4 +13,7 @@ export interface SmsNumber {
 export const smsNumbers = defineCollection<SmsNumber>('smsNumbers');
 
 /** A query, because on the emulator a listener on a missing document can miss its creation. */
-export const smsNumberOfUser = defineQuery(smsNumbers, { where: ['userId'] });
+export const smsNumberOfUser = defineQuery(smsNumbers, {
+  where: ['userId'],
+  pageSize: 1,
+});
