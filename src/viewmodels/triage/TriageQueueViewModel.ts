@@ -12,6 +12,9 @@ import { useMember } from '@viewmodels/common/SessionViewModel';
 
 export type TriageTab = 'waiting' | 'dismissed';
 
+/** Bounds the reads of Home. A longer queue is counted by the server. */
+const SUMMARY_PAGE_SIZE = 5;
+
 interface TriageSummary {
   waitingCount: number;
   oldestItem: TriageItem | undefined;
@@ -25,7 +28,9 @@ export function useTriageSummary(): TriageSummary {
   const query = isStaff(member)
     ? triageOldestFirst({ orgId: member.orgId, state: 'waiting' })
     : null;
-  const { items, hasMore } = useList(query);
+  const { items, hasMore } = useList(
+    query && { ...query, pageSize: SUMMARY_PAGE_SIZE },
+  );
   const serverCount = useCount('triage', hasMore ? query : null);
   return {
     waitingCount: Math.max(serverCount ?? 0, items.length),
