@@ -57,12 +57,19 @@ function enforceBatchLimit(
   }
 }
 
-function getBatchReads(machineId: string, batches: SensorBatch[]): Read[] {
-  const reads = batches.flatMap(({ sensor, readings }) =>
-    getChunkReads({ machineId, sensor }, readings),
-  );
-  enforceBatchLimit('sensorHoursPerBatch', reads.length);
-  return reads;
+/** Skips chunks after the machine's newest reading, which cannot exist. */
+async function loadExistingChunks(
+  { work }: Desk,
+  machineId: string,
+  batches: SensorBatch[],
+  newestAt: number,
+): Promise<void> {
+  const getReads = (maxStartAt?: number): Read[] =>
+    batches.flatMap(({ sensor, readings }) =>
+      getChunkReads({ machineId, sensor }, readings, maxStartAt),
+    );
+  enforceBatchLimit('sensorHoursPerBatch', getReads().length);
+  await Promise.all(getReads(newestAt).map(read => work.get(...read)));
 }
 
 /** The sensor's state after `added`, or null if `added` is empty. */
@@ -163,6 +170,10 @@ function saveTelemetry(
     orgId,
     sensors: sortBy(sensors, ['name']),
     readingCount: (before?.readingCount ?? 0) + addedCount,
+    newestAt: Math.max(
+      before?.newestAt ?? 0,
+      ...sensors.map(({ latest }) => latest.at),
+    ),
   });
 }
 
@@ -183,7 +194,10 @@ export const ingestHandler = handleAtDesk(ingestReadings, {
     [organizations, orgId],
     [limitSets, machineId],
     [limitSets, modelId],
-    ...getBatchReads(machineId, batches),
+    // For readings that arrive in order, only each sensor's first chunk can exist.
+    ...batches.flatMap(({ sensor, readings }) =>
+      getChunkReads({ machineId, sensor }, readings.slice(0, 1)),
+    ),
   ],
   async apply(desk, { machineId, batches }) {
     const machine = await loadMachineInService(desk, machineId);
@@ -192,6 +206,8 @@ export const ingestHandler = handleAtDesk(ingestReadings, {
       requireModule(desk, machine, 'iot'),
     ]);
     const telemetry = desk.work.current(machineTelemetry, machineId);
+    const newestAt = telemetry?.newestAt ?? -Infinity;
+    await loadExistingChunks(desk, machineId, batches, newestAt);
 
     const results = batches.map(batch => ({
       batch,

@@ -25,12 +25,16 @@ export interface StoreResult {
   rewrittenCount: number;
 }
 
+/** The chunks of `readings` that start no later than `maxStartAt`, in the order of `readings`. */
 export function getChunkReads(
   series: Series,
   readings: readonly Reading[],
+  maxStartAt = Infinity,
 ): Read[] {
   const starts = new Set(readings.map(({ at }) => getChunkStart(at)));
-  return [...starts].map(at => [readingChunks, getChunkId(series, at)]);
+  return [...starts]
+    .filter(startAt => startAt <= maxStartAt)
+    .map(startAt => [readingChunks, getChunkId(series, startAt)]);
 }
 
 function putChunk(
@@ -55,7 +59,7 @@ function putChunk(
   });
 }
 
-/** Adds the new ones of `readings` to their chunks, which `getChunkReads` has loaded. */
+/** Adds the new ones of `readings` to their chunks. Every chunk that exists must have been loaded. */
 export function storeReadings(
   context: Context,
   series: Series,

@@ -47,11 +47,13 @@ export interface MachineTelemetry {
   sensors: Sensor[];
   /** Rises with every stored batch, so that concurrent batches conflict. */
   readingCount: number;
+  /** No stored reading is later than this, including those of removed sensors. */
+  newestAt: number;
 }
 
 export const machineTelemetry = defineCollection<MachineTelemetry>(
   'machineTelemetry',
-  { unindexed: ['sensors', 'readingCount'] },
+  { unindexed: ['sensors', 'readingCount', 'newestAt'] },
 );
 
 export const sensorNameSchema = z

@@ -4,7 +4,10 @@ import { DAY, HOUR, MINUTE } from '@models/common/Time';
 import { machines } from '@models/machines/Machine';
 import { deleteMachine } from '@models/machines/MachineOperations';
 import { HOUR_METER, TELEMETRY_LIMITS } from '@models/telemetry/Sensor';
-import { getSensorChart } from '@models/telemetry/TelemetryOperations';
+import {
+  getSensorChart,
+  removeSensor,
+} from '@models/telemetry/TelemetryOperations';
 import {
   createProblem,
   fetchAllPages,
@@ -67,6 +70,17 @@ test('a repeated time keeps its first value and is counted', async () => {
 
   expect(body).toMatchObject({ stored: 1, duplicates: 1, conflicts: 1 });
   expect((await api.get(READINGS_PATH)).body.items[1].value).toBe(2);
+});
+
+test("a removed sensor's stored readings still count as duplicates", async () => {
+  const { api, agent, machineId } = await openApiWorkshop();
+  await sendValues(api, { 600: 3 });
+  await agent.run(removeSensor, { machineId, sensor: 'temperature' });
+  await sendValues(api, { 0: 1 });
+
+  const { body } = await sendValues(api, { 300: 2, 600: 3 });
+
+  expect(body).toMatchObject({ stored: 1, duplicates: 1 });
 });
 
 test('a late reading does not replace the latest value', async () => {
