@@ -214,7 +214,7 @@ service cloud.firestore {
 
     // Its password and intake secret are in mailboxSecrets, which has no rule.
     match /mailboxes/{id} {
-      allow get: if staffFor({ 'orgId': id });
+      allow read: if staffFor(resource.data);
     }
 
     match /savedReplies/{id} {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineCollection } from '@models/common/Collection';
 import { emailSchema, lineSchema } from '@models/common/Fields';
+import { defineQuery } from '@models/common/Query';
 
 /** `tls` is TLS from the first byte; `starttls` upgrades the connection before the login. */
 export const SECURITY_MODES = ['tls', 'starttls'] as const;
@@ -76,3 +77,7 @@ export interface Mailbox extends Omit<MailboxFields, 'password'> {
 }
 
 export const mailboxes = defineCollection<Mailbox>('mailboxes');
+
+export const mailboxByOrganization = defineQuery(mailboxes, {
+  where: ['orgId'],
+});

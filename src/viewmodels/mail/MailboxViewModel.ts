@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useServices } from '@context/ServicesContext';
 import type { InputOf } from '@models/common/Operation';
-import { type Mailbox, mailboxes } from '@models/mail/Mailbox';
+import { type Mailbox, mailboxByOrganization } from '@models/mail/Mailbox';
 import { disableIntake, rotateIntakeSecret } from '@models/mail/MailOperations';
 import type { Ticket } from '@models/tickets/Ticket';
 import type { TicketInternals } from '@models/tickets/TicketInternals';
@@ -10,12 +10,26 @@ import {
   type Confirmation,
   useConfirmation,
 } from '@viewmodels/common/ConfirmationViewModel';
-import { type LiveRecord, useRecord } from '@viewmodels/common/LiveViewModel';
+import { type LiveRecord, useList } from '@viewmodels/common/LiveViewModel';
 import { useMember } from '@viewmodels/common/SessionViewModel';
+
+/** A query, because the rules deny a document listener while no mailbox exists. */
+function useMailboxRecord(isEnabled: boolean): LiveRecord<Mailbox> {
+  const { orgId } = useMember();
+  const { items, phase, retry } = useList(
+    isEnabled ? mailboxByOrganization({ orgId }) : null,
+  );
+  const record = items[0] ?? null;
+  return {
+    record,
+    phase: phase === 'ready' && !record ? 'missing' : phase,
+    retry,
+  };
+}
 
 export function useMailbox(): LiveRecord<Mailbox> & { goBack(): void } {
   const { goBack } = useNavigator();
-  return { ...useRecord(mailboxes, useMember().orgId), goBack };
+  return { ...useMailboxRecord(true), goBack };
 }
 
 /** For staff: why this ticket's replies cannot be mailed. Null if they can, or if nobody depends on mail. */
@@ -25,11 +39,7 @@ export function useMailDeliveryProblem(
 ): 'noMailbox' | 'smtpFailing' | null {
   const hasMailRecipients =
     requester?.type === 'contact' || Boolean(internals?.ccIds.length);
-  const { orgId } = useMember();
-  const { record, phase } = useRecord(
-    mailboxes,
-    hasMailRecipients ? orgId : null,
-  );
+  const { record, phase } = useMailboxRecord(hasMailRecipients);
   if (hasMailRecipients && phase === 'missing') {
     return 'noMailbox';
   }

@@ -89,7 +89,7 @@ export const ACCESS: Record<string, Row> = {
   ticketInternals: STAFF,
   triageItems: STAFF_AND_CUSTOMER,
   mailOriginals: { get: ['owner', 'agent', 'admin'] },
-  mailboxes: { id: 'maker', get: ['agent', 'admin'] },
+  mailboxes: STAFF,
   savedReplies: STAFF,
 
   apiKeys: readBy('admin'),
