@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { rankPassages } from '@server/manuals/engine';
 import { mill, press } from './manuals';
 import { ask, leaflet, source, steps, table, text } from './support';
 
@@ -175,4 +176,19 @@ test('a part is refused where the manual has only another part of that kind', ()
     'parts',
   );
   expect(ask([parts, mill], 'Where is the coolant pump?').answered).toBe(false);
+});
+
+test('the numbers of steps do not count as an asked amount', () => {
+  const getConfidence = (lines: string[]): number =>
+    rankPassages(
+      {
+        question: 'How many shims does the bearing need?',
+        language: 'en',
+        sources: [source([steps(1, 'Assembly', lines)])],
+      },
+      1,
+    )[0].confidence;
+  const withoutAmount = getConfidence(['1. Fit the shims to the bearing.']);
+  const withoutNumbers = getConfidence(['Fit the shims to the bearing.']);
+  expect(withoutAmount).toBeCloseTo(withoutNumbers, 2);
 });

@@ -148,3 +148,21 @@ test("the company's own words lead to the manual's", () => {
       .page,
   ).toBe(8);
 });
+
+test('a German compound is found at the end of a longer one', () => {
+  const manual = source([
+    text(
+      1,
+      'Anschluss',
+      'Der Elektriker prüft vor der Montage die Sicherung und den Kabelquerschnitt.',
+    ),
+    text(
+      2,
+      'Technische Daten',
+      'Der Mindestkabelquerschnitt der Zuleitung ist 2,5 mm².',
+    ),
+  ]);
+  expect(
+    ask(manual, 'kabelquerschnit zuleitung', { language: 'de' }).page,
+  ).toBe(2);
+});

@@ -13,6 +13,7 @@ import type { Ranking } from '@server/manuals/engine/ranking/Ranking';
 import { sceneOf } from '@server/manuals/engine/ranking/Scene';
 import type { Search } from '@server/manuals/engine/ranking/search';
 import { citationOf } from './citations';
+import { findFaultListPages } from './faultList';
 import { type Quotation, quotationsFor } from './quotations';
 import { forModel } from './variants';
 
@@ -55,10 +56,14 @@ function blocksOf(
 }
 
 function refusal({ candidates, search }: Ranking): Answer {
+  const closestPages = bestPages([
+    ...findFaultListPages(search),
+    ...candidates,
+  ]);
   return {
     answered: false,
     blocks: [],
-    citations: bestPages(candidates).map(({ source, passageNumber }) =>
+    citations: closestPages.map(({ source, passageNumber }) =>
       citationOf(source, passageNumber),
     ),
     corrections: [],

@@ -24,6 +24,7 @@ export interface AskedCode {
 
 const PLAIN_NUMBER = /^\d+(?:[.,]\d+)?$/;
 const LONG_NUMBER = /^\d{4,}[1-9]$|^\d{6,}$/;
+const DIGIT_GROUPS = /^\d{2,}(?: \d{2,})+$/;
 const ORDINAL_OR_COUNT = /^[1-9]\d*(?:st|nd|rd|th|x|d|ph|x\d+|-[a-z]{3,})$/i;
 
 function isMeasure(question: string, mention: CodeMention): boolean {
@@ -79,8 +80,31 @@ function askedCode(
       };
 }
 
+/** Joins the digit groups of a part number that was typed with spaces: "part no. 4711 0815". */
+function mergeDigitGroups(
+  question: string,
+  mentions: CodeMention[],
+): CodeMention[] {
+  const merged: CodeMention[] = [];
+  for (const mention of mentions) {
+    const previous = merged.at(-1);
+    const text = question.slice(previous?.start, mention.end);
+    if (
+      previous &&
+      familyOfWord(previous.label) === 'part' &&
+      DIGIT_GROUPS.test(text) &&
+      !isMeasure(question, mention)
+    ) {
+      merged[merged.length - 1] = { ...previous, text, end: mention.end };
+    } else {
+      merged.push(mention);
+    }
+  }
+  return merged;
+}
+
 export function askedCodes(question: string, language: Language): AskedCode[] {
-  return codeMentions(question).flatMap(
+  return mergeDigitGroups(question, codeMentions(question)).flatMap(
     mention => askedCode(question, mention, language) ?? [],
   );
 }

@@ -9,6 +9,7 @@ import {
   termOf,
 } from '@server/manuals/engine/text/terms';
 import { isIdeographic, isNumber } from '@server/manuals/engine/text/words';
+import { germanParts } from '@server/manuals/engine/vocabulary/germanParts';
 import {
   getRelatedConcepts,
   glossary,
@@ -128,6 +129,16 @@ const findAbbreviations: WordingSource = ({ text, concepts }, asked, library) =>
       origin: 'root',
     }));
 
+/** The index holds the parts of each German compound in sequence, so "Leitungslänge" is found in "Gesamtleitungslänge". */
+const findWithinCompounds: WordingSource = ({ text }, asked, library) => {
+  const parts =
+    asked === 'de' ? germanParts(text, term => library.hasTerm(term)) : [];
+  const terms = parts.map(part => termOf(part, 'de'));
+  return terms.length > 0
+    ? [{ terms, strength: STRENGTH.respaced, origin: 'spelling' }]
+    : [];
+};
+
 const byUnit: WordingSource = ({ quantities }) =>
   quantities.map(name => ({
     terms: [markTerm(name)],
@@ -151,6 +162,7 @@ function sourcesFor(text: string): WordingSource[] {
         findRelatedWordings,
         byRoot,
         respaced,
+        findWithinCompounds,
         findAbbreviations,
         byUnit,
       ];

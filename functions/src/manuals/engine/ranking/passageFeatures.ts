@@ -63,7 +63,12 @@ function phraseHits(hits: Hit[]): Hit[] {
 }
 
 function wordFeatures(gauge: Gauge): Features {
-  const { span, passage, heading, body, sentences, coverage, best } = gauge;
+  const { span, passage, heading, sentences, matches, coverage, best } = gauge;
+  const unmetMatches = matches.filter(
+    match => !passage.hits.some(hit => hit.match === match),
+  );
+  const getWeight = ({ need }: WeighedMatch): number => need.weight;
+  const openingHits = heading.hits.concat(sentences[0]?.hits ?? []);
   return {
     coverage: coverage(passage.hits),
     typedCoverage: coverage(
@@ -75,8 +80,18 @@ function wordFeatures(gauge: Gauge): Features {
     technicalCoverage: coverage(
       passage.hits.filter(hit => hit.match.need.technical),
     ),
-    bodyCoverage: coverage(body.hits),
-    sentenceCoverage: best(sentence => coverage(sentence.hits)),
+    // Unlike the coverages, these two count a frequent word as much as a rare one.
+    wordShare: 1 - sumBy(unmetMatches, getWeight) / sumBy(matches, getWeight),
+    allWords: Number(
+      unmetMatches.every(
+        ({ need, presence }) => need.weight < 1 || presence === 0,
+      ),
+    ),
+    // The name of a row is often its second cell, after a code.
+    openingCoverage: coverage(openingHits.concat(sentences[1]?.hits ?? [])),
+    openingSymptom: Number(
+      openingHits.some(hit => hit.match.need.sort === 'symptom'),
+    ),
     labelledCoverage: best(gauge.labelledCoverage),
     headingCoverage: coverage(heading.hits),
     sectionCoverage: coverage(
@@ -98,7 +113,7 @@ function wordFeatures(gauge: Gauge): Features {
       sentence => shareAsked(sentence) * coverage(sentence.hits),
     ),
     unmet: -greatestUnmet(
-      gauge.matches.filter(match => match.presence > 0),
+      unmetMatches.filter(match => match.presence > 0),
       passage.hits,
     ),
   };
@@ -112,6 +127,9 @@ function valueFeatures(gauge: Gauge): Features {
     units.some(unit => terms.includes(unit));
   const properties = matches.filter(match => match.need.sort === 'property');
   const wantsNumber = units.length > 0 || question.cues.has('amount');
+  // The number that opens a step is no value.
+  const isValue = (term: string, index: number): boolean =>
+    isNumber(term) && (index > 0 || gauge.span.kind !== 'steps');
   const isUnaskedNumber = (position: number): boolean =>
     isNumber(body.terms[position - body.start] ?? '') &&
     within(body.hits, position, position + 1).length === 0;
@@ -125,7 +143,7 @@ function valueFeatures(gauge: Gauge): Features {
       hasUnit(sentence) ? labelledCoverage(sentence) : 0,
     ),
     numberInPlace: best(sentence =>
-      wantsNumber && sentence.terms.some(isNumber)
+      wantsNumber && sentence.terms.some(isValue)
         ? labelledCoverage(sentence)
         : 0,
     ),

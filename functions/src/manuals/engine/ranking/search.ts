@@ -18,7 +18,7 @@ export interface MeasuredCandidate extends Candidate {
 export interface Search {
   question: Question;
   modelName: string;
-  pageCount: number;
+  library: Library;
   matches: WeighedMatch[];
 
   candidates: MeasuredCandidate[];
@@ -42,7 +42,7 @@ export function search(
   return {
     question,
     modelName,
-    pageCount: library.pageCount,
+    library,
     matches,
     candidates: candidates.map(candidate => {
       const scene = sceneOf(candidate, matches);

@@ -59,7 +59,8 @@ export function trustFeatures(
   pageShare: number,
   search: Search,
 ): Features {
-  const { question, matches, pageCount } = search;
+  const { question, matches } = search;
+  const { pageCount } = search.library;
   const asked = sumBy(matches, match => match.importance);
   const attainable = sumBy(matches, match => match.importance * match.presence);
   const measured = (name: string): number => candidate.features[name] ?? 0;
@@ -74,6 +75,9 @@ export function trustFeatures(
     unitInPlace: measured('unitInPlace'),
     phrases: measured('phrases'),
     headingMatch: measured('headingAsked') * measured('headingCoverage'),
+    labelAsked: measured('labelAsked'),
+    openingSymptom: measured('openingSymptom'),
+    factNumber: measured('factNumber'),
     evidence: Math.log1p(measured('coverage') * attainable),
     // Leading is easy among a few pages, or where most of the question is unknown.
     lead:

@@ -11,7 +11,11 @@ import {
   splitKey,
   unseparatedKey,
 } from '@server/manuals/engine/text/codes';
-import { codeTerm, entryTerm } from '@server/manuals/engine/text/terms';
+import {
+  codeTerm,
+  entryTerm,
+  FAULT_ENTRY_TERM,
+} from '@server/manuals/engine/text/terms';
 import { leadingUnit } from '@server/manuals/engine/text/units';
 
 /** "E 01" and "Err 3" are one code each; "of 3" is not. */
@@ -84,11 +88,15 @@ export function codeTerms(
   return codeMentions(sentence).flatMap(mention => {
     if (opensEntry(sentence, mention, listedAs)) {
       const keys = keysOf(mention, listedAs, parameterPrefixes);
-      const { prefix } = splitKey(keys[0] ?? '');
+      const { prefix, number } = splitKey(keys[0] ?? '');
+      const isFault =
+        keys.includes(familyKey('fault', number)) ||
+        keys.includes(prefixedFamilyKey('fault', number));
       return [
         ...keys.map(codeTerm),
         ...keys.map(entryTerm),
         ...(familyOfPrefix(prefix) ? [entryTerm(prefixKey(prefix))] : []),
+        ...(isFault ? [FAULT_ENTRY_TERM] : []),
       ];
     }
     const isPlainNumber =

@@ -4,7 +4,7 @@ import type { Passage } from '@models/manuals/Passage';
 import type { Language } from '@server/manuals/engine/text/languages';
 
 /** Raise it when the stored shape or the making of terms changes. */
-export const SEGMENT_VERSION = 4;
+export const SEGMENT_VERSION = 5;
 
 /** Small enough that a citation unpacks little, large enough to compress well. */
 export const PASSAGES_PER_BUNDLE = 48;

@@ -54,15 +54,24 @@ export const familyOfWord = (word: string): CodeFamily | undefined =>
 export const familyOfPrefix = (prefix: string): CodeFamily | undefined =>
   FAMILY_BY_PREFIX.get(prefix.toLowerCase());
 
+/** The label at the end of `gap`, and the length of the text from its start. */
+function findLabel(gap: string): { label: string; length: number } {
+  const [text = '', label = ''] =
+    LABEL.exec(gap) ?? UNSPACED_LABEL.exec(gap) ?? [];
+  // The label of "error code 4" is "error", but that of "stops with code 4" is "code".
+  const codeIndex = familyOfWord(label) ? -1 : text.search(/\bcode\b/i);
+  return codeIndex < 0
+    ? { label, length: text.length }
+    : { label: 'code', length: text.length - codeIndex };
+}
+
 export function codeMentions(text: string): CodeMention[] {
   const mentions: CodeMention[] = [];
   for (const { 0: found, index: start } of text.matchAll(CODE)) {
     if (/[\d_]/.test(found)) {
       const from = Math.max(mentions.at(-1)?.end ?? 0, start - LONGEST_LABEL);
-      const gap = text.slice(from, start);
-      const [before = '', label = ''] =
-        LABEL.exec(gap) ?? UNSPACED_LABEL.exec(gap) ?? [];
-      const labelStart = start - before.length;
+      const { label, length } = findLabel(text.slice(from, start));
+      const labelStart = start - length;
       mentions.push({
         text: found,
         start,

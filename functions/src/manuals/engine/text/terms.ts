@@ -21,6 +21,9 @@ export const entryTerm = (key: string): string => `^${key}`;
 
 export const markTerm = (name: string): string => `#${name}`;
 
+/** Marks a sentence or cell that opens with a fault code. */
+export const FAULT_ENTRY_TERM = markTerm('faultEntry');
+
 /** True for stems, numbers and ideographs. */
 export const isContentTerm = (term: string): boolean => !/^[_=^#.]/.test(term);
 

@@ -3,8 +3,13 @@ import { lastOf, runsOf, type Run } from '../lists';
 import { alignedTablesIn } from '../tables/alignedTables';
 import { ruledTablesOf } from '../tables/ruledTables';
 import { isTable, phrasesIn, type Table } from '../tables/table';
-import { afterSignalWord, BULLET, isListMarker } from '../vocabulary';
-import { phrasesAmong, regionsOf } from './columns';
+import {
+  afterSignalWord,
+  BULLET,
+  isListMarker,
+  SENTENCE_END,
+} from '../vocabulary';
+import { type Item, phrasesAmong, regionsOf } from './columns';
 import { paragraphsOf, type Paragraph, type Typesetting } from './paragraphs';
 import {
   joinPhrases,
@@ -97,6 +102,9 @@ function atTopOfItsNotice(label: Phrase, phrases: Phrase[]): Phrase {
     : label;
 }
 
+/** The exclamation mark inside a drawn warning triangle. */
+const isAlertSymbol = ({ text }: Phrase): boolean => text === '!';
+
 const isCallout = ({ text }: Phrase): boolean =>
   /^(?:\d{1,3}|\p{Lu})$/u.test(text);
 
@@ -115,6 +123,28 @@ function withoutCallouts(phrases: Phrase[]): Phrase[] {
   );
 }
 
+/** True where `lower` starts a region directly under `upper`, in the middle of a sentence. */
+function continuesSentence(upper: Item[], lower: Item[]): boolean {
+  const last = upper.at(-1);
+  const [first] = lower;
+  if (!last || !first || isTable(last) || isTable(first)) {
+    return false;
+  }
+  return (
+    /^\p{Ll}{2}/u.test(first.text) &&
+    !SENTENCE_END.test(last.text) &&
+    Math.abs(first.left - last.left) < 2 * first.size &&
+    Math.abs(first.top - last.bottom) < 0.6 * first.size
+  );
+}
+
+/** A label beside the second line of a paragraph starts a region there; this undoes the split. */
+const mergeSplitRegions = (regions: Item[][]): Item[][] =>
+  runsOf(
+    regions,
+    (region, previous) => !continuesSentence(lastOf(previous), region),
+  ).map(run => run.flat());
+
 /** A page's paragraphs and tables in reading order. */
 export function blocksOf(
   phrases: Phrase[],
@@ -128,7 +158,7 @@ export function blocksOf(
   const { tables, outside } = ruledTablesOf([...phrases, ...sideways], rules);
   const turned = new Set(sideways);
   const upright = withoutCallouts(
-    outside.filter(phrase => !turned.has(phrase)),
+    outside.filter(phrase => !turned.has(phrase) && !isAlertSymbol(phrase)),
   ).map((phrase, _, all) => atTopOfItsNotice(phrase, all));
   const loose = outside.filter(
     phrase => turned.has(phrase) && !isCallout(phrase),
@@ -158,7 +188,7 @@ export function blocksOf(
 
   return [
     ...loose.filter(isTitle).flatMap(phrase => flowing([phrase])),
-    ...regionsOf([...upright, ...tables], typesetting)
+    ...mergeSplitRegions(regionsOf([...upright, ...tables], typesetting))
       .flatMap(region =>
         runsOf(region, (item, [first]) => isTable(item) || isTable(first)),
       )

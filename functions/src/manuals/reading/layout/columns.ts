@@ -20,6 +20,8 @@ export type Item = Phrase | Table;
 const NARROWEST_COLUMN = 9;
 const MAX_DEPTH = 8;
 const MAX_GUTTERS = 24;
+const MIN_ROW_RULE_COUNT = 2;
+const MAX_PHRASES_PER_ROW = 2;
 
 interface Sides {
   left: Item[];
@@ -87,6 +89,21 @@ function areTied({ left, right }: Sides, rules: Rules): boolean {
   );
 }
 
+/** Closely spaced rules across the full width of both sides make a table, even where its cells have different baselines. */
+function hasRowRules({ left, right }: Sides, rules: Rules): boolean {
+  const bounds = around([...left, ...right]);
+  const ruleCount = countOf(
+    rules.horizontal,
+    rule =>
+      rule.at > bounds.top &&
+      rule.at < bounds.bottom &&
+      rule.from < bounds.left + 2 &&
+      rule.to > bounds.right - 2,
+  );
+  const minRowCount = Math.min(left.length, right.length) / MAX_PHRASES_PER_ROW;
+  return ruleCount >= Math.max(MIN_ROW_RULE_COUNT, minRowCount);
+}
+
 /** A long list set in two halves: both have several columns and begin alike. */
 function areTwinLists({ left, right }: Sides): boolean {
   const [one = [], other = []] = [left, right].map(side =>
@@ -135,7 +152,9 @@ function areColumns(
     return false;
   }
   if (
-    (alternate(sides) || (areTied(sides, rules) && areLevel(sides))) &&
+    (alternate(sides) ||
+      hasRowRules(sides, rules) ||
+      (areTied(sides, rules) && areLevel(sides))) &&
     !isTextBesideText(sides, size)
   ) {
     return false;

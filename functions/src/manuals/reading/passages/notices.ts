@@ -4,8 +4,23 @@ import { lastOf, type Run } from '../lists';
 import { afterSignalWord, BULLET, SENTENCE_END } from '../vocabulary';
 import { lengthOf, MAX_PASSAGE } from './sizing';
 
+/** In multiples of the type size. */
+const MIN_SIGNAL_PANEL_WIDTH = 5;
+
+/** True for a bold sentence that wraps around a panel at its top left: the signal word is drawn there and is absent from the text. */
+function hasDrawnSignalWord({ text, lines, left, size }: Paragraph): boolean {
+  const [first, second] = lines;
+  return (
+    second !== undefined &&
+    first.words[0].bold &&
+    first.left - left > MIN_SIGNAL_PANEL_WIDTH * size &&
+    Math.abs(second.left - first.left) < size / 2 &&
+    SENTENCE_END.test(text)
+  );
+}
+
 export const startsNotice = (paragraph: Paragraph): boolean =>
-  afterSignalWord(paragraph.text) !== null;
+  afterSignalWord(paragraph.text) !== null || hasDrawnSignalWord(paragraph);
 
 const TALLEST_BOX = 300;
 
@@ -55,6 +70,9 @@ export function continuesNotice(
   const last = lastOf(notice);
   if (startsNotice(paragraph) || (looksLikeHeading && /^\d/.test(text))) {
     return false;
+  }
+  if (hasDrawnSignalWord(notice[0])) {
+    return paragraph.bold && !looksLikeHeading && gapAbove < 0.6;
   }
   if (notice.length === 1 && isTitle(last)) {
     const bare = afterSignalWord(last.text) === '';

@@ -36,8 +36,8 @@ function captionOf(
     .sort((a, b) => distance(a) - distance(b));
   const isLabel = (block: Paragraph) =>
     block.top < table.top &&
-    distance(block) < 1.5 &&
-    /^\p{L}.{2,60}[:：]$/u.test(block.text) &&
+    distance(block) < 3 &&
+    /^\p{L}.{2,80}[:：]$/u.test(block.text) &&
     !startsNotice(block);
   return (
     (

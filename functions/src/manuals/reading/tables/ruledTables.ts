@@ -11,6 +11,7 @@ import { ruleBetween, type Rule, type Rules } from '../layout/rules';
 import { countOf, lastOf, pairsOf, runsOf, sumOf } from '../lists';
 import { afterSignalWord, COLUMN_TITLE, isListMarker } from '../vocabulary';
 import { gridsOf, type Grid } from './grids';
+import { inferGrids } from './inferredGrids';
 import { rowsOf } from './rowBreaks';
 import {
   distinctRows,
@@ -205,7 +206,7 @@ function headerAbove(table: Table, phrases: Phrase[]): Row {
   return cells.length > 1 && named && apart && !numbered ? cells : [];
 }
 
-/** The tables whose columns are drawn, and the phrases outside them. */
+/** The tables whose cells follow from their rules, and the phrases outside them. */
 export function ruledTablesOf(
   phrases: Phrase[],
   rules: Rules,
@@ -213,7 +214,8 @@ export function ruledTablesOf(
   const tables: Table[] = [];
   let outside = phrases;
   const areaOf = (grid: Grid) => widthOf(grid) * heightOf(grid);
-  for (const grid of gridsOf(rules).sort((a, b) => areaOf(a) - areaOf(b))) {
+  const grids = [...gridsOf(rules), ...inferGrids(phrases, rules)];
+  for (const grid of grids.sort((a, b) => areaOf(a) - areaOf(b))) {
     const inside = outside.filter(phrase => holdsMiddleOf(grid, phrase));
     const table = inside.length > 1 && tableIn(grid, inside);
     if (table) {
