@@ -47,6 +47,7 @@ test('question review and pins', async ({ page }) => {
   await captureScreen(page, t('ui:error.loadTitle'), 'review-pin-error');
   await page.unrouteAll();
   await answer(page, t('retry'));
+  await page.getByRole('searchbox').fill('football');
   await captureScreen(page, t('chat:passages.none'), 'review-pin-empty');
   await page.getByRole('searchbox').fill('wipe the guides');
   await captureScreen(page, SECTIONS.Cleaning, 'review-pin-passage');
