@@ -29,38 +29,42 @@ const TICKET_TITLE = 'Ram stops halfway and the display shows E-17';
 async function createServiceHistory() {
   const workshop = await openWorkshop();
   const { admin, agent, operator, modelId, customerId } = workshop;
-  const atAge = (ageMs: number) => ({ at: Date.now() - ageMs });
+  const backdateBy = (ageMs: number) => ({ at: Date.now() - ageMs });
   const machine = {
     serial: 'HP400-2023-0417',
     modelId,
     customerId,
     site: 'Hall 2, line 4',
   };
-  const { machineId } = await admin.run(addMachine, machine, atAge(40 * DAY));
+  const { machineId } = await admin.run(
+    addMachine,
+    machine,
+    backdateBy(40 * DAY),
+  );
   const ticketId = await raise(operator, machineId, {
     title: TICKET_TITLE,
-    ...atAge(2 * DAY),
+    ...backdateBy(2 * DAY),
   });
   const { messageId } = await reply(
     operator,
     ticketId,
     'Gate code 4711',
-    atAge(47 * HOUR),
+    backdateBy(47 * HOUR),
   );
   await admin.run(
     redact,
     { ticketId, target: { part: 'message', messageId } },
-    atAge(46 * HOUR),
+    backdateBy(46 * HOUR),
   );
   await admin.run(
     assignTicket,
     { ticketId, assigneeId: agent.id },
-    atAge(45 * HOUR),
+    backdateBy(45 * HOUR),
   );
   await admin.run(
     changePriority,
     { ticketId, priority: 'high', reason: 'The line is down' },
-    atAge(DAY),
+    backdateBy(DAY),
   );
   await note(admin, ticketId, 'Third valve this year. Offer the retrofit kit.');
   await reply(
