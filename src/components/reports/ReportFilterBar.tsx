@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, glyphs, layout } from '@ui';
+import { useFormats } from '@i18n/formats';
+import { Chip, ChipRow, glyphs, layout, Text } from '@ui';
 import {
   PRESET_DAY_COUNTS,
   type ReportState,
@@ -13,6 +14,8 @@ export default function ReportFilterBar({
   state: ReportState;
 }): ReactElement {
   const { t } = useTranslation('reports');
+  const formats = useFormats();
+  const { from, to } = state.period;
   return (
     <>
       <ChipRow
@@ -24,6 +27,9 @@ export default function ReportFilterBar({
         value={state.presetDayCount?.toString() ?? null}
         onChange={value => state.selectPreset(Number(value))}
       />
+      <Text variant="label">{`${formats.date(from)} – ${formats.date(
+        to,
+      )}`}</Text>
       {state.filters.length > 0 && (
         <View style={layout.wrap}>
           {state.filters.map(({ dimension, label }) => (

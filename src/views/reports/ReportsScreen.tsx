@@ -4,7 +4,6 @@ import ConnectionBanner from '@components/common/ConnectionBanner';
 import DateRangeDialog from '@components/history/DateRangeDialog';
 import ReportBody from '@components/reports/ReportBody';
 import ReportFilterBar from '@components/reports/ReportFilterBar';
-import { useFormats } from '@i18n/formats';
 import { DetailFrame, ErrorDialog, glyphs, IconButton, SummaryCard } from '@ui';
 import { useMetricFormats } from '@viewmodels/reports/MetricFormatsViewModel';
 import { useReportExport } from '@viewmodels/reports/ReportExportViewModel';
@@ -14,7 +13,6 @@ const SUMMARY_METRICS = ['opened', 'resolved', 'backlog'] as const;
 
 export default function ReportsScreen(): ReactElement {
   const { t } = useTranslation('reports');
-  const formats = useFormats();
   const { formatCount } = useMetricFormats();
   const state = useReport();
   const csvExport = useReportExport(state);
@@ -23,9 +21,6 @@ export default function ReportsScreen(): ReactElement {
   return (
     <DetailFrame
       title={t('title')}
-      subtitle={`${formats.date(state.period.from)} – ${formats.date(
-        state.period.to,
-      )}`}
       onBack={state.goBack}
       banner={<ConnectionBanner />}
       summary={
