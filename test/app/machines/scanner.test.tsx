@@ -35,16 +35,14 @@ async function openScanner(known = []) {
   const unanswered = [];
   const answer = machines =>
     act(() =>
-      unanswered
-        .splice(0)
-        .forEach(({ query, observer }) =>
-          machines
-            ? observer.next({
-                records: matching(query, machines),
-                confirmed: true,
-              })
-            : observer.fail('failed'),
-        ),
+      unanswered.splice(0).forEach(({ query, observer }) =>
+        machines
+          ? observer.next({
+              records: matching(query, machines),
+              confirmed: true,
+            })
+          : observer.fail('failed'),
+      ),
     );
   const soon = report => {
     setTimeout(report);

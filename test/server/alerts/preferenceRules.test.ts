@@ -10,14 +10,12 @@ afterAll(() => world.close());
 
 const maySavePreferences = fields =>
   isAllowed(
-    world.as.owner
-      .doc('alertPreferences/owner')
-      .set({
-        id: 'owner',
-        userId: 'owner',
-        ...DEFAULT_CHANNEL_SETTINGS,
-        ...fields,
-      }),
+    world.as.owner.doc('alertPreferences/owner').set({
+      id: 'owner',
+      userId: 'owner',
+      ...DEFAULT_CHANNEL_SETTINGS,
+      ...fields,
+    }),
   );
 
 test('the rules accept every channel and category that the app offers', async () => {
