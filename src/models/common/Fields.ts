@@ -1,3 +1,4 @@
+import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { Refusal } from './Refusal';
 
@@ -9,6 +10,11 @@ export const idSchema = z
   .min(1)
   .max(128)
   .regex(/^[A-Za-z0-9-]+$/);
+
+export const timeZoneSchema = z
+  .string()
+  .max(64)
+  .refine(IANAZone.isValidZone, 'unknownTimeZone');
 
 export const lineSchema = (maxLength: number): z.ZodString =>
   z

@@ -1,7 +1,6 @@
-import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { ROLES } from '@models/accounts/User';
-import { idSchema } from '@models/common/Fields';
+import { idSchema, timeZoneSchema } from '@models/common/Fields';
 import { DEFAULT_LANGUAGE, LANGUAGES } from '@models/common/Language';
 import { defineRequest } from '@models/common/Operation';
 import type { StoredFile } from '@models/media/StoredFile';
@@ -49,7 +48,7 @@ export const exportHistory = defineRequest({
     includeInternal: z.boolean().default(false),
     // The remaining fields apply to the PDF only.
     language: z.enum(LANGUAGES).default(DEFAULT_LANGUAGE),
-    timeZone: z.string().max(64).refine(IANAZone.isValidZone).default('UTC'),
+    timeZone: timeZoneSchema.default('UTC'),
     range: z
       .object({ from: z.iso.date().nullable(), to: z.iso.date().nullable() })
       .refine(range => !isReversed(range))

@@ -1,12 +1,11 @@
 import { range } from 'es-toolkit';
-import { DateTime, IANAZone } from 'luxon';
+import { DateTime } from 'luxon';
 import { z } from 'zod';
-import { idSchema } from '@models/common/Fields';
+import { idSchema, timeZoneSchema } from '@models/common/Fields';
 import { phoneNumberSchema } from '@models/common/PhoneNumber';
 import { type Period, SHIFT_LIMITS } from './OnCallShift';
 
 export const RECURRENCES = ['none', 'daily', 'weekdays', 'weekly'] as const;
-export type Recurrence = (typeof RECURRENCES)[number];
 
 const FRIDAY = 5;
 
@@ -15,7 +14,7 @@ const timeSchema = z.iso.time({ precision: -1 });
 const fieldsSchema = z.object({
   agentId: idSchema,
   phone: phoneNumberSchema,
-  timeZone: z.string().max(64).refine(IANAZone.isValidZone, 'unknownTimeZone'),
+  timeZone: timeZoneSchema,
   startDate: z.iso.date(),
   startTime: timeSchema,
   endDate: z.iso.date(),

@@ -1,7 +1,6 @@
-import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { ROLES } from '@models/accounts/User';
-import { idSchema } from '@models/common/Fields';
+import { idSchema, timeZoneSchema } from '@models/common/Fields';
 import { defineRequest } from '@models/common/Operation';
 import { type Report, REPORT_DIMENSIONS } from './Report';
 
@@ -18,7 +17,7 @@ export const getReport = defineRequest({
     .object({
       from: z.iso.date(),
       to: z.iso.date(),
-      timeZone: z.string().max(64).refine(IANAZone.isValidZone),
+      timeZone: timeZoneSchema,
       filters: z
         .partialRecord(z.enum(REPORT_DIMENSIONS), idSchema.nullable())
         .default({}),

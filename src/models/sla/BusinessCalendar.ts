@@ -1,5 +1,5 @@
-import { IANAZone } from 'luxon';
 import { z } from 'zod';
+import { timeZoneSchema } from '@models/common/Fields';
 import {
   DAY_MS,
   type Interval,
@@ -46,7 +46,7 @@ const holidaySchema = z.object({
 export type Holiday = z.infer<typeof holidaySchema>;
 
 export const businessCalendarSchema = z.object({
-  timeZone: z.string().refine(IANAZone.isValidZone, 'unknownTimeZone'),
+  timeZone: timeZoneSchema,
   week: z
     .record(
       z.enum(WEEKDAYS),
