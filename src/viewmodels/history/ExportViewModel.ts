@@ -5,14 +5,13 @@ import { useServices } from '@context/ServicesContext';
 import { isStaff } from '@models/accounts/Access';
 import { supportedLanguage } from '@models/common/Language';
 import type { ResultOf } from '@models/common/Operation';
-import { Refusal } from '@models/common/Refusal';
 import type { DateRange } from '@models/history/DateRange';
 import {
   type ExportFileType,
   exportHistory,
 } from '@models/history/HistoryOperations';
 import type { StoredFile } from '@models/media/StoredFile';
-import { fileSharing } from '@services/device/fileSharing';
+import { shareStoredFile } from '@services/device/shareStoredFile';
 import { cacheFolder } from '@services/offline/userFolders';
 import { useTask } from '@viewmodels/common/OperationViewModel';
 import { useMember } from '@viewmodels/common/SessionViewModel';
@@ -43,7 +42,7 @@ export function useHistoryExport(
   const exportDirectory = `${cacheFolder(member.id)}/historyExport`;
   const [result, setResult] = useState<ExportResult | null>(null);
 
-  /** Moves the file from the server to this device, replacing the previous export. Returns its URI. */
+  /** Moves the file from the server to this device, replacing the previous export. Returns its storage path. */
   async function downloadFile({ key }: StoredFile): Promise<string> {
     const path = `${exportDirectory}/${key}`;
     await files.remove(exportDirectory);
@@ -53,11 +52,7 @@ export function useHistoryExport(
       // If this fails, the sweep deletes the upload later.
       media.remove(key).catch(() => undefined);
     }
-    const uri = await files.uriOf(path);
-    if (!uri) {
-      throw new Refusal('storageFailed');
-    }
-    return uri;
+    return path;
   }
 
   const { run, busy, error } = useTask(async (options: ExportOptions) => {
@@ -69,10 +64,8 @@ export function useHistoryExport(
       language: supportedLanguage(i18n.language),
       timeZone: DateTime.local().zoneName,
     });
-    await fileSharing.shareFile({
-      ...exported.file,
-      uri: await downloadFile(exported.file),
-    });
+    const path = await downloadFile(exported.file);
+    await shareStoredFile(files, path, exported.file);
     setResult(exported);
   });
 

@@ -1,9 +1,8 @@
 import { fromByteArray } from 'base64-js';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@context/ServicesContext';
-import { Refusal } from '@models/common/Refusal';
 import type { Report } from '@models/reports/Report';
-import { fileSharing } from '@services/device/fileSharing';
+import { shareStoredFile } from '@services/device/shareStoredFile';
 import { cacheFolder } from '@services/offline/userFolders';
 import { type Task, useTask } from '@viewmodels/common/OperationViewModel';
 import { useMember } from '@viewmodels/common/SessionViewModel';
@@ -28,12 +27,7 @@ export function useReportExport({
       formatReportCsv(i18n, report, scopeLabel),
     );
     await files.writeBase64(path, fromByteArray(bytes));
-    const uri = await files.uriOf(path);
-    if (!uri) {
-      throw new Refusal('storageFailed');
-    }
-    await fileSharing.shareFile({
-      uri,
+    await shareStoredFile(files, path, {
       name: `serialwright_${from}_${to}.csv`,
       contentType: 'text/csv',
       size: bytes.length,
