@@ -1,12 +1,19 @@
 import { z } from 'zod';
 
-const settingsSchema = z.object({
+const httpsUrlSchema = z.url({
+  protocol: /^https$/,
+  error: 'Expected an https address',
+});
+
+export const settingsSchema = z.object({
   firebase: z.object({
     projectId: z.string().min(1),
     apiKey: z.string().min(1),
   }),
   /** Each Function is at `/NAME` under this address. */
-  functionsUrl: z.url({ protocol: /^https$/ }),
+  functionsUrl: httpsUrlSchema,
+  /** Unset, no crash report is sent. */
+  sentryDsn: httpsUrlSchema.optional(),
 });
 
 export type Settings = z.output<typeof settingsSchema>;

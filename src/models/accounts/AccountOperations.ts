@@ -1,41 +1,11 @@
 import { z } from 'zod';
-import { emailSchema, idSchema, nameSchema } from '@models/common/Fields';
+import { idSchema, nameSchema, timeZoneSchema } from '@models/common/Fields';
 import { LANGUAGES } from '@models/common/Language';
-import {
-  defineCommand,
-  defineRequest,
-  defineSignInStep,
-} from '@models/common/Operation';
-import { inviteCodeSchema } from './Invite';
-import { ownNameSchema, ROLES } from './User';
+import { defineCommand, defineRequest } from '@models/common/Operation';
+import { addressListSchema, inviteCodeSchema } from './Invite';
+import { ownNameSchema, ROLES, roleSchema } from './User';
 
-export type AccountRefusal =
-  | 'wrongSignInCode'
-  | 'tooManySignInCodes'
-  | 'mailUnavailable'
-  | 'wrongInviteCode';
-
-export const SIGN_IN_CODE = { digits: 6, minutes: 10, tries: 5 } as const;
-
-export const requestSignInCode = defineSignInStep({
-  type: 'signIn.requestCode',
-  roles: [],
-  payload: z.object({ email: emailSchema, language: z.enum(LANGUAGES) }),
-  result: z.object({ challengeId: idSchema }),
-});
-
-export const redeemSignInCode = defineSignInStep({
-  type: 'signIn.redeemCode',
-  roles: [],
-  payload: z.object({
-    challengeId: idSchema,
-    code: z
-      .string()
-      .overwrite(code => code.replace(/\s/g, ''))
-      .regex(new RegExp(`^\\d{${SIGN_IN_CODE.digits}}$`), 'signInCode'),
-  }),
-  result: z.object({ token: z.string() }),
-});
+export type AccountRefusal = 'wrongInviteCode';
 
 /** Every reply carries the server's time; this asks for nothing else. */
 export const readServerTime = defineRequest({
@@ -48,7 +18,11 @@ export const readServerTime = defineRequest({
 export const createOrganization = defineCommand({
   type: 'organization.create',
   roles: ['newcomer'],
-  payload: ownNameSchema.extend({ name: nameSchema }),
+  payload: ownNameSchema.extend({
+    name: nameSchema,
+    /** The device's. One that the server does not know is ignored. */
+    timeZone: timeZoneSchema.optional().catch(undefined),
+  }),
   result: z.object({ orgId: idSchema }),
 });
 
@@ -62,17 +36,20 @@ export const acceptInvite = defineCommand({
 export const createInvite = defineCommand({
   type: 'invite.create',
   roles: ['admin'],
-  payload: z
-    .object({ role: z.enum(ROLES), customerId: idSchema.nullable() })
-    .refine(({ role, customerId }) => role !== 'customer' || customerId, {
-      path: ['customerId'],
-      message: 'required',
-    })
-    .overwrite(({ role, customerId }) => ({
-      role,
-      customerId: role === 'customer' ? customerId : null,
-    })),
+  payload: roleSchema,
   result: z.object({ code: z.string(), expiresAt: z.number() }),
+});
+
+/** Mails each address a code of its own, which replaces any that was mailed to it before. */
+export const sendInvites = defineCommand({
+  type: 'invite.send',
+  roles: ['admin'],
+  payload: roleSchema.safeExtend({
+    addresses: addressListSchema.min(1),
+    language: z.enum(LANGUAGES),
+  }),
+  /** By index of `addresses`. Members get no mail. */
+  result: z.object({ areMembers: z.array(z.boolean()) }),
 });
 
 export const revokeInvite = defineCommand({

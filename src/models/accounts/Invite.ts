@@ -1,6 +1,9 @@
+import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { defineCollection } from '@models/common/Collection';
-import type { Role } from './User';
+import { emailSchema } from '@models/common/Fields';
+import { LANGUAGES } from '@models/common/Language';
+import { type Role, roleSchema } from './User';
 
 /** Lets one person join, with the role and customer it names. Its id is the code. */
 export interface Invite {
@@ -8,6 +11,8 @@ export interface Invite {
   orgId: string;
   role: Role;
   customerId: string | null;
+  /** Where the code was mailed. Absent for a code that the admin passes on. */
+  email?: string;
   createdBy: string;
   expiresAt: number;
 }
@@ -27,6 +32,47 @@ export const inviteCodeSchema = z
 
 export const formatInviteCode = (code: string): string =>
   code.replace(/(.{4})(?=.)/g, '$1-');
+
+export const formatInviteLink = (appUrl: string, code: string): string =>
+  `${appUrl.replace(/\/$/, '')}/?invite=${code}`;
+
+export const parseInviteLink = (link: string): string | undefined =>
+  inviteCodeSchema.safeParse(/[?&]invite=(\w+)/.exec(link)?.[1]).data;
+
+/** Mails in one command, and in one UTC day. */
+export const INVITE_MAIL_LIMITS = {
+  perCommand: 25,
+  perAddress: 3,
+  perOrganization: 200,
+  perHost: 2000,
+} as const;
+
+export const addressListSchema = z
+  .array(emailSchema)
+  .overwrite(uniq)
+  .max(INVITE_MAIL_LIMITS.perCommand);
+
+/** Splits at commas, semicolons and white space. `Name <address>` gives the address. */
+const splitAddresses = (text: string): string[] =>
+  text
+    .split(/[,;\n]/)
+    .flatMap(
+      entry => /^[^<@]*<([^<>]*)>\s*$/.exec(entry)?.[1] ?? entry.split(/\s+/),
+    )
+    .filter(Boolean);
+
+export const inviteFormSchema = roleSchema.safeExtend({
+  addresses: z
+    .string()
+    .transform(splitAddresses)
+    .refine(
+      addresses =>
+        addresses.every(address => emailSchema.safeParse(address).success),
+      'addressList',
+    )
+    .pipe(addressListSchema),
+  language: z.enum(LANGUAGES),
+});
 
 export const isOpen = ({ expiresAt }: Invite, now: number): boolean =>
   now < expiresAt;

@@ -1,3 +1,5 @@
+import { type Scoped, scopeOf } from '@models/accounts/Access';
+import type { Member } from '@models/accounts/User';
 import { defineCollection } from '@models/common/Collection';
 import { defineQuery } from '@models/common/Query';
 import type { HistoryEvent } from '@models/history/HistoryEvent';
@@ -16,7 +18,7 @@ export const ALERT_EVENT_FIELDS = [
   'facts',
 ] as const;
 
-/** A history event, or a triage event, which is in no history and has an empty `machineId`. */
+/** A history event, or one that is in no history. Triage, planner and privacy events have an empty `machineId`. */
 export type AlertSource = Pick<
   HistoryEvent,
   'id' | (typeof ALERT_EVENT_FIELDS)[number]
@@ -32,14 +34,28 @@ export interface Alert extends AlertSource {
   deliverAt: number | null;
   /** The user gets another mail about this event, such as the resolution mail. */
   mailedSeparately: boolean;
+  /** Absent in the alerts of 0.1.0, which do not expire. */
+  expireAt?: Date;
 }
 
 export const alerts = defineCollection<Alert>('alerts', {
   unindexed: ['changes', 'facts'],
+  expires: true,
+});
+
+/** Excludes the alerts that a change of role or customer has put out of the member's reach. */
+export const getAlertScope = (member: Member): Scoped & { userId: string } => ({
+  ...scopeOf(member),
+  userId: member.id,
 });
 
 export const alertsNewestFirst = defineQuery(alerts, {
-  where: ['orgId', 'userId', 'read'],
+  where: ['orgId', 'customerId', 'audience', 'userId', 'read'],
   orderBy: 'at',
   direction: 'desc',
+});
+
+export const alertsAbout = defineQuery(alerts, {
+  where: ['orgId', 'refId', 'kind'],
+  pageSize: 1000,
 });

@@ -18,8 +18,15 @@ const LABELS: Record<
   Language,
   { urgent: string; recipient: string; otherUser: string }
 > = {
-  en: { urgent: 'Urgent', recipient: 'you', otherUser: 'someone else' },
-  de: { urgent: 'Dringend', recipient: 'Sie', otherUser: 'jemand anderen' },
+  en: { urgent: 'Urgent:', recipient: 'you', otherUser: 'someone else' },
+  de: { urgent: 'Dringend:', recipient: 'Sie', otherUser: 'jemand anderen' },
+  es: { urgent: 'Urgente:', recipient: 'usted', otherUser: 'otra persona' },
+  fr: {
+    urgent: 'Urgent :',
+    recipient: 'vous',
+    otherUser: 'une autre personne',
+  },
+  it: { urgent: 'Urgente:', recipient: 'lei', otherUser: 'qualcun altro' },
 };
 
 /** The path prefix of the record that `refId` names. Other topics open the machine. */
@@ -28,11 +35,19 @@ const PATH_BY_TOPIC: Partial<Record<EventTopic, string>> = {
   message: '/tickets',
   sla: '/tickets',
   triage: '/triage',
+  privacy: '/deletion-requests',
   alarm: '/alarms',
+  order: '/orders',
   workOrder: '/work-orders',
 };
 
 function getRecordPath({ kind, refId, machineId }: Alert): string {
+  if (kind === 'privacy.accountRecovered') {
+    return `/people/${refId}`;
+  }
+  if (topicOf(kind) === 'planner') {
+    return '/planner';
+  }
   const prefix = PATH_BY_TOPIC[topicOf(kind)];
   return prefix ? `${prefix}/${refId}` : `/machines/${machineId}`;
 }
@@ -70,7 +85,7 @@ export function summarizeAlert(alert: Alert, language: Language): AlertSummary {
   });
   const qualifier = getQualifier(alert, language);
   return {
-    heading: alert.urgent ? `${labels.urgent}: ${subject}` : subject,
+    heading: alert.urgent ? `${labels.urgent} ${subject}` : subject,
     text: qualifier ? `${title} (${qualifier})` : title,
     path: getRecordPath(alert),
   };

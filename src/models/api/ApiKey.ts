@@ -8,8 +8,24 @@ export const API_SCOPES = [
   'tickets.read',
   'machines.write',
   'machines.read',
+  'orders.write',
+  'orders.read',
+  'parts.write',
+  'parts.read',
+  'customers.write',
+  'fees.read',
 ] as const;
 export type ApiScope = (typeof API_SCOPES)[number];
+
+/** A key for one customer cannot have these. */
+export const STAFF_ONLY_SCOPES: readonly ApiScope[] = [
+  'machines.write',
+  'orders.write',
+  'parts.write',
+  'parts.read',
+  'customers.write',
+  'fees.read',
+];
 
 /** What admins see of a key. The hash of its token is in a collection that only the server reads. */
 export interface ApiKey {

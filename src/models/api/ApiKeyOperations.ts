@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, nameSchema } from '@models/common/Fields';
 import { defineCommand, defineRequest } from '@models/common/Operation';
-import { API_SCOPES } from './ApiKey';
+import { API_SCOPES, STAFF_ONLY_SCOPES } from './ApiKey';
 
 /** A request, because a command's receipt would store the token. A lost response leaves an unusable key. */
 export const createApiKey = defineRequest({
@@ -19,7 +19,7 @@ export const createApiKey = defineRequest({
     })
     .refine(
       ({ scopes, customerId }) =>
-        !customerId || !scopes.includes('machines.write'),
+        !customerId || !scopes.some(scope => STAFF_ONLY_SCOPES.includes(scope)),
       { path: ['scopes'], message: 'scopeNotForCustomer' },
     ),
   result: z.object({ keyId: idSchema, token: z.string() }),

@@ -11,10 +11,20 @@ export const idSchema = z
   .max(128)
   .regex(/^[A-Za-z0-9-]+$/);
 
+/** Luxon builds an Intl.DateTimeFormat for every check, and its own cache would also keep invalid names. */
+const validTimeZones = new Set<string>();
+
+function isValidTimeZone(name: string): boolean {
+  if (!validTimeZones.has(name) && IANAZone.isValidZone(name)) {
+    validTimeZones.add(name);
+  }
+  return validTimeZones.has(name);
+}
+
 export const timeZoneSchema = z
   .string()
   .max(64)
-  .refine(IANAZone.isValidZone, 'unknownTimeZone');
+  .refine(isValidTimeZone, 'unknownTimeZone');
 
 export const lineSchema = (maxLength: number): z.ZodString =>
   z
@@ -24,6 +34,20 @@ export const lineSchema = (maxLength: number): z.ZodString =>
     .regex(/^\P{Cc}*$/u);
 
 export const nameSchema = lineSchema(NAME_LENGTH).min(1);
+
+/** For `superRefine` on a list of answers. */
+export function rejectDuplicateLabels(
+  options: readonly { label: string }[],
+  context: z.RefinementCtx,
+): void {
+  const labels = options.map(({ label }) => label.toLowerCase());
+  labels.forEach((label, index) => {
+    if (labels.indexOf(label) < index) {
+      const path = [index, 'label'];
+      context.addIssue({ code: 'custom', path, message: 'duplicateLabel' });
+    }
+  });
+}
 
 export const emailSchema = z
   .string()

@@ -1,11 +1,20 @@
+import { z } from 'zod';
 import type { StoredFile } from '@models/media/StoredFile';
-import type { Envelope, InputOf, Operation } from './Operation';
+import type { Envelope } from './Operation';
 import type { RefusalReason } from './Refusal';
 
 export interface QueuedFile extends StoredFile {
   /** Where the device keeps its copy until the entry is sent. */
   path: string;
 }
+
+export const queuedFileSchema = z.object({
+  key: z.string(),
+  name: z.string(),
+  contentType: z.string(),
+  size: z.number(),
+  path: z.string(),
+}) satisfies z.ZodType<QueuedFile>;
 
 /** A command that is on this device's disk and not yet on the server. */
 export interface OutboxEntry<Payload = unknown> extends Envelope {
@@ -18,13 +27,4 @@ export interface OutboxEntry<Payload = unknown> extends Envelope {
   files: QueuedFile[];
   /** A refused entry holds up its lane until it is edited, sent again or discarded. */
   refusal: RefusalReason | null;
-}
-
-export function entriesOf<O extends Operation>(
-  entries: readonly OutboxEntry[],
-  operation: O,
-): OutboxEntry<InputOf<O>>[] {
-  return entries.filter(
-    (entry): entry is OutboxEntry<InputOf<O>> => entry.type === operation.type,
-  );
 }

@@ -52,6 +52,12 @@ export function positionIn({ orderBy }: Query, record: Stored): Position {
     : [record.id];
 }
 
+/** The position of a full page's last record. Null for a shorter page, which ends the query. */
+export function getPageEnd(query: Query, page: Stored[]): Position | null {
+  const lastOfFullPage = page[query.pageSize - 1];
+  return lastOfFullPage ? positionIn(query, lastOfFullPage) : null;
+}
+
 function comparePositions(
   { direction }: Query,
   a: Position,

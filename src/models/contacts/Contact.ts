@@ -33,7 +33,6 @@ export const contacts = defineCollection<Contact>('contacts');
 export const contactsByName = defineQuery(contacts, {
   where: ['orgId', 'customerId'],
   orderBy: 'nameKey',
-  pageSize: 200,
 });
 
 /** Applies to a ticket's approved Cc recipients and to its proposed ones, separately. */

@@ -13,6 +13,7 @@ export interface Detail {
 const CODED = [
   'state',
   'status',
+  'mapOutcome',
   'priority',
   'clock',
   'part',
@@ -20,7 +21,10 @@ const CODED = [
   'escalationLevel',
   'escalationReason',
 ] as const;
+/** Listed even if one of them is the event's actor. */
+const CALL_PARTICIPANTS = ['agentId', 'operatorId'];
 const NAMED = [
+  ...CALL_PARTICIPANTS,
   'assigneeId',
   'requesterId',
   'recipientId',
@@ -28,21 +32,30 @@ const NAMED = [
 ];
 const MEASURED = ['reading', 'threshold'];
 const TOLD_FACTS = [
+  'transferDate',
   'sensor',
   ...MEASURED,
   'claimantCustomerId',
   'requesterId',
   'recipientId',
   'arrivedAt',
+  'mapOutcome',
+  'mapVersion',
   'priority',
   'clock',
   'dueAt',
+  'dueDate',
+  'doneDate',
+  'checklist',
+  'operatingHours',
   'responseDueAt',
   'resolveDueAt',
   'score',
   'part',
   'callType',
+  ...CALL_PARTICIPANTS,
   'durationMinutes',
+  'frameCount',
   'escalationReason',
   'escalationLevel',
   'writtenAt',
@@ -89,7 +102,10 @@ function changeDetails({ changes }: Happening, voice: Voice): Detail[] {
 
 function isNews({ facts, actor, at }: Happening, field: string): boolean {
   const value = facts[field] ?? null;
-  if (value === null || value === actor.id) {
+  if (
+    value === null ||
+    (value === actor.id && !CALL_PARTICIPANTS.includes(field))
+  ) {
     return false;
   }
   return field === 'writtenAt' || field === 'happenedAt'

@@ -1,4 +1,6 @@
+import { formatOrderNumber } from '@models/orders/Order';
 import { ticketLabel } from '@models/tickets/Ticket';
+import { formatWorkOrderNumber } from '@models/workOrders/WorkOrder';
 import { type Detail, detailsOf, QUOTED_TEXTS } from './EventDetails';
 import { topicOf } from './HistoryEvent';
 import { type Happening, lookUp, type Voice, wordFor } from './Voice';
@@ -21,6 +23,7 @@ function particularTitle(
   { words, nameOf }: Voice,
 ): string | undefined {
   switch (kind) {
+    case 'workOrder.assigned':
     case 'ticket.assigned': {
       const assigneeId = changes.assigneeId?.to;
       return assigneeId
@@ -45,16 +48,27 @@ function particularTitle(
   }
 }
 
+function getSubject(event: Happening, { words }: Voice): string {
+  const { kind, facts } = event;
+  if (ticketIdOf(event) !== null) {
+    return words.ticket(ticketLabel({ number: Number(facts.number) }));
+  }
+  const topic = wordFor(words.topic, topicOf(kind));
+  if (typeof facts.workOrderNumber === 'number') {
+    return `${topic} ${formatWorkOrderNumber(facts.workOrderNumber)}`;
+  }
+  return typeof facts.orderNumber === 'number'
+    ? `${topic} ${formatOrderNumber(facts.orderNumber)}`
+    : topic;
+}
+
 export function tell(event: Happening, voice: Voice): Telling {
-  const { kind, actor, channel, facts, texts = {} } = event;
+  const { kind, actor, channel, texts = {} } = event;
   const { words } = voice;
   const quoted = QUOTED_TEXTS.map(name => texts[name]).find(Boolean);
   return {
     title: particularTitle(event, voice) ?? wordFor(words.kind, kind),
-    subject:
-      ticketIdOf(event) === null
-        ? wordFor(words.topic, topicOf(kind))
-        : words.ticket(ticketLabel({ number: Number(facts.number) })),
+    subject: getSubject(event, voice),
     who:
       actor.type === 'system'
         ? lookUp(words.rule, actor.id) ?? words.system
@@ -80,8 +94,13 @@ export function namedIn({ actor, changes, facts }: Happening): {
   return {
     people: [
       actor.type === 'system' ? null : actor.id,
-      idIn(changes.assigneeId?.from),
-      idIn(changes.assigneeId?.to ?? facts.requesterId ?? facts.recipientId),
+      idIn(changes.assigneeId?.from ?? facts.agentId),
+      idIn(
+        changes.assigneeId?.to ??
+          facts.requesterId ??
+          facts.recipientId ??
+          facts.operatorId,
+      ),
     ],
     customer: idIn(facts.claimantCustomerId),
   };

@@ -17,11 +17,18 @@ export const EVENT_TOPICS = [
   'message',
   'sla',
   'manual',
+  'mapRun',
   'alarm',
   'workOrder',
+  'maintenance',
+  'order',
 ] as const;
-/** `triage` occurs only in alerts. */
-export type EventTopic = (typeof EVENT_TOPICS)[number] | 'triage';
+/** `triage`, `planner` and `privacy` occur only in alerts. */
+export type EventTopic =
+  | (typeof EVENT_TOPICS)[number]
+  | 'triage'
+  | 'planner'
+  | 'privacy';
 export type EventKind = `${EventTopic}.${string}`;
 
 export const topicOf = (kind: EventKind): EventTopic =>

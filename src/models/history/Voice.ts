@@ -1,12 +1,18 @@
 import { capitalize, lowerCase } from 'es-toolkit';
 import type { Language } from '@models/common/Language';
 import { englishWords, type HistoryWords } from './EnglishWords';
+import { frenchWords } from './FrenchWords';
 import { germanWords } from './GermanWords';
 import type { EventContent } from './HistoryEvent';
+import { italianWords } from './ItalianWords';
+import { spanishWords } from './SpanishWords';
 
 export const HISTORY_WORDS: Record<Language, HistoryWords> = {
   en: englishWords,
   de: germanWords,
+  es: spanishWords,
+  fr: frenchWords,
+  it: italianWords,
 };
 
 /** How one reader wants to be told. */

@@ -1,5 +1,6 @@
 import type { Audience } from '@models/accounts/Access';
 import { defineCollection } from '@models/common/Collection';
+import { defineQuery } from '@models/common/Query';
 import type { Revised } from '@models/plans/Subscription';
 import { buildPreview } from './ArticleText';
 
@@ -107,3 +108,7 @@ export function restrictPublication(
   const audience = draft.audience === 'staff' ? 'staff' : publication.audience;
   return modelIds.length > 0 ? { ...publication, modelIds, audience } : null;
 }
+
+export const articlesOfTicket = defineQuery(kbArticles, {
+  where: ['orgId', 'ticketId'],
+});

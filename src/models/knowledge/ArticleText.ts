@@ -18,7 +18,7 @@ const BLOCK_PREFIXES: [TextBlock['kind'], RegExp][] = [
   ['bullet', /^([-*•])\s+/],
   [
     'warning',
-    /^(danger|warning|caution|attention|important|gefahr|warnung|vorsicht|achtung|wichtig|peligro|advertencia|precaución|atención|avertissement|pericolo|avvertenza|attenzione)\s*(?:[:!]+\s*|$)/i,
+    /^(danger|warning|caution|attention|importante?|gefahr|warnung|vorsicht|achtung|wichtig|peligro|advertencia|precaución|atención|avertissement|pericolo|avvertenza|attenzione)\s*(?:[:!]+\s*|$)/i,
   ],
 ];
 

@@ -29,6 +29,10 @@ export interface Machine {
   operatingHours: number;
   subscriptionId: string | null;
   state: MachineState;
+  /** When it last left a customer. Customers get no sensor data from before. Absent if it never has. */
+  transferredAt?: number;
+  /** Their later requests about the machine go to triage. Absent until its first transfer. */
+  formerCustomerIds?: string[];
   createdAt: number;
 }
 

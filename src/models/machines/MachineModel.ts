@@ -1,7 +1,7 @@
 import { defineCollection } from '@models/common/Collection';
-import type { Named } from './Named';
+import type { Referenced } from './Named';
 
-export interface MachineModel extends Named {
+export interface MachineModel extends Referenced {
   catalogueId: string | null;
 }
 

@@ -2,13 +2,18 @@ import { z } from 'zod';
 import { type Member, STAFF_ROLES } from '@models/accounts/User';
 import { idSchema, lineSchema, nameSchema } from '@models/common/Fields';
 import { defineCommand, mayRun } from '@models/common/Operation';
+import type { DirectoryRefusal } from './DirectoryOperations';
 import { serialSchema } from './Machine';
+import { positionSchema } from './Position';
+import type { TransferRefusal } from './TransferOperations';
 
 export type MachineRefusal =
   | 'duplicateSerial'
   | 'ownerIsFixed'
   | 'machineArchived'
-  | 'claimDecided';
+  | 'claimDecided'
+  | DirectoryRefusal
+  | TransferRefusal;
 
 export const machineFieldsSchema = z.object({
   serial: serialSchema,
@@ -17,14 +22,19 @@ export const machineFieldsSchema = z.object({
   installDate: z.iso.date().nullable().default(null),
   site: lineSchema(200).default(''),
 });
-export type MachineFields = z.output<typeof machineFieldsSchema>;
+
+/** In an edit, an absent `position` keeps the stored one and null removes it. */
+export const machineFormSchema = machineFieldsSchema.extend({
+  position: positionSchema.nullable().optional(),
+});
+export type MachineFormFields = z.output<typeof machineFormSchema>;
 
 const oneMachine = z.object({ machineId: idSchema });
 
 export const addMachine = defineCommand({
   type: 'machine.add',
   roles: ['admin'],
-  payload: machineFieldsSchema,
+  payload: machineFormSchema,
   result: oneMachine,
 });
 
@@ -33,7 +43,7 @@ export const claimMachine = defineCommand({
   type: 'machine.claim',
   roles: ['customer'],
   perMinute: 20,
-  payload: machineFieldsSchema.omit({ customerId: true }),
+  payload: machineFormSchema.omit({ customerId: true }),
   result: z.object({ machineId: idSchema.nullable() }),
 });
 
@@ -50,7 +60,7 @@ export const decideClaim = defineCommand({
 export const editMachine = defineCommand({
   type: 'machine.edit',
   roles: STAFF_ROLES,
-  payload: machineFieldsSchema.extend(oneMachine.shape),
+  payload: machineFormSchema.extend(oneMachine.shape),
   result: z.null(),
 });
 

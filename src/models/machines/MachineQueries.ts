@@ -9,6 +9,11 @@ export const machinesBySerial = defineQuery(machines, {
   orderBy: 'serial',
 });
 
+export const machinesByFormerCustomer = defineQuery(machines, {
+  where: [],
+  contains: 'formerCustomerIds',
+});
+
 /** Leaves out rejected claims, which keep the text of a serial that may be another machine's by now. */
 export const machineWithSerial = (
   scope: Scoped,
@@ -29,4 +34,9 @@ export const customersByName = defineQuery(customers, {
   where: ['orgId', 'customerId'],
   orderBy: 'nameKey',
   pageSize: 50,
+});
+
+export const customersByErpRef = defineQuery(customers, {
+  where: ['orgId', 'erpRef'],
+  pageSize: 1,
 });

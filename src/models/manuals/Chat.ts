@@ -93,13 +93,13 @@ export const chatTurns = defineCollection<ChatTurn>('chatTurns', {
 });
 
 export const conversationsNewestFirst = defineQuery(conversations, {
-  where: ['orgId', 'userId', 'machineId', 'modelId'],
+  where: ['orgId', 'customerId', 'userId', 'machineId', 'modelId'],
   orderBy: 'lastAskedAt',
   direction: 'desc',
 });
 
 export const turnsInOrder = defineQuery(chatTurns, {
-  where: ['orgId', 'userId', 'conversationId'],
+  where: ['orgId', 'customerId', 'userId', 'conversationId'],
   orderBy: 'createdAt',
   pageSize: CHAT_LIMITS.turnsPerConversation,
 });

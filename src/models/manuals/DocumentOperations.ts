@@ -10,8 +10,7 @@ export type DocumentRefusal =
   | 'libraryFull'
   | 'machineOfOtherModel'
   | 'tooManyReaders'
-  | 'indexStateChanged'
-  | 'notDownloaded';
+  | 'indexStateChanged';
 
 const MAX_LISTED_MACHINES = 200;
 

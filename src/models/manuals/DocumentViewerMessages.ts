@@ -39,6 +39,6 @@ export type ViewerReport =
   | { type: 'ready' }
   | { type: 'needs'; ranges: ByteRange[] }
   | { type: 'drawn' }
-  | { type: 'at'; page: number }
+  | { type: 'at'; page: number; pageCount: number }
   | { type: 'found'; matches: Matches }
   | { type: 'failed' };

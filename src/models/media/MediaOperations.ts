@@ -7,6 +7,7 @@ export type MediaRefusal =
   | 'fileTooLarge'
   | 'fileEmpty'
   | 'fileUnreadable'
+  | 'fileStoreNotConfigured'
   | 'uploadUnavailable';
 
 const oneUpload = z.object({ key: idSchema });

@@ -27,15 +27,15 @@ export function partBounds(
   };
 }
 
-export function checkFileSize({
-  name,
-  size,
-}: Pick<StoredFile, 'name' | 'size'>): void {
+export function checkFileSize(
+  { name, size }: Pick<StoredFile, 'name' | 'size'>,
+  megabytes = MAX_FILE_MEGABYTES,
+): void {
   if (size === 0) {
     throw new Refusal('fileEmpty', { name });
   }
-  if (size > MAX_FILE_BYTES) {
-    throw new Refusal('fileTooLarge', { name, megabytes: MAX_FILE_MEGABYTES });
+  if (size > megabytes * 2 ** 20) {
+    throw new Refusal('fileTooLarge', { name, megabytes });
   }
 }
 

@@ -32,7 +32,7 @@ export const STATUS_LOOKAHEAD_MS = DAY;
 export const onCallShifts = defineCollection<OnCallShift>('onCallShifts');
 
 export const shiftsByEnd = defineQuery(onCallShifts, {
-  where: ['orgId'],
+  where: ['orgId', 'agentId'],
   orderBy: 'end',
   pageSize: 200,
 });

@@ -2,6 +2,7 @@ import { isStaff } from '@models/accounts/Access';
 import type { Module, Organization } from '@models/accounts/Organization';
 import type { Member } from '@models/accounts/User';
 import { defineCollection } from '@models/common/Collection';
+import { defineQuery } from '@models/common/Query';
 import type { RefusalCode } from '@models/common/Refusal';
 import type { Machine } from '@models/machines/Machine';
 
@@ -27,6 +28,30 @@ export const entitlements = defineCollection<Entitlement>('entitlements', {
 export const entitlementId = (customerId: string, modelId: string): string =>
   `${customerId}_${modelId}`;
 
+export const entitlementsOfCustomer = defineQuery(entitlements, {
+  where: ['orgId', 'customerId'],
+  pageSize: 200,
+});
+
+const isInPlan = (
+  { freeModules, plansByModule }: Organization,
+  module: Module,
+  planId: string,
+): boolean =>
+  freeModules.includes(module) ||
+  (plansByModule[module] ?? []).includes(planId);
+
+/** Whether the customer can use `module` on at least one machine of the model. */
+export const coversModule = (
+  { machinesByPlan }: Entitlement,
+  organization: Organization,
+  module: Module,
+): boolean =>
+  organization.enabledModules.includes(module) &&
+  Object.keys(machinesByPlan).some(planId =>
+    isInPlan(organization, module, planId),
+  );
+
 /** Why this member cannot use a module for this machine, or null if they can. */
 export function moduleBarrier(
   member: Member,
@@ -43,8 +68,7 @@ export function moduleBarrier(
   if (state !== 'active') {
     return state === 'claimed' ? 'claimUnconfirmed' : 'machineArchived';
   }
-  const covered =
-    organization.freeModules.includes(module) ||
-    organization.plansByModule[module]?.includes(subscriptionId ?? NO_PLAN);
-  return covered ? null : 'notInPlan';
+  return isInPlan(organization, module, subscriptionId ?? NO_PLAN)
+    ? null
+    : 'notInPlan';
 }

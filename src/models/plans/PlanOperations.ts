@@ -1,6 +1,13 @@
 import { z } from 'zod';
+import { MODULES } from '@models/accounts/Organization';
+import { STAFF_ROLES } from '@models/accounts/User';
 import { idSchema, lineSchema, nameSchema } from '@models/common/Fields';
 import { DEFAULT_LANGUAGE, LANGUAGES } from '@models/common/Language';
+import {
+  amountSchema,
+  currencySchema,
+  exactAmount,
+} from '@models/common/Money';
 import { defineCommand, defineRequest } from '@models/common/Operation';
 import { businessCalendarSchema } from '@models/sla/BusinessCalendar';
 import { slaRulesSchema } from '@models/sla/SlaPolicy';
@@ -9,8 +16,6 @@ import {
   MOST_OWN_HOLIDAYS,
   ownHolidays,
 } from './CountryHolidays';
-import { amountSchema, currencySchema, exactAmount } from './Fee';
-import { PLAN_MODULES } from './Subscription';
 
 export type PlanRefusal =
   | 'editedMeanwhile'
@@ -22,7 +27,7 @@ export type PlanRefusal =
 const roles = ['admin'] as const;
 const language = z.enum(LANGUAGES).default(DEFAULT_LANGUAGE);
 const modulesSchema = z
-  .array(z.enum(PLAN_MODULES))
+  .array(z.enum(MODULES))
   .overwrite(modules => [...new Set(modules)]);
 const choicesSchema = z.array(
   z.object({
@@ -77,7 +82,7 @@ export const listHolidays = defineRequest({
 
 export const listCurrencies = defineRequest({
   type: 'plan.listCurrencies',
-  roles,
+  roles: STAFF_ROLES,
   perMinute: 60,
   payload: z.object({ language }),
   result: choicesSchema,
@@ -132,6 +137,6 @@ export const assignPlan = defineCommand({
 export const setModuleFree = defineCommand({
   type: 'plan.setModuleFree',
   roles,
-  payload: z.object({ module: z.enum(PLAN_MODULES), free: z.boolean() }),
+  payload: z.object({ module: z.enum(MODULES), free: z.boolean() }),
   result: z.null(),
 });

@@ -4,18 +4,6 @@ import type { Language } from '@models/common/Language';
 import type { Named } from '@models/machines/Named';
 import type { SlaRules } from '@models/sla/SlaPolicy';
 
-/** The modules that a plan can cover. */
-export const PLAN_MODULES = [
-  'manuals',
-  'knowledge',
-  'iot',
-  'onCall',
-] as const satisfies readonly Module[];
-export type PlanModule = (typeof PLAN_MODULES)[number];
-
-export const planModulesIn = (modules: readonly Module[]): PlanModule[] =>
-  PLAN_MODULES.filter(module => modules.includes(module));
-
 export interface Revised {
   /** New with each edit. An edit names the one it began from, so that none is overwritten unseen. */
   revision: string;

@@ -43,9 +43,12 @@ export interface ReportInterval {
   metrics: ReportMetrics;
 }
 
+/** The screen lists this many groups of each dimension. The CSV file has all. */
+export const MAX_VISIBLE_GROUPS = 25;
+
 export interface ReportGroup {
   key: string | null;
-  /** The customer's, model's or agent's name. Null for a channel and for a null `key`. */
+  /** The customer's, model's or agent's name. Null for a channel, a null `key`, and beyond `namedGroupCount`. */
   name: string | null;
   metrics: ReportMetrics;
 }

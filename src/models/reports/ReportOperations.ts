@@ -21,6 +21,8 @@ export const getReport = defineRequest({
       filters: z
         .partialRecord(z.enum(REPORT_DIMENSIONS), idSchema.nullable())
         .default({}),
+      /** Names only the first groups of each dimension, because each name costs a read. */
+      namedGroupCount: z.int().min(0).optional(),
     })
     .refine(({ from, to }) => from <= to, { path: ['to'] }),
   result: z.custom<Report>(),

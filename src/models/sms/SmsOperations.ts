@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { redeemSignInCode } from '@models/accounts/AccountOperations';
 import { ROLES } from '@models/accounts/User';
 import { defineCommand, defineRequest } from '@models/common/Operation';
 import { phoneFieldsSchema } from '@models/common/PhoneNumber';
+import { shortCodeSchema } from '@models/signIn/SignInOperations';
 
 export type SmsRefusal =
   | 'smsUnavailable'
@@ -34,7 +34,7 @@ export const sendSmsCode = defineRequest({
 export const verifySmsCode = defineCommand({
   type: 'sms.verifyCode',
   roles: ROLES,
-  payload: redeemSignInCode.payload.pick({ code: true }),
+  payload: z.object({ code: shortCodeSchema }),
   result: z.object({ verified: z.boolean() }),
 });
 

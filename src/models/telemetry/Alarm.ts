@@ -13,7 +13,7 @@ export interface Episode {
   recoveredAt: number | null;
 }
 
-/** `merged`: late readings joined it to another alarm. `dismissed`: its sensor was removed. */
+/** `merged`: late readings joined it to another alarm. `dismissed`: its sensor was removed, or the machine changed customer. */
 export const ALARM_STATUSES = [
   'active',
   'recovered',
@@ -55,4 +55,8 @@ export const alarmsNewestFirst = defineQuery(alarms, {
   where: ['orgId', 'customerId', 'machineId', 'status', 'seriesKey'],
   orderBy: 'triggeredAt',
   direction: 'desc',
+});
+
+export const alarmsOfTicket = defineQuery(alarms, {
+  where: ['orgId', 'customerId', 'machineId', 'ticketId'],
 });

@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import type { Language } from '@models/common/Language';
+import { type Language, supportedLanguage } from '@models/common/Language';
 import type { Alarm } from './Alarm';
 import { formatMeasurement } from './Sensor';
 
@@ -17,14 +17,33 @@ const ALARM_TEXTS = {
     describe: (sensor: string, value: string, time: string): string =>
       `Der Sensor ${sensor} hat am ${time} den Wert ${value} gemessen.`,
   },
+  es: {
+    below: 'por debajo de',
+    above: 'por encima de',
+    describe: (sensor: string, value: string, time: string): string =>
+      `El sensor ${sensor} midió ${value} el ${time}.`,
+  },
+  fr: {
+    below: 'en dessous de',
+    above: 'au-dessus de',
+    describe: (sensor: string, value: string, time: string): string =>
+      `Le capteur ${sensor} a mesuré ${value} le ${time}.`,
+  },
+  it: {
+    below: 'sotto',
+    above: 'sopra',
+    describe: (sensor: string, value: string, time: string): string =>
+      `Il sensore ${sensor} ha rilevato ${value} in data ${time}.`,
+  },
 } satisfies Record<Language, object>;
 
 export function formatAlarmTitle(
   { sensor, direction, threshold, unit }: Alarm,
-  language: Language,
+  locale: string,
 ): string {
-  const limit = formatMeasurement(threshold, unit, language);
-  return `${sensor} ${ALARM_TEXTS[language][direction]} ${limit}`;
+  const texts = ALARM_TEXTS[supportedLanguage(locale)];
+  const limit = formatMeasurement(threshold, unit, locale);
+  return `${sensor} ${texts[direction]} ${limit}`;
 }
 
 export function formatAlarmDescription(

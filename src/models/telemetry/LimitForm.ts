@@ -1,7 +1,9 @@
 import { z } from 'zod';
-import type { Language } from '@models/common/Language';
+import { supportedLanguage } from '@models/common/Language';
+import { getDecimalMark } from '@models/common/NumberFormats';
 import type { InputOf, PayloadOf } from '@models/common/Operation';
 import { PRIORITIES, type Priority } from '@models/sla/SlaPolicy';
+import { checklistTextSchema } from '@models/workOrders/Checklist';
 import type { LimitTarget, SensorLimit } from './SensorLimit';
 import { saveLimit } from './TelemetryOperations';
 
@@ -18,15 +20,10 @@ export interface LimitFormValues extends LimitTarget {
 
 const DEFAULT_RECOVERY_MINUTES = 60;
 
-const getDecimalMark = (language: Language): string =>
-  (0.5).toLocaleString(language).charAt(1);
-
 /** Accepts either decimal mark, unless the text could also be a number with grouped thousands. */
-function createDecimalSchema(
-  language: Language,
-): z.ZodType<number | null, string> {
+function createDecimalSchema(locale: string): z.ZodType<number | null, string> {
   const isGrouped = (text: string): boolean =>
-    /[.,]\d{3}$/.test(text) && !text.includes(getDecimalMark(language));
+    /[.,]\d{3}$/.test(text) && !text.includes(getDecimalMark(locale));
   return z
     .string()
     .trim()
@@ -35,17 +32,11 @@ function createDecimalSchema(
     .transform(text => (text === '' ? null : Number(text.replace(',', '.'))));
 }
 
-const splitLines = (text: string): string[] =>
-  text
-    .split('\n')
-    .map(line => line.trim())
-    .filter(line => line !== '');
-
 export function createLimitFormSchema(
-  language: Language,
+  locale: string,
 ): z.ZodType<PayloadOf<typeof saveLimit>, LimitFormValues> {
-  const decimal = createDecimalSchema(language);
-  const { targetType, checklist, ...shape } = saveLimit.payload.shape;
+  const decimal = createDecimalSchema(locale);
+  const { targetType, ...shape } = saveLimit.payload.shape;
   return z
     .object({
       targetType,
@@ -56,13 +47,7 @@ export function createLimitFormSchema(
       recoveryMinutes: decimal.pipe(shape.recoveryMinutes),
       opensTicket: z.boolean(),
       ticketPriority: z.enum(PRIORITIES),
-      checklist: z
-        .string()
-        .transform(splitLines)
-        .refine(
-          lines => checklist.safeParse(lines).success,
-          'invalidChecklist',
-        ),
+      checklist: checklistTextSchema,
     })
     .transform(
       ({
@@ -72,7 +57,7 @@ export function createLimitFormSchema(
       }): InputOf<typeof saveLimit> => ({
         ...fields,
         ticketPriority: opensTicket ? ticketPriority : null,
-        language,
+        language: supportedLanguage(locale),
       }),
     )
     .pipe(saveLimit.payload);
@@ -81,10 +66,10 @@ export function createLimitFormSchema(
 export function toLimitFormValues(
   selection: LimitTarget & { sensor: string },
   limit: SensorLimit | null,
-  language: Language,
+  locale: string,
 ): LimitFormValues {
   const formatDecimal = (value: number | null | undefined): string =>
-    value?.toLocaleString(language, {
+    value?.toLocaleString(locale, {
       useGrouping: false,
       maximumFractionDigits: 12,
     }) ?? '';

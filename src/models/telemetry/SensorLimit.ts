@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { defineCollection } from '@models/common/Collection';
-import { idSchema, lineSchema } from '@models/common/Fields';
+import { idSchema } from '@models/common/Fields';
 import { DEFAULT_LANGUAGE, LANGUAGES } from '@models/common/Language';
 import { defineQuery } from '@models/common/Query';
 import { PRIORITIES } from '@models/sla/SlaPolicy';
+import { checklistSchema } from '@models/workOrders/Checklist';
 import { type Direction, sensorNameSchema } from './Sensor';
 
 export const MAX_RECOVERY_MINUTES = 24 * 60;
@@ -23,7 +24,7 @@ export const sensorLimitShape = {
   /** Null where an alarm opens no ticket by itself. */
   ticketPriority: z.enum(PRIORITIES).nullable().default(null),
   /** Copied to the work order of each alarm. */
-  checklist: z.array(lineSchema(200).min(1)).max(50).default([]),
+  checklist: checklistSchema.default([]),
   /** The language of the titles of its tickets and work orders. */
   language: z.enum(LANGUAGES).default(DEFAULT_LANGUAGE),
 };

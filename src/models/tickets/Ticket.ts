@@ -76,6 +76,8 @@ export interface Ticket extends Written, StoredStanding {
   channel: Channel;
   /** The manual chat's turn that led to this ticket. */
   chatTurnId: string | null;
+  /** The decision map run that led to this ticket, if any. */
+  mapRunId?: string;
   course: TicketCourse;
   /** The keys of the crossings that the history holds. */
   recordedCrossings: string[];

@@ -52,6 +52,18 @@ export const TICKET_EVENT_KINDS = [
   'ticket.callRequestCancelled',
   /** Facts: callType, durationMinutes, countsAsReply. */
   'ticket.callLogged',
+  /** Facts: sessionId, as in all events of a video call. */
+  'ticket.videoCallStarted',
+  'ticket.videoCallMissed',
+  'ticket.videoCallDeclined',
+  'ticket.videoCallRecordingAllowed',
+  /** Facts: agentId, operatorId, durationMinutes, frameCount. Texts: transcript. */
+  'ticket.videoCallEnded',
+  'ticket.videoCallAbandoned',
+  /** Texts: summary and transcript, if they changed. */
+  'ticket.videoCallEdited',
+  /** Texts: the file. */
+  'ticket.videoCallRecorded',
   /** Facts: messageId, side, writtenAt. Texts: body, citations, files. */
   'message.sent',
   /** Likewise, for staff. */
@@ -67,6 +79,7 @@ export const TICKET_RULES = {
   mailbox: 'mailbox',
   clocks: 'slaClock',
   autoClose: 'autoClose',
+  offboarding: 'offboarding',
 } as const;
 
 const FILE_TEXT = 'file:';

@@ -62,6 +62,7 @@ export const openTicket = defineCommand({
     ...oneTicket.shape,
     ...writtenShape,
     chatTurnId: idSchema.nullable().default(null),
+    mapRunId: idSchema.optional(),
   }),
   /** `number` is null if the request went to triage. */
   result: oneTicket.extend({ number: z.int().nullable() }),

@@ -59,3 +59,7 @@ export const savedRepliesByName = defineQuery(savedReplies, {
   orderBy: 'nameKey',
   pageSize: 100,
 });
+
+export const ticketsOfMapRun = defineQuery(tickets, {
+  where: ['orgId', 'customerId', 'mapRunId'],
+});
