@@ -17,8 +17,16 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == userId;
     }
 
+    // The same test as isSessionRevoked on the server.
+    function hasValidSession(user) {
+      let revocation = user.get('revocation', null);
+      let signedInAt = request.auth.token.get('signedInAt', request.auth.token.auth_time * 1000);
+      return revocation == null || signedInAt >= revocation.at
+        || signedInAt == revocation.keptSignInAt;
+    }
+
     function isActive() {
-      return request.auth != null && me().active == true;
+      return request.auth != null && me().active == true && hasValidSession(me());
     }
 
     function memberFor(record) {
@@ -62,18 +70,31 @@ service cloud.firestore {
           || plans.hasAny(myOrganization().plansByModule.get(module, [])));
     }
 
+    function isCovered(module, machine) {
+      return machine.state == 'active'
+        && (module in myOrganization().freeModules
+          || machine.subscriptionId in myOrganization().plansByModule.get(module, []));
+    }
+
     // The same test as moduleBarrier on the server.
     function canUseModule(module, machineId) {
       let machine = stored('machines', machineId);
       return isOn(module) && (staffFor(machine)
-        || (customerFor(machine) && machine.state == 'active'
-          && (module in myOrganization().freeModules
-            || machine.subscriptionId in myOrganization().plansByModule.get(module, []))));
+        || (customerFor(machine) && isCovered(module, machine)));
     }
 
     function canReadModuleRecord(module, record) {
       return (staffFor(record) && isOn(module))
         || (customerFor(record) && canUseModule(module, record.machineId));
+    }
+
+    // The same test as loadActiveCall on the server. The machine's plan limits staff too.
+    function isInCall(sessionId) {
+      let session = stored('arSessions', sessionId);
+      let machine = stored('machines', session.machineId);
+      return staffOrCustomerFor(session) && session.status == 'active'
+        && request.auth.uid in session.userIds && isOn('remoteSupport')
+        && machine.customerId == session.customerId && isCovered('remoteSupport', machine);
     }
 
     function incoming() {
@@ -102,7 +123,7 @@ service cloud.firestore {
     // Owned by a user
 
     match /users/{id} {
-      allow get: if isMe(id);
+      allow get: if isMe(id) && (resource == null || hasValidSession(resource.data));
       allow read: if staffFor(resource.data);
       allow update: if isMe(id) && isActive() && changesOnly(['displayName', 'language'])
         && isText(incoming().displayName, 120) && isText(incoming().language, 35);
@@ -116,7 +137,7 @@ service cloud.firestore {
     }
 
     match /alerts/{id} {
-      allow read: if isMe(resource.data.userId) && memberFor(resource.data);
+      allow read: if isMe(resource.data.userId) && inAudienceOf(resource.data);
       allow update: if isMe(resource.data.userId) && memberFor(resource.data)
         && changesOnly(['read']) && incoming().read is bool;
     }
@@ -152,6 +173,25 @@ service cloud.firestore {
       allow delete: if isActive() && isMe(id.split('_')[0]);
     }
 
+    match /arSignals/{id} {
+      function isStringUpTo(value, maxLength) {
+        return value is string && value.size() <= maxLength;
+      }
+
+      function isPastInstant(value) {
+        return value is int && value <= request.time.toMillis() + 60000;
+      }
+
+      allow read: if isInCall(resource.data.sessionId);
+      allow create, update: if isMe(incoming().userId) && isInCall(incoming().sessionId)
+        && id == incoming().id && id == incoming().sessionId + '_' + incoming().userId
+        && hasExactly(['id', 'sessionId', 'userId', 'connectionId', 'offerId', 'sdp',
+          'candidates', 'joinedAt', 'seenAt'])
+        && isStringUpTo(incoming().connectionId, 64) && isStringUpTo(incoming().offerId, 64)
+        && isStringUpTo(incoming().sdp, 32000) && isStringUpTo(incoming().candidates, 20000)
+        && isPastInstant(incoming().joinedAt) && isPastInstant(incoming().seenAt);
+    }
+
     // Owned by the server: organisation and machines
 
     match /organizations/{id} {
@@ -176,6 +216,10 @@ service cloud.firestore {
 
     match /machines/{id} {
       allow read: if staffOrCustomerFor(resource.data);
+    }
+
+    match /entitlements/{id} {
+      allow read: if customerFor(resource.data);
     }
 
     match /historyEvents/{id} {
@@ -223,6 +267,22 @@ service cloud.firestore {
 
     // Owned by the server: API, sensors and work orders
 
+    match /importRuns/{id} {
+      allow read: if adminFor(resource.data);
+    }
+
+    match /importBatches/{id} {
+      allow read: if adminFor(resource.data);
+    }
+
+    match /erasures/{id} {
+      allow read: if adminFor(resource.data);
+    }
+
+    match /dataExports/{id} {
+      allow read: if isMe(resource.data.userId) && memberFor(resource.data);
+    }
+
     match /apiKeys/{id} {
       allow read: if adminFor(resource.data);
     }
@@ -243,6 +303,42 @@ service cloud.firestore {
       allow read: if canReadModuleRecord('maintenance', resource.data);
     }
 
+    match /maintenancePlans/{id} {
+      allow read: if canReadModuleRecord('maintenance', resource.data);
+    }
+
+    match /modelPlans/{id} {
+      allow read: if staffFor(resource.data) && isOn('maintenance');
+    }
+
+    // Owned by the server: parts and orders
+
+    function canReadPart(part) {
+      return staffFor(part) && (isOn('parts') || isOn('maintenance'));
+    }
+
+    // Customers get prices and stock from the server, which checks the machine's plan.
+    match /parts/{id} {
+      allow read: if canReadPart(resource.data);
+    }
+
+    match /stockMovements/{id} {
+      allow read: if canReadPart(stored('parts', resource.data.partId));
+    }
+
+    match /orders/{id} {
+      allow read: if inAudienceOf(resource.data) && isOn('parts');
+    }
+
+    // Its signing secret is in erpSecrets, which has no rule.
+    match /erpEndpoints/{id} {
+      allow read: if adminFor(resource.data);
+    }
+
+    match /webhookDeliveries/{id} {
+      allow read: if staffFor(resource.data);
+    }
+
     // Owned by the server: on-call and SMS
 
     match /onCallShifts/{id} {
@@ -251,6 +347,61 @@ service cloud.firestore {
 
     match /smsNumbers/{id} {
       allow read: if isMe(resource.data.userId) && isActive();
+    }
+
+    // Owned by the server: decision maps and academy
+
+    function canReadModelContent(module, record) {
+      return (staffFor(record) && isOn(module))
+        || (memberFor(record) && me().role == 'customer' && entitledTo(module, record.modelId));
+    }
+
+    match /cadConversions/{id} {
+      allow read: if adminFor(resource.data) && isOn('parts');
+    }
+
+    match /catalogueDrafts/{id} {
+      allow read: if adminFor(resource.data) && isOn('parts');
+    }
+
+    match /catalogues/{id} {
+      allow read: if canReadModelContent('parts', resource.data);
+    }
+
+    match /mapDrafts/{id} {
+      allow read: if adminFor(resource.data) && isOn('decisionMaps');
+    }
+
+    match /decisionMaps/{id} {
+      allow read: if canReadModelContent('decisionMaps', resource.data);
+    }
+
+    match /mapRuns/{id} {
+      allow get: if canReadModuleRecord('decisionMaps', resource.data);
+    }
+
+    // Holds the quiz key. Learners, agents among them, read courseListings.
+    match /courses/{id} {
+      allow read: if adminFor(resource.data) && isOn('academy');
+    }
+
+    match /courseListings/{id} {
+      allow read: if canReadModelContent('academy', resource.data);
+    }
+
+    match /enrolments/{id} {
+      allow read: if memberFor(resource.data) && isOn('academy')
+        && (isMe(resource.data.userId) || staffFor(resource.data));
+    }
+
+    // Owned by the server: remote support
+
+    match /arSessions/{id} {
+      allow read: if staffOrCustomerFor(resource.data) && isOn('remoteSupport');
+    }
+
+    match /arCaptions/{id} {
+      allow read: if isInCall(resource.data.sessionId);
     }
 
     // Owned by the server: manuals and knowledge base
@@ -280,11 +431,11 @@ service cloud.firestore {
     }
 
     match /conversations/{id} {
-      allow read: if isMe(resource.data.userId) && memberFor(resource.data) && isOn('manuals');
+      allow read: if isMe(resource.data.userId) && staffOrCustomerFor(resource.data) && isOn('manuals');
     }
 
     match /chatTurns/{id} {
-      allow read: if isMe(resource.data.userId) && memberFor(resource.data) && isOn('manuals');
+      allow read: if isMe(resource.data.userId) && staffOrCustomerFor(resource.data) && isOn('manuals');
     }
 
     match /questionGroups/{id} {

@@ -46,3 +46,7 @@ export function decryptSecret(
     decipher.final(),
   ]).toString();
 }
+
+/** In the format of Standard Webhooks. */
+export const createWebhookSecret = (): string =>
+  `whsec_${randomBytes(32).toString('base64')}`;

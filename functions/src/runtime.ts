@@ -1,12 +1,13 @@
 import { onInit } from 'firebase-functions/v2/core';
 import { setGlobalOptions } from 'firebase-functions/v2/options';
 import { openServer } from './openServer';
+import { REGION } from './region';
 import type { Server } from './server';
-import { SECRET_SETTINGS } from './settings';
+import { SECRET_NAMES } from './settings';
 
 setGlobalOptions({
-  region: 'europe-west1',
-  secrets: SECRET_SETTINGS,
+  region: REGION,
+  secrets: [...SECRET_NAMES],
   memory: '512MiB',
 });
 

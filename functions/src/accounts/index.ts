@@ -1,9 +1,18 @@
+import { readServerTime } from '@models/accounts/AccountOperations';
+import { handle } from '@server/pipeline/handler';
 import type { Subject } from '@server/pipeline/subject';
 import { inviteHandlers, removeExpiredInvites } from './invites';
+import { sendInvitesHandler } from './mailedInvites';
+import { membershipHandlers } from './membership';
 import { organizationHandlers } from './organizations';
-import { signInHandlers } from './signIn';
 
 export const accounts: Subject = {
-  handlers: [...signInHandlers, ...organizationHandlers, ...inviteHandlers],
+  handlers: [
+    ...organizationHandlers,
+    ...inviteHandlers,
+    sendInvitesHandler,
+    ...membershipHandlers,
+    handle(readServerTime, { apply: async () => null }),
+  ],
   sweeps: [removeExpiredInvites],
 };

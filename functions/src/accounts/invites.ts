@@ -4,7 +4,10 @@ import {
   createInvite,
   revokeInvite,
 } from '@models/accounts/AccountOperations';
-import { invitesByExpiry } from '@models/accounts/AccountQueries';
+import {
+  invitesByExpiry,
+  invitesMatching,
+} from '@models/accounts/AccountQueries';
 import {
   INVITE_ALPHABET,
   INVITE_CODE_LENGTH,
@@ -17,8 +20,9 @@ import { memberOf, users } from '@models/accounts/User';
 import { Refusal } from '@models/common/Refusal';
 import { DAY } from '@models/common/Time';
 import { customers } from '@models/machines/Customer';
+import { addReference } from '@server/machines/references';
 import { atomically } from '@server/pipeline/atomically';
-import { loadVisible } from '@server/pipeline/context';
+import { type Context, loadVisible } from '@server/pipeline/context';
 import { handle, handleForNewcomer } from '@server/pipeline/handler';
 import type { UnitOfWork } from '@server/pipeline/unitOfWork';
 import type { Server } from '@server/server';
@@ -26,7 +30,7 @@ import { forEachDue } from '@server/sweep/forEachDue';
 import { saveUser } from './saveUser';
 
 /** 59 bits: too many to guess at any rate a server could answer. */
-const newCode = (): string =>
+export const generateInviteCode = (): string =>
   Array.from(
     { length: INVITE_CODE_LENGTH },
     () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)],
@@ -41,6 +45,35 @@ async function isFromAdmin(
   return author?.orgId === orgId && memberOf(author)?.role === 'admin';
 }
 
+export async function addInvite(
+  context: Context,
+  terms: Pick<Invite, 'role' | 'customerId' | 'email'>,
+): Promise<Invite> {
+  const { work, caller, now } = context;
+  if (terms.customerId) {
+    await addReference(context, customers, terms.customerId);
+  }
+  const invite: Invite = {
+    ...terms,
+    id: generateInviteCode(),
+    orgId: caller.orgId,
+    createdBy: caller.id,
+    expiresAt: now + INVITE_DAYS * DAY,
+  };
+  work.put(invites, invite);
+  return invite;
+}
+
+/** Deletes one page of the invitations that `createdBy` made, and returns how many. */
+export async function revokeInvitesOf(
+  { work, caller: { orgId } }: Context,
+  createdBy: string,
+): Promise<number> {
+  const created = await work.query(invitesMatching({ orgId, createdBy }));
+  created.forEach(({ id }) => work.remove(invites, id));
+  return created.length;
+}
+
 export const removeExpiredInvites = (server: Server): Promise<void> =>
   forEachDue(server, invitesByExpiry, ({ id }) =>
     atomically(server.db, async work => work.remove(invites, id)),
@@ -48,21 +81,8 @@ export const removeExpiredInvites = (server: Server): Promise<void> =>
 
 export const inviteHandlers = [
   handle(createInvite, {
-    async apply(context, { role, customerId }) {
-      const { work, caller, now } = context;
-      if (customerId) {
-        await loadVisible(context, customers, customerId);
-      }
-      const code = newCode();
-      const expiresAt = now + INVITE_DAYS * DAY;
-      work.put(invites, {
-        id: code,
-        orgId: caller.orgId,
-        role,
-        customerId,
-        createdBy: caller.id,
-        expiresAt,
-      });
+    async apply(context, terms) {
+      const { id: code, expiresAt } = await addInvite(context, terms);
       return { code, expiresAt };
     },
   }),
@@ -89,7 +109,7 @@ export const inviteHandlers = [
       }
       const { orgId, role, customerId } = invite;
       work.remove(invites, code);
-      saveUser(work, { ...user, displayName, orgId, role, customerId });
+      await saveUser(work, { ...user, displayName, orgId, role, customerId });
       return { orgId };
     },
   }),

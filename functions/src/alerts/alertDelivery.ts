@@ -82,7 +82,12 @@ export async function enqueueAlertMessages(
     most: MAX_ALERT_MAILS_PER_HOUR,
     perMs: HOUR,
   };
-  if (mailEntries.length > 0 && (await tryToSpend(attempt, mailLimit))) {
+  if (
+    mailEntries.length > 0 &&
+    user.email &&
+    server.mailer &&
+    (await tryToSpend(attempt, mailLimit))
+  ) {
     const mail = { to: user.email, ...composeAlertMail(mailEntries, options) };
     addEffect(effectContext, { kind: 'mail', mail });
   }

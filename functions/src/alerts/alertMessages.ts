@@ -1,6 +1,7 @@
 import type { AlertSummary } from '@models/alerts/AlertSummary';
 import type { Language } from '@models/common/Language';
 import type { Mail } from '@server/mail/mailer';
+import { ALERT_STRINGS } from './alertStrings';
 
 export interface AlertEntry extends AlertSummary {
   serial: string | null;
@@ -16,27 +17,7 @@ export interface MessageOptions {
 /** A longer digest links to the inbox for the rest. */
 const MAX_DIGEST_ENTRIES = 20;
 
-const ENGLISH_LABELS = {
-  digest: (count: number) => `${count} new alerts`,
-  remainder: (count: number) => `${count} more in the app:`,
-  acknowledge: 'Acknowledge it in the app to stop further alerts.',
-  footer: (organizationName: string) =>
-    `Sent by Serialwright for ${organizationName}. Choose which alerts you get:`,
-};
-
-const LABELS: Record<Language, typeof ENGLISH_LABELS> = {
-  en: ENGLISH_LABELS,
-  de: {
-    digest: count => `${count} neue Mitteilungen`,
-    remainder: count => `${count} weitere in der App:`,
-    acknowledge:
-      'Quittieren Sie in der App, damit keine weiteren Mitteilungen folgen.',
-    footer: organizationName =>
-      `Gesendet von Serialwright für ${organizationName}. Wählen Sie, welche Mitteilungen Sie erhalten:`,
-  },
-};
-
-const buildLink = (appUrl: string, path: string): string =>
+export const buildLink = (appUrl: string, path: string): string =>
   appUrl.replace(/\/$/, '') + path;
 
 const formatEntry = ({ heading, serial, text }: AlertEntry): string =>
@@ -50,14 +31,17 @@ function summarizeEntries(
   const [first] = entries;
   return first && entries.length === 1
     ? { headline: formatEntry(first), path: first.path }
-    : { headline: LABELS[language].digest(entries.length), path: '/alerts' };
+    : {
+        headline: ALERT_STRINGS[language].digest(entries.length),
+        path: '/alerts',
+      };
 }
 
 export function composeAlertMail(
   entries: AlertEntry[],
   { language, appUrl, organizationName, urgent }: MessageOptions,
 ): Pick<Mail, 'subject' | 'text'> {
-  const labels = LABELS[language];
+  const labels = ALERT_STRINGS[language];
   const appendLink = (line: string, path: string): string =>
     `${line}\n${buildLink(appUrl, path)}`;
   const omittedCount = entries.length - MAX_DIGEST_ENTRIES;

@@ -1,14 +1,32 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { profiles } from '@models/accounts/User';
+import { profiles, type User, users } from '@models/accounts/User';
 import { apiKeys } from '@models/api/ApiKey';
 import { createApiKey, revokeApiKey } from '@models/api/ApiKeyOperations';
+import { defineQuery } from '@models/common/Query';
 import { customers } from '@models/machines/Customer';
-import { loadInOrganization } from '@server/pipeline/context';
+import { type Context, loadInOrganization } from '@server/pipeline/context';
 import { handle } from '@server/pipeline/handler';
 import { apiKeyHashes, formatToken, hashText } from './tokens';
 
 const SECRET_BYTES = 32;
 const SUFFIX_LENGTH = 4;
+
+export const apiKeysOfCreator = defineQuery(apiKeys, {
+  where: ['orgId', 'createdBy', 'revokedAt'],
+  pageSize: 200,
+});
+
+/** Revokes one page of the keys that `createdBy` made, and returns how many. Only their creator has seen a token. */
+export async function revokeApiKeysOf(
+  { work, caller: { orgId }, now }: Context,
+  createdBy: string,
+): Promise<number> {
+  const keys = await work.query(
+    apiKeysOfCreator({ orgId, createdBy, revokedAt: null }),
+  );
+  keys.forEach(({ id }) => work.update(apiKeys, id, { revokedAt: now }));
+  return keys.length;
+}
 
 export const apiKeyHandlers = [
   handle(createApiKey, {
@@ -18,6 +36,8 @@ export const apiKeyHandlers = [
       if (fields.customerId) {
         await loadInOrganization(context, customers, fields.customerId);
       }
+      // A key must not commit after its creator has lost the admin role.
+      work.guard(users, work.current(users, caller.id) as User);
       const id = randomUUID();
       const token = formatToken(id, randomBytes(SECRET_BYTES));
       work.put(apiKeyHashes, { id, tokenHash: hashText(token) });

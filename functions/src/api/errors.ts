@@ -59,9 +59,29 @@ const REFUSAL_TRANSLATIONS: Partial<Record<RefusalCode, Translation>> = {
     'A record that the request names does not exist, or the key cannot see it.',
   ],
   duplicateSerial: ({ serial }) => [409, `The serial "${serial}" is in use.`],
-  ownerIsFixed: () => [409, 'customerId cannot change once it is set.'],
+  nameTaken: ({ name }) => [409, `The name "${name}" is in use.`],
+  ownerIsFixed: () => [
+    409,
+    'customerId is set, and only an admin can change it, in the app.',
+  ],
   machineArchived: () => [409, 'The machine is archived.'],
   wrongStatus: () => [409, "The ticket's status does not allow this."],
+  wrongOrderStatus: ({ status }) => [
+    409,
+    `An order that is ${status} cannot take this status.`,
+  ],
+  erpRefConflict: ({ name, erpRef }) => [
+    409,
+    `The customer "${name}" already has the erpRef "${erpRef}".`,
+  ],
+  unknownPartNumber: ({ number }) => [
+    422,
+    `No part has the number "${number}". Send a name to add it.`,
+  ],
+  tooManyOrdersAffected: ({ number, limit }) => [
+    422,
+    `onHand of "${number}" would change more than ${limit} orders. Change it in smaller steps.`,
+  ],
   unitMismatch: ({ sensor, expected, received }) => [
     409,
     `The sensor "${sensor}" has the unit "${expected}", not "${received}".`,

@@ -30,7 +30,7 @@ export interface Route<
 > {
   operationId: string;
   summary: string;
-  method: 'get' | 'post' | 'put';
+  method: 'get' | 'post' | 'put' | 'patch';
   /** With `:name` for each of `params`. */
   path: string;
   scope: ApiScope;

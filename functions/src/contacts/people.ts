@@ -18,9 +18,9 @@ import {
 } from '@models/contacts/Contact';
 import { nameKeyOf } from '@models/machines/Named';
 import type { Requester } from '@models/tickets/Ticket';
-import { getIdentityId, identities } from '@server/accounts/signIn';
 import type { Context } from '@server/pipeline/context';
 import { uniqueKeyId, uniqueKeys } from '@server/pipeline/uniqueKeys';
+import { getIdentityId, identities } from '@server/signIn/identities';
 
 /** An active user or a contact. */
 export interface Person extends Member<Role>, Requester {
@@ -70,7 +70,7 @@ export async function findPersonByAddress(
 ): Promise<Person | null> {
   const { work, caller } = lookup;
   const [identity, contactKey] = await Promise.all([
-    work.get(identities, getIdentityId(address)),
+    work.get(identities, getIdentityId('email', address)),
     work.get(uniqueKeys, uniqueKeyId(caller.orgId, contacts, address)),
   ]);
   const user = identity && (await work.get(users, identity.userId));

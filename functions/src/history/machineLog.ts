@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { cloneDeepWith } from 'es-toolkit';
+import { cloneDeepWith, mapValues } from 'es-toolkit';
 import {
   contentDigest,
   emptyHead,
@@ -17,6 +17,7 @@ import {
   type SealedText,
 } from '@models/history/HistoryEvent';
 import type { Context } from '@server/pipeline/context';
+import { nativeSha256 } from './nativeSha256';
 
 export interface EventDraft
   extends Pick<HistoryEvent, 'kind' | 'refId' | 'customerId'>,
@@ -36,7 +37,19 @@ const newSalt = (): string => randomBytes(16).toString('hex');
 
 function seal(value: string): SealedText {
   const salt = newSalt();
-  return { value, salt, digest: textDigest(salt, value) };
+  return { value, salt, digest: textDigest(salt, value, nativeSha256) };
+}
+
+/** The same commit must append an event whose `erases` lists `digests`, or the log no longer verifies. */
+export function clearSealedTexts(
+  { work }: Context,
+  event: HistoryEvent,
+  digests: string[],
+): void {
+  const texts = mapValues(event.texts, text =>
+    digests.includes(text.digest) ? { ...text, value: null, salt: null } : text,
+  );
+  work.put(historyEvents, { ...event, texts });
 }
 
 /** Firestore stores UTF-8, so it would alter a lone surrogate after it was hashed. */
@@ -89,14 +102,14 @@ export function newLog(
       erases: draft.erases ?? [],
     };
     const salt = newSalt();
-    const digest = contentDigest(salt, content);
+    const digest = contentDigest(salt, content, nativeSha256);
     const event: HistoryEvent = {
       ...content,
       id: eventId(machineId, content.seq),
       topic: draft.kind.split('.')[0] as EventTopic,
       salt,
       digest,
-      hash: linkHash(previous.hash, content.seq, digest),
+      hash: linkHash(previous.hash, content.seq, digest, nativeSha256),
       orgId: caller.orgId,
       customerId,
       audience,

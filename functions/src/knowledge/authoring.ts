@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { PayloadOf } from '@models/common/Operation';
-import { Refusal } from '@models/common/Refusal';
 import {
   type Article,
   hasSameAccess,
@@ -21,7 +20,11 @@ import { EVERYONE } from '@models/manuals/Source';
 import { tickets } from '@models/tickets/Ticket';
 import { pinArticle } from '@server/manuals/chat/pinning';
 import { publishSource, withdrawSource } from '@server/manuals/library/sources';
-import { type Context, loadInOrganization } from '@server/pipeline/context';
+import {
+  type Context,
+  loadAtRevision,
+  loadInOrganization,
+} from '@server/pipeline/context';
 import { handle, type Read } from '@server/pipeline/handler';
 import type { UnitOfWork } from '@server/pipeline/unitOfWork';
 import { nextRevision } from '@server/plans/revisions';
@@ -179,10 +182,7 @@ export const authoringHandlers = [
     reads: listArticleReads,
     async apply(context, { articleId, revision }) {
       const { work } = context;
-      const article = await loadInOrganization(context, kbArticles, articleId);
-      if (article.revision !== revision) {
-        throw new Refusal('editedMeanwhile');
-      }
+      await loadAtRevision(context, kbArticles, articleId, revision);
       work.remove(kbArticles, articleId);
       removeFromSearchIndex(work, articleId);
       await withdrawSource(work, articleId);

@@ -16,8 +16,10 @@ import {
 
 type Chunk = Pick<Passage, 'kind' | 'text'>;
 
-const PROBLEM_HEADING = /^(?:problem|symptoms?|symptome|fehlerbild):?$/i;
-const SOLUTION_HEADING = /^(?:solution|remedy|lösung|abhilfe):?$/i;
+const PROBLEM_HEADING =
+  /^(?:problema?|problème|symptoms?|symptome|symptômes?|síntomas?|sintom[oi]|fehlerbild)\s?:?$/i;
+const SOLUTION_HEADING =
+  /^(?:solution|solución|soluzione|remedy|remède|remedio|rimedio|lösung|abhilfe)\s?:?$/i;
 
 const isWarning = ({ kind }: TextBlock): boolean => kind === 'warning';
 

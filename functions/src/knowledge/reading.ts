@@ -1,5 +1,4 @@
 import { isStaff } from '@models/accounts/Access';
-import { defineQuery } from '@models/common/Query';
 import { isWorthRetrying, reasonOf, Refusal } from '@models/common/Refusal';
 import {
   type ArticleSummary,
@@ -13,53 +12,27 @@ import {
   revalidateArticles,
 } from '@models/knowledge/KnowledgeOperations';
 import { machines } from '@models/machines/Machine';
-import {
-  type Entitlement,
-  entitlements,
-  moduleBarrier,
-} from '@models/plans/Entitlement';
 import { requireModule } from '@server/machines/loadMachine';
 import { loadReadableSource } from '@server/manuals/library/sources';
-import {
-  type Context,
-  loadOrganization,
-  loadVisible,
-} from '@server/pipeline/context';
+import { type Context, loadVisible } from '@server/pipeline/context';
 import { handle } from '@server/pipeline/handler';
-import { readPages } from '@server/pipeline/runQuery';
+import { loadCustomerCoverage } from '@server/plans/customerCoverage';
 import { searchArticles } from './searchIndex';
-
-export const queryCustomerEntitlements = defineQuery(entitlements, {
-  where: ['orgId', 'customerId'],
-  pageSize: 200,
-});
 
 /** The models of the customer's confirmed machines whose plan covers the knowledge base. */
 async function loadCoveredModelIds(
   context: Context,
   customerId: string,
 ): Promise<string[]> {
-  const { caller, server } = context;
-  const organization = await loadOrganization(context);
-  const isCoveredBy = (subscriptionId: string): boolean =>
-    !moduleBarrier(
-      caller,
-      organization,
-      { state: 'active', subscriptionId },
-      'knowledge',
-    );
-  const query = queryCustomerEntitlements({ orgId: caller.orgId, customerId });
-  const owned: Entitlement[] = [];
-  for await (const page of readPages(server.db, query)) {
-    owned.push(...page);
-  }
-  const covered = owned.filter(({ machinesByPlan }) =>
-    Object.keys(machinesByPlan).some(isCoveredBy),
+  const { hasConfirmedMachine, coveredModelIds } = await loadCustomerCoverage(
+    context,
+    customerId,
+    'knowledge',
   );
-  if (owned.length > 0 && covered.length === 0) {
+  if (hasConfirmedMachine && coveredModelIds.length === 0) {
     throw new Refusal('notInPlan');
   }
-  return covered.map(({ modelId }) => modelId);
+  return coveredModelIds;
 }
 
 /** Null means every model. */

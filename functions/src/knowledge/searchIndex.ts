@@ -2,6 +2,7 @@ import { maxBy, uniq } from 'es-toolkit';
 import { type Audience, isStaff } from '@models/accounts/Access';
 import { defineCollection } from '@models/common/Collection';
 import { defineQuery } from '@models/common/Query';
+import { askedWords, indexedWords, keysOf } from '@models/common/SearchWords';
 import {
   type Article,
   ARTICLE_AUDIENCES,
@@ -13,7 +14,6 @@ import { nameKeyOf } from '@models/machines/Named';
 import type { Context } from '@server/pipeline/context';
 import { readPages } from '@server/pipeline/runQuery';
 import type { UnitOfWork } from '@server/pipeline/unitOfWork';
-import { askedWords, indexedWords, keysOf } from '@server/tickets/search/words';
 
 /** One per article and audience, so that a customer's query never reads unpublished text. */
 interface SearchEntry {

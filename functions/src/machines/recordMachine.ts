@@ -5,8 +5,10 @@ import {
 import { customers } from '@models/machines/Customer';
 import type { Machine } from '@models/machines/Machine';
 import { machineModels } from '@models/machines/MachineModel';
+import { formatPosition, getPosition } from '@models/machines/Position';
 import { subscriptions } from '@models/plans/Subscription';
 import type { MachineLog } from '@server/history/machineLog';
+import { applyMachineState } from '@server/maintenance/machineState';
 import { type Context, loadInOrganization } from '@server/pipeline/context';
 import { saveMachine } from './saveMachine';
 
@@ -17,8 +19,17 @@ export type MachineEventKind = `machine.${
   | 'rejected'
   | 'edited'
   | 'planChanged'
+  | 'resold'
+  | 'takenBack'
+  | 'customerCorrected'
   | 'archived'
   | 'restored'}`;
+
+interface MachineChange {
+  before: Machine | null;
+  after: Machine;
+  facts?: HistoryEvent['facts'];
+}
 
 const LOGGED_FIELDS = [
   'serial',
@@ -33,7 +44,14 @@ const LOGGED_FIELDS = [
 async function describe(
   context: Context,
   machine: Machine,
-): Promise<Machine & { model: string; plan: string | null; customer: string }> {
+): Promise<
+  Machine & {
+    model: string;
+    plan: string | null;
+    customer: string;
+    position: string;
+  }
+> {
   const [model, plan, customer] = await Promise.all([
     loadInOrganization(context, machineModels, machine.modelId),
     machine.subscriptionId
@@ -48,6 +66,7 @@ async function describe(
     model: model.name,
     plan: plan?.name ?? null,
     customer: customer?.name ?? '',
+    position: formatPosition(getPosition(machine)),
   };
 }
 
@@ -56,7 +75,7 @@ export async function recordMachine(
   context: Context,
   log: MachineLog,
   kind: MachineEventKind,
-  { before, after }: { before: Machine | null; after: Machine },
+  { before, after, facts }: MachineChange,
 ): Promise<HistoryEvent | null> {
   const [was, is] = await Promise.all([
     before && describe(context, before),
@@ -65,19 +84,23 @@ export async function recordMachine(
   ]);
   const changes = changesBetween(was, is, LOGGED_FIELDS);
   const texts = Object.fromEntries(
-    (['site', 'customer'] as const)
+    (['site', 'position', 'customer'] as const)
       .filter(field => is[field] !== (was?.[field] ?? ''))
       .map(field => [field, is[field]]),
   );
   if (Object.keys({ ...changes, ...texts }).length === 0) {
     return null;
   }
-  return log.append({
+  const event = log.append({
     kind,
     refId: after.id,
     customerId: after.customerId,
-    facts: { serial: after.serial },
+    facts: { serial: after.serial, ...facts },
     changes,
     texts,
   });
+  if (before) {
+    await applyMachineState(context, before, after);
+  }
+  return event;
 }

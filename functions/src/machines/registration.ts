@@ -12,39 +12,46 @@ import {
   addMachine,
   claimMachine,
   decideClaim,
-  type MachineFields,
+  type MachineFormFields,
 } from '@models/machines/MachineOperations';
+import { NO_POSITION } from '@models/machines/Position';
 import { idsWithRole, raiseAlert } from '@server/alerts/raiseAlert';
 import { newLog, openLog } from '@server/history/machineLog';
+import {
+  addMissingModelPlans,
+  copyModelPlans,
+  loadModelPlans,
+} from '@server/maintenance/laterMachines';
 import { type Context, loadInOrganization } from '@server/pipeline/context';
 import { handle } from '@server/pipeline/handler';
 import { uniqueKeyId, uniqueKeys } from '@server/pipeline/uniqueKeys';
 import { loadMachineWithLog, machineReads } from './loadMachine';
 import { recordMachine } from './recordMachine';
+import { addMachineReferences } from './references';
 
-async function register(
+export async function registerMachine(
   context: Context,
-  fields: MachineFields,
+  { position, ...fields }: MachineFormFields,
   state: 'active' | 'claimed',
 ): Promise<{ machineId: string; event: HistoryEvent | null }> {
   const machine: Machine = {
     ...fields,
+    ...(position ?? NO_POSITION),
     id: randomUUID(),
     orgId: context.caller.orgId,
-    lat: null,
-    lng: null,
     operatingHours: 0,
     subscriptionId: null,
     state,
     createdAt: context.now,
   };
   const kind = state === 'claimed' ? 'machine.claimed' : 'machine.added';
-  const event = await recordMachine(
-    context,
-    newLog(context, machine.id),
-    kind,
-    { before: null, after: machine },
-  );
+  const [event] = await Promise.all([
+    recordMachine(context, newLog(context, machine.id), kind, {
+      before: null,
+      after: machine,
+    }),
+    addMachineReferences(context, null, machine),
+  ]);
   return { machineId: machine.id, event };
 }
 
@@ -72,8 +79,18 @@ async function logContestedClaim(
 
 export const registrationHandlers = [
   handle(addMachine, {
+    // Machines of one model write the same entitlement and model plans.
+    getContendedId: ({ modelId }) => modelId,
     async apply(context, fields) {
-      const { machineId } = await register(context, fields, 'active');
+      const [{ machineId }, plans] = await Promise.all([
+        registerMachine(context, fields, 'active'),
+        loadModelPlans(context, fields.modelId),
+      ]);
+      await copyModelPlans(
+        context,
+        await loadInOrganization(context, machines, machineId),
+        plans,
+      );
       return { machineId };
     },
   }),
@@ -98,7 +115,7 @@ export const registrationHandlers = [
               fields.serial,
             ),
           }
-        : await register(context, { ...fields, customerId }, 'claimed');
+        : await registerMachine(context, { ...fields, customerId }, 'claimed');
       if (event) {
         raiseAlert(context, event, staffIds);
       }
@@ -125,6 +142,9 @@ export const registrationHandlers = [
           after: { ...machine, state: confirmed ? 'active' : 'rejected' },
         },
       );
+      if (confirmed) {
+        await addMissingModelPlans(context, { ...machine, state: 'active' });
+      }
       if (decision && claim) {
         raiseAlert(context, decision, [claim.actor.id]);
       }

@@ -9,8 +9,10 @@ import {
   entitlements,
   NO_PLAN,
 } from '@models/plans/Entitlement';
+import { haveSameStableFields } from '@models/prefetch/Prefetch';
 import { uniqueKeyId, uniqueKeys } from '@server/pipeline/uniqueKeys';
 import type { UnitOfWork } from '@server/pipeline/unitOfWork';
+import { invalidateBundle } from '@server/prefetch/bundles';
 
 const serialKeyOf = (machine: Machine | null): string | null =>
   machine && HOLDING_SERIAL.includes(machine.state)
@@ -61,7 +63,16 @@ async function countEntitled(
   }
 }
 
-/** The one way to add, change or remove a machine: its serial and entitlement follow. */
+function invalidateCustomerBundle(
+  work: UnitOfWork,
+  machine: Machine | null,
+): void {
+  if (machine?.customerId) {
+    invalidateBundle(work, machine);
+  }
+}
+
+/** The one way to add, change or remove a machine: its serial, entitlement and prefetch bundle follow. */
 export async function saveMachine(
   work: UnitOfWork,
   before: Machine | null,
@@ -72,6 +83,10 @@ export async function saveMachine(
     countEntitled(work, after, 1),
     countEntitled(work, before, -1),
   ]);
+  if (!haveSameStableFields(before, after)) {
+    invalidateCustomerBundle(work, before);
+    invalidateCustomerBundle(work, after);
+  }
   if (after) {
     work.put(machines, after);
   } else if (before) {

@@ -4,28 +4,42 @@ import {
   historyEvents,
   historyHeads,
 } from '@models/history/HistoryEvent';
-import { eventsInOrder } from '@models/history/HistoryQueries';
+import { eventsNewestFirst } from '@models/history/HistoryQueries';
 import { IN_SERVICE, type Machine } from '@models/machines/Machine';
 import {
   deleteMachine,
   editMachine,
   restoreMachine,
 } from '@models/machines/MachineOperations';
+import { NO_POSITION } from '@models/machines/Position';
+import {
+  addMissingModelPlans,
+  switchModelPlans,
+} from '@server/maintenance/laterMachines';
 import { handle } from '@server/pipeline/handler';
 import type { UnitOfWork } from '@server/pipeline/unitOfWork';
 import { restampTickets } from '@server/tickets/restamp';
 import { loadMachineWithLog, machineReads } from './loadMachine';
 import { recordMachine } from './recordMachine';
+import { addMachineReferences } from './references';
 import { saveMachine } from './saveMachine';
+import { queueRestamp, RESTAMP_BATCH_SIZE } from './transfer/restamp';
 
-/** A first owner may read the machine's own past. Tickets from before stay with staff. */
+/** Includes the events that name a site or plan, which the restamp effect leaves behind. */
 async function shareMachineEvents(
   work: UnitOfWork,
   { id, orgId, customerId }: Machine,
 ): Promise<void> {
-  for (const event of await work.query(
-    eventsInOrder({ orgId, machineId: id, topic: 'machine' }),
-  )) {
+  const query = eventsNewestFirst({
+    orgId,
+    machineId: id,
+    topic: 'machine',
+    customerId: null,
+  });
+  for (const event of await work.query({
+    ...query,
+    pageSize: RESTAMP_BATCH_SIZE,
+  })) {
     work.put(historyEvents, { ...event, customerId });
   }
 }
@@ -33,23 +47,32 @@ async function shareMachineEvents(
 export const upkeepHandlers = [
   handle(editMachine, {
     reads: machineReads,
-    async apply(context, { machineId, ...fields }) {
+    async apply(context, { machineId, position, ...fields }) {
       const { machine, log } = await loadMachineWithLog(context, machineId);
       if (!IN_SERVICE.includes(machine.state)) {
         throw new Refusal('machineArchived');
       }
-      const after = { ...machine, ...fields };
+      const after = {
+        ...machine,
+        ...fields,
+        ...(position === null ? NO_POSITION : position),
+      };
       if (after.customerId !== machine.customerId) {
         if (machine.customerId) {
           throw new Refusal('ownerIsFixed');
         }
         await shareMachineEvents(context.work, after);
+        queueRestamp(context, machine);
       }
+      await addMachineReferences(context, machine, after);
       await restampTickets(context, machine, after);
       await recordMachine(context, log, 'machine.edited', {
         before: machine,
         after,
       });
+      if (after.modelId !== machine.modelId) {
+        await switchModelPlans(context, after);
+      }
       return null;
     },
   }),
@@ -81,10 +104,12 @@ export const upkeepHandlers = [
     async apply(context, { machineId }) {
       const { machine, log } = await loadMachineWithLog(context, machineId);
       if (!IN_SERVICE.includes(machine.state)) {
+        const after: Machine = { ...machine, state: 'active' };
         await recordMachine(context, log, 'machine.restored', {
           before: machine,
-          after: { ...machine, state: 'active' },
+          after,
         });
+        await addMissingModelPlans(context, after);
       }
       return null;
     },

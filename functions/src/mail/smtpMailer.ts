@@ -4,7 +4,14 @@ import type { Mailer } from './mailer';
 
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 
-export function smtpMailer({ SMTP_URL, MAIL_FROM, APP_URL }: Settings): Mailer {
+export function smtpMailer({
+  SMTP_URL,
+  MAIL_FROM,
+  APP_URL,
+}: Settings): Mailer | null {
+  if (!SMTP_URL) {
+    return null;
+  }
   const { protocol, hostname, port, username, password } = new URL(SMTP_URL);
   return {
     async send({ to, subject, text }, id) {

@@ -2,26 +2,28 @@ import { randomUUID } from 'node:crypto';
 import type { Member } from '@models/accounts/User';
 import type { Collection } from '@models/common/Collection';
 import { Refusal } from '@models/common/Refusal';
+import { MINUTE } from '@models/common/Time';
 import { partBounds, type StoredFile } from '@models/media/StoredFile';
 import { atomically } from '@server/pipeline/atomically';
 import type { Attempt, Context } from '@server/pipeline/context';
 import type { Server } from '@server/server';
-import { deleteParts, writePart } from './firestoreParts';
+import { requirePartStore, selectStore } from './fileBytes';
 import {
   fingerprintOf,
   missingParts,
   newUpload,
   partNumbers,
+  type Upload,
   uploads,
 } from './upload';
 
-/** Hands the caller's own finished upload to a record, whose readers may then open it. */
-export async function attachUpload(
+export const PURGE_RETRY_MS = 15 * MINUTE;
+
+/** Refuses unless the caller has finished this upload and no record holds it. */
+export async function loadOwnUpload(
   { work, caller }: Context,
   key: string,
-  collection: Collection,
-  id: string,
-): Promise<{ file: StoredFile; fingerprint: string }> {
+): Promise<Upload> {
   const upload = await work.get(uploads, key);
   if (
     upload?.uploaderId !== caller.id ||
@@ -31,7 +33,18 @@ export async function attachUpload(
   ) {
     throw new Refusal('uploadUnavailable');
   }
-  work.put(uploads, {
+  return upload;
+}
+
+/** Hands the caller's own finished upload to a record, whose readers may then open it. */
+export async function attachUpload(
+  context: Context,
+  key: string,
+  collection: Collection,
+  id: string,
+): Promise<{ file: StoredFile; fingerprint: string }> {
+  const upload = await loadOwnUpload(context, key);
+  context.work.put(uploads, {
     ...upload,
     holder: { collection: collection.name, id },
     purgeAt: null,
@@ -65,10 +78,9 @@ export async function discardUpload(
   }
 }
 
-export async function purgeUpload(
-  { db, now }: Server,
-  key: string,
-): Promise<void> {
+/** Deletes a due upload. Its record goes last, so that a failed deletion of its bytes is retried. */
+export async function purgeUpload(server: Server, key: string): Promise<void> {
+  const { db, now } = server;
   const upload = await atomically(db, async work => {
     const found = await work.get(uploads, key);
     if (!found || found.purgeAt === null || found.purgeAt > now()) {
@@ -77,27 +89,40 @@ export async function purgeUpload(
     await discardUpload({ work, now: now() }, key);
     return found;
   });
-  if (upload) {
-    await deleteParts(db, upload);
-    await atomically(db, async work => work.remove(uploads, key));
+  if (!upload) {
+    return;
   }
+  try {
+    await requirePartStore(server, upload).deleteParts(upload);
+  } catch (error) {
+    await atomically(db, work =>
+      discardUpload({ work, now: now() + PURGE_RETRY_MS }, key),
+    );
+    throw error;
+  }
+  await atomically(db, async work => work.remove(uploads, key));
 }
 
 /** Stores a file that the server made, as though this member had uploaded it. Gives its key. */
 export async function storeFile(
-  { db, now }: Server,
+  server: Server,
   owner: Member,
   { bytes, ...file }: { name: string; contentType: string; bytes: Uint8Array },
 ): Promise<string> {
   const upload = newUpload(
     owner,
     { ...file, key: randomUUID(), size: bytes.length },
-    now(),
+    selectStore(server),
+    server.now(),
   );
-  await atomically(db, async work => work.put(uploads, upload));
+  const isGenerated = owner.role !== 'system';
+  await atomically(server.db, async work =>
+    work.put(uploads, { ...upload, isGenerated }),
+  );
+  const partStore = requirePartStore(server, upload);
   for (const part of partNumbers(upload)) {
     const { start, end } = partBounds(upload.size, part);
-    await writePart(db, upload.id, part, bytes.subarray(start, end));
+    await partStore.writePart(upload, part, bytes.subarray(start, end));
   }
   return upload.id;
 }

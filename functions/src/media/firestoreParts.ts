@@ -1,14 +1,12 @@
-import { createHash } from 'node:crypto';
 import {
   type DocumentReference,
   FieldPath,
   type Firestore,
   GrpcStatus,
 } from 'firebase-admin/firestore';
-import { pMapIterable } from 'p-map';
 import { defineCollection } from '@models/common/Collection';
-import { partBounds } from '@models/media/StoredFile';
-import { partNumbers, type Upload, uploads } from './upload';
+import type { PartStore } from './partStore';
+import { hashBytes, partNumbers, type Upload, uploads } from './upload';
 
 interface UploadPart {
   id: string;
@@ -19,65 +17,43 @@ export const uploadParts = defineCollection<UploadPart>('uploadParts', {
   unindexed: ['bytes'],
 });
 
-const partRef = (db: Firestore, key: string, part: number): DocumentReference =>
-  db.doc(`${uploadParts.name}/${key}_${part}`);
+/** One document per part. It is only ever created, so a finished upload cannot change. */
+export function createFirestorePartStore(db: Firestore): PartStore {
+  const getPartRef = ({ id }: Upload, part: number): DocumentReference =>
+    db.doc(`${uploadParts.name}/${id}_${part}`);
 
-/** A part is only ever created, so a finished upload cannot change. */
-export async function writePart(
-  db: Firestore,
-  key: string,
-  part: number,
-  bytes: Uint8Array,
-): Promise<void> {
-  const ref = partRef(db, key, part);
-  const digest = createHash('sha256').update(bytes).digest('hex');
-  await db
-    .batch()
-    .create(ref, { id: ref.id, bytes })
-    .update(
-      db.doc(`${uploads.name}/${key}`),
-      new FieldPath('partDigests', String(part)),
-      digest,
-    )
-    .commit()
-    .catch((error: { code?: unknown }) => {
-      if (error.code !== GrpcStatus.ALREADY_EXISTS) {
-        throw error;
-      }
-    });
-}
-
-/** The bytes from `start` up to but not including `end`, with only a few parts in memory at once. */
-export function readBytes(
-  db: Firestore,
-  upload: Upload,
-  start = 0,
-  end = upload.size,
-): AsyncIterable<Buffer> {
-  const touched = partNumbers(upload)
-    .map(part => ({ part, ...partBounds(upload.size, part) }))
-    .filter(bounds => bounds.end > start && bounds.start < end);
-  return pMapIterable(
-    touched,
-    async bounds => {
-      const { bytes } = (
-        await partRef(db, upload.id, bounds.part).get()
-      ).data() as UploadPart;
-      return bytes.subarray(
-        Math.max(0, start - bounds.start),
-        end - bounds.start,
-      );
+  return {
+    async writePart(upload, part, bytes) {
+      const ref = getPartRef(upload, part);
+      await db
+        .batch()
+        .create(ref, { id: ref.id, bytes })
+        .update(
+          db.doc(`${uploads.name}/${upload.id}`),
+          new FieldPath('partDigests', String(part)),
+          hashBytes(bytes),
+        )
+        .commit()
+        .catch((error: { code?: unknown }) => {
+          if (error.code !== GrpcStatus.ALREADY_EXISTS) {
+            throw error;
+          }
+        });
     },
-    { concurrency: 2 },
-  );
-}
 
-/** One at a time: a commit's size limit counts the documents that it deletes. */
-export async function deleteParts(
-  db: Firestore,
-  upload: Upload,
-): Promise<void> {
-  for (const part of partNumbers(upload)) {
-    await partRef(db, upload.id, part).delete();
-  }
+    async readPart(upload, part, start, end) {
+      const snapshot = await getPartRef(upload, part).get();
+      if (!snapshot.exists) {
+        throw new Error(`Part ${part} of upload ${upload.id} does not exist.`);
+      }
+      return (snapshot.data() as UploadPart).bytes.subarray(start, end);
+    },
+
+    // One at a time: a commit's size limit counts the documents that it deletes.
+    async deleteParts(upload) {
+      for (const part of partNumbers(upload)) {
+        await getPartRef(upload, part).delete();
+      }
+    },
+  };
 }

@@ -9,6 +9,7 @@ import { handle, type Handler, type Read } from '@server/pipeline/handler';
 import type { FileAccess, Subject } from '@server/pipeline/subject';
 import { forEachDue } from '@server/sweep/forEachDue';
 import { discardUpload, purgeUpload } from './attachments';
+import { requirePartStore, selectStore } from './fileBytes';
 import { signedPath } from './signedPaths';
 import { missingParts, newUpload, uploads, uploadsByPurgeTime } from './upload';
 
@@ -18,7 +19,7 @@ const beginHandler = handle(beginUpload, {
   reads,
   async apply({ server, work, caller, now }, file) {
     const begun = await work.get(uploads, file.key);
-    const upload = begun ?? newUpload(caller, file, now);
+    const upload = begun ?? newUpload(caller, file, selectStore(server), now);
     if (
       upload.uploaderId !== caller.id ||
       upload.size !== file.size ||
@@ -26,6 +27,7 @@ const beginHandler = handle(beginUpload, {
     ) {
       throw new Refusal('uploadUnavailable');
     }
+    requirePartStore(server, upload);
     if (!begun) {
       work.put(uploads, upload);
     }
@@ -62,6 +64,7 @@ const linkHandler = (fileAccess: Map<string, FileAccess>): Handler =>
       if (holder && checkHolder) {
         await checkHolder(context, holder.id, key);
       }
+      requirePartStore(context.server, upload);
       return {
         path: signedPath(context.server, 'read', key),
       };

@@ -1,21 +1,37 @@
+import { once } from 'node:events';
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { create as contentDisposition } from 'content-disposition';
 import type { Response } from 'express';
 import type { Request } from 'firebase-functions/v2/https';
 import parseRange from 'range-parser';
+import { reasonOf, type RefusalCode } from '@models/common/Refusal';
 import { displayKind, partBounds } from '@models/media/StoredFile';
 import { UnitOfWork } from '@server/pipeline/unitOfWork';
 import type { Server } from '@server/server';
-import { readBytes, writePart } from './firestoreParts';
+import { readBytes, requirePartStore } from './fileBytes';
 import { readSignedPath } from './signedPaths';
 import { partNumbers, type Upload, uploads } from './upload';
+
+type ErrorResponse = [status: number, message: string];
+
+const FILE_REMOVED: ErrorResponse = [404, 'This file has been removed.'];
+
+const ERROR_RESPONSES: Partial<Record<RefusalCode, ErrorResponse>> = {
+  uploadUnavailable: FILE_REMOVED,
+  fileStoreUnavailable: [503, 'The file storage is unavailable. Try again.'],
+  fileStoreNotConfigured: [
+    501,
+    'This file is in a file storage that is no longer connected.',
+  ],
+};
 
 function refuse(response: Response, status: number, message: string): void {
   response.status(status).type('text').send(message);
 }
 
 async function receivePart(
-  { db }: Server,
+  server: Server,
   upload: Upload,
   part: number,
   request: Request,
@@ -28,12 +44,16 @@ async function receivePart(
   ) {
     return refuse(response, 400, 'The part has the wrong number or length.');
   }
-  await writePart(db, upload.id, part, request.rawBody);
+  await requirePartStore(server, upload).writePart(
+    upload,
+    part,
+    request.rawBody,
+  );
   response.status(204).end();
 }
 
 async function sendFile(
-  { db }: Server,
+  server: Server,
   upload: Upload,
   request: Request,
   response: Response,
@@ -50,6 +70,11 @@ async function sendFile(
   }
   const range = ranges !== -2 && ranges.length === 1 ? ranges[0] : undefined;
   const { start, end } = range ?? { start: 0, end: upload.size - 1 };
+  const body = Readable.from(
+    request.method === 'HEAD' ? [] : readBytes(server, upload, start, end + 1),
+  );
+  // The first part is read before any header is set, so a store's failure gets its own status and is not cached.
+  await once(body, 'readable');
   if (range) {
     response
       .status(206)
@@ -67,8 +92,6 @@ async function sendFile(
     'Content-Type': isInline ? upload.contentType : 'application/octet-stream',
     'X-Content-Type-Options': 'nosniff',
   });
-  const body =
-    request.method === 'HEAD' ? [] : readBytes(db, upload, start, end + 1);
   await pipeline(body, response).catch((error: NodeJS.ErrnoException) => {
     // Players and viewers hang up once they have what they need.
     if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
@@ -94,9 +117,17 @@ export async function transfer(
   }
   const upload = await new UnitOfWork(server.db).get(uploads, granted.key);
   if (!upload || upload.discarded) {
-    return refuse(response, 404, 'This file has been removed.');
+    return refuse(response, ...FILE_REMOVED);
   }
-  return isUpload
-    ? receivePart(server, upload, granted.part, request, response)
-    : sendFile(server, upload, request, response);
+  try {
+    await (isUpload
+      ? receivePart(server, upload, granted.part, request, response)
+      : sendFile(server, upload, request, response));
+  } catch (error) {
+    const errorResponse = ERROR_RESPONSES[reasonOf(error).code];
+    if (!errorResponse || response.headersSent) {
+      throw error;
+    }
+    refuse(response, ...errorResponse);
+  }
 }

@@ -14,10 +14,13 @@ export interface Upload extends Omit<StoredFile, 'key'> {
   id: string;
   orgId: string;
   uploaderId: string;
-  store: 'firestore';
+  /** Where its bytes are. It is chosen when the upload begins. */
+  store: 'firestore' | 's3';
   /** SHA-256 of each part received, by part number. */
   partDigests: Record<string, string>;
   holder: { collection: string; id: string } | null;
+  /** Set on a file that the server made for a user to download, such as an export. */
+  isGenerated?: boolean;
   /** Nobody can read or attach it any more; only its bytes are left to delete. */
   discarded: boolean;
   /** When the sweep deletes it; null while a record holds it. */
@@ -38,6 +41,7 @@ const UNATTACHED_LIFE = 7 * DAY;
 export function newUpload(
   uploader: Member,
   { key, ...file }: StoredFile,
+  store: Upload['store'],
   now: number,
 ): Upload {
   checkFileSize(file);
@@ -46,7 +50,7 @@ export function newUpload(
     id: key,
     orgId: uploader.orgId,
     uploaderId: uploader.id,
-    store: 'firestore',
+    store,
     partDigests: {},
     holder: null,
     discarded: false,
@@ -60,6 +64,9 @@ export const partNumbers = ({ size }: Upload): number[] => [
 
 export const missingParts = (upload: Upload): number[] =>
   partNumbers(upload).filter(part => !upload.partDigests[part]);
+
+export const hashBytes = (bytes: Uint8Array): string =>
+  createHash('sha256').update(bytes).digest('hex');
 
 /** SHA-256 of the parts' hexadecimal digests, in order. */
 export const fingerprintOf = (upload: Upload): string =>

@@ -67,3 +67,17 @@ export async function resolvePublicHost(
   const addresses = records.map(({ address }) => address);
   return checkHost(host, addresses, settings);
 }
+
+/** Like `resolvePublicHost`, and refuses plain HTTP except on loopback. */
+export async function resolvePublicUrl(
+  url: URL,
+  settings: GuardSettings,
+): Promise<CheckedHost> {
+  // `hostname` keeps the brackets of an IPv6 address.
+  const host = url.hostname.replace(/^\[|\]$/g, '');
+  const checked = await resolvePublicHost(host, settings);
+  if (checked.requiresTls && url.protocol !== 'https:') {
+    throw new Refusal('httpsRequired');
+  }
+  return checked;
+}

@@ -1,7 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { isStaff } from '@models/accounts/Access';
 import { profiles } from '@models/accounts/User';
-import { defineQuery } from '@models/common/Query';
 import { Refusal } from '@models/common/Refusal';
 import { machines } from '@models/machines/Machine';
 import { listActiveShifts, periodsIntersect } from '@models/onCall/Coverage';
@@ -13,7 +12,6 @@ import {
   buildStatusQuery,
   STATUS_LOOKAHEAD_MS,
 } from '@models/onCall/OnCallShift';
-import { entitlements } from '@models/plans/Entitlement';
 import { requireModule } from '@server/machines/loadMachine';
 import {
   type Context,
@@ -21,12 +19,8 @@ import {
   loadVisible,
 } from '@server/pipeline/context';
 import { handle } from '@server/pipeline/handler';
+import { loadCustomerCoverage } from '@server/plans/customerCoverage';
 import { isActiveStaff } from '@server/tickets/ticketAlerts';
-
-export const entitlementsOfCustomer = defineQuery(entitlements, {
-  where: ['orgId', 'customerId'],
-  pageSize: 1000,
-});
 
 /** Omits the shifts of users who are no longer active staff. */
 async function loadPublishedShifts({
@@ -61,20 +55,11 @@ export async function loadOnCallAgentIds(context: Context): Promise<string[]> {
 
 /** Refuses a customer none of whose confirmed machines has the on-call module. */
 async function requireCoveredMachine(context: Context): Promise<void> {
-  const { orgId, customerId } = context.caller;
-  const [{ freeModules, plansByModule }, owned] = await Promise.all([
-    loadOrganization(context),
-    customerId
-      ? context.work.query(entitlementsOfCustomer({ orgId, customerId }))
-      : [],
-  ]);
-  const isCovered = (planId: string): boolean =>
-    freeModules.includes('onCall') ||
-    (plansByModule.onCall ?? []).includes(planId);
-  const planIds = owned.flatMap(({ machinesByPlan }) =>
-    Object.keys(machinesByPlan),
-  );
-  if (!planIds.some(isCovered)) {
+  const { customerId } = context.caller;
+  const coverage = customerId
+    ? await loadCustomerCoverage(context, customerId, 'onCall')
+    : null;
+  if (!coverage?.coveredModelIds.length) {
     throw new Refusal('notInPlan');
   }
 }

@@ -18,13 +18,17 @@ class Conflict extends Refusal {
   }
 }
 
-/** Runs `change` and commits it, starting over if someone else changed the same records first. */
+/**
+ * Runs `change` and commits it, starting over if someone else changed the same records first.
+ * The first attempt uses `prefetchedWork`, which may hold reads but no writes.
+ */
 export function atomically<Result>(
   db: Firestore,
   change: (work: UnitOfWork) => Promise<Result>,
+  prefetchedWork = new UnitOfWork(db),
 ): Promise<Result> {
-  const attempt = async (): Promise<Result> => {
-    const work = new UnitOfWork(db);
+  const attempt = async (attemptNumber: number): Promise<Result> => {
+    const work = attemptNumber === 1 ? prefetchedWork : new UnitOfWork(db);
     const result = await change(work);
     await work.commit().catch((error: { code?: unknown }) => {
       throw CONFLICTS.includes(error.code) ? new Conflict() : error;

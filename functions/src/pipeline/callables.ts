@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { idSchema, parseOrRefuse } from '@models/common/Fields';
 import type { Endpoint, Reply } from '@models/common/Operation';
 import { Refusal } from '@models/common/Refusal';
+import { SECOND } from '@models/common/Time';
 import { runningServer } from '@server/runtime';
 import { handlerFor } from '@server/subjects';
 import type { Sender } from './handler';
@@ -30,7 +31,9 @@ function senderOf(
   if (!auth) {
     throw new Refusal('signedOut');
   }
-  return { type: 'user', id: auth.uid };
+  const authenticatedAt: number =
+    auth.token.signedInAt ?? auth.token.auth_time * SECOND;
+  return { type: 'user', id: auth.uid, authenticatedAt };
 }
 
 const serve =

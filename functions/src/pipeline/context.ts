@@ -1,5 +1,6 @@
 import { maySee, type Scoped } from '@models/accounts/Access';
 import {
+  type Module,
   type Organization,
   organizations,
 } from '@models/accounts/Organization';
@@ -21,6 +22,8 @@ export interface Context extends Attempt {
   caller: Member;
   actorType: Actor['type'];
   channel: HistoryEvent['channel'];
+  /** When a user's session signed in, from its ID token. */
+  authenticatedAt?: number;
 }
 
 /** A record that the caller may not see is refused exactly like one that does not exist. */
@@ -49,6 +52,22 @@ export async function loadInOrganization<T extends Stored & { orgId: string }>(
   return record;
 }
 
+/** Refuses if the record has changed since the caller saw `revision`. */
+export async function loadAtRevision<
+  T extends Stored & { orgId: string; revision: string },
+>(
+  context: Context,
+  collection: Collection<T>,
+  id: string,
+  revision: string,
+): Promise<T> {
+  const record = await loadInOrganization(context, collection, id);
+  if (record.revision !== revision) {
+    throw new Refusal('editedMeanwhile');
+  }
+  return record;
+}
+
 export async function loadOrganization({
   work,
   caller,
@@ -58,4 +77,14 @@ export async function loadOrganization({
     throw new Refusal('notFound');
   }
   return organization;
+}
+
+export async function requireAnyModule(
+  context: Context,
+  modules: readonly Module[],
+): Promise<void> {
+  const { enabledModules } = await loadOrganization(context);
+  if (!modules.some(module => enabledModules.includes(module))) {
+    throw new Refusal('moduleOff');
+  }
 }

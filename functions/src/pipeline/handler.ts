@@ -14,7 +14,7 @@ import {
 } from '@models/common/Operation';
 import { Refusal } from '@models/common/Refusal';
 import type { Channel } from '@models/history/HistoryEvent';
-import { type Attempt, type Context, loadOrganization } from './context';
+import { type Attempt, type Context, requireAnyModule } from './context';
 
 /** An actor with no account. Its entry point authenticates it and decides its role and scope. */
 export interface ExternalSender extends Member<Role> {
@@ -25,7 +25,7 @@ export interface ExternalSender extends Member<Role> {
 /** Who sent an operation. A system sender's id is the name of its rule. */
 export type Sender =
   | { type: 'visitor'; id: string }
-  | { type: 'user'; id: string; channel?: Channel }
+  | { type: 'user'; id: string; channel?: Channel; authenticatedAt?: number }
   | { type: 'system'; id: string; orgId: string }
   | ExternalSender;
 
@@ -35,6 +35,10 @@ export interface Handler<O extends Operation = Operation> {
   operation: O;
   /** Records that the payload names, fetched in the same round trip as the caller. */
   reads(payload: PayloadOf<O>): Read[];
+  /** Collections keyed by organisation id, prefetched with `reads` if the sender's organisation is known. */
+  organizationReads?: Collection[];
+  /** The id of the record that concurrent commands most likely conflict on, if it is not the machine. */
+  getContendedId?(payload: PayloadOf<O>): string | undefined;
   run(
     attempt: Attempt,
     sender: Sender,
@@ -42,7 +46,8 @@ export interface Handler<O extends Operation = Operation> {
   ): Promise<ResultOf<O>>;
 }
 
-interface Steps<O extends Operation, C> {
+interface Steps<O extends Operation, C>
+  extends Pick<Handler<O>, 'organizationReads' | 'getContendedId'> {
   reads?: (payload: PayloadOf<O>) => Read[];
   apply: (context: C, payload: PayloadOf<O>) => Promise<ResultOf<O>>;
 }
@@ -57,8 +62,9 @@ const handlerAdmitting =
   <C>(admit: Admit<C>) =>
   <O extends Operation>(
     operation: O,
-    { reads = () => [], apply }: Steps<O, C>,
+    { reads = () => [], apply, ...hints }: Steps<O, C>,
   ): Handler<O> => ({
+    ...hints,
     operation,
     reads,
     run: async (attempt, sender, payload) =>
@@ -73,7 +79,10 @@ async function loadUser({ work }: Attempt, sender: Sender): Promise<User> {
   return user;
 }
 
-type Identity = Pick<Context, 'caller' | 'actorType' | 'channel'>;
+type Identity = Pick<
+  Context,
+  'caller' | 'actorType' | 'channel' | 'authenticatedAt'
+>;
 
 async function identifySender(
   attempt: Attempt,
@@ -92,8 +101,8 @@ async function identifySender(
     }
     case 'user': {
       const caller = memberOf(await loadUser(attempt, sender));
-      const channel = sender.channel ?? 'app';
-      return caller && { caller, actorType: 'user', channel };
+      const { channel = 'app', authenticatedAt } = sender;
+      return caller && { caller, actorType: 'user', channel, authenticatedAt };
     }
     case 'visitor':
       throw new Refusal('signedOut');
@@ -108,13 +117,8 @@ export const handle = handlerAdmitting<Context>(
       throw new Refusal('forbidden');
     }
     const context: Context = { ...attempt, ...identity };
-    if (
-      operation.module &&
-      !(await loadOrganization(context)).enabledModules.includes(
-        operation.module,
-      )
-    ) {
-      throw new Refusal('moduleOff');
+    if (operation.module) {
+      await requireAnyModule(context, [operation.module]);
     }
     return context;
   },

@@ -1,4 +1,5 @@
-import { users } from '@models/accounts/User';
+import { LRUCache } from 'lru-cache';
+import { isSessionRevoked, users } from '@models/accounts/User';
 import { parseOrRefuse } from '@models/common/Fields';
 import {
   COMMANDS_PER_MINUTE,
@@ -34,6 +35,17 @@ function rateLimitOf(
   };
 }
 
+/** Only a prefetch hint: a handler reads by its caller's real `orgId`. */
+const orgIdByUser = new LRUCache<string, string>({ max: 10_000 });
+
+function listOrganizationReads(
+  { organizationReads = [] }: Pick<Handler, 'organizationReads'>,
+  sender: Sender,
+): Read[] {
+  const orgId = 'orgId' in sender ? sender.orgId : orgIdByUser.get(sender.id);
+  return orgId ? organizationReads.map(collection => [collection, orgId]) : [];
+}
+
 export interface Invocation<O extends Operation> {
   /** Null only where no receipt is needed, as for a system rule that is idempotent. */
   id: string | null;
@@ -61,12 +73,21 @@ export async function perform<O extends Operation>(
       receipt ? [receipts, receipt] : null,
       limit && rateWindowOf(limit, server.now()),
       ...handler.reads(payload),
+      ...listOrganizationReads(handler, sender),
     ];
     await Promise.all(reads.map(read => read && work.get(...read)));
     // Taken after the reads, so that it is never earlier than a change they show.
     const attempt = { server, work, now: server.now() };
 
-    if (work.current(users, sender.id)?.active === false) {
+    const user = work.current(users, sender.id);
+    if (user?.orgId) {
+      orgIdByUser.set(user.id, user.orgId);
+    }
+    const signedInAt = sender.type === 'user' && sender.authenticatedAt;
+    if (user && signedInAt && isSessionRevoked(user, signedInAt)) {
+      throw new Refusal('sessionRevoked');
+    }
+    if (user?.active === false) {
       throw new Refusal('deactivated');
     }
     const earlier = receipt && work.current(receipts, receipt);
@@ -94,7 +115,7 @@ export async function perform<O extends Operation>(
     const mayBeTwin =
       receipt &&
       error instanceof Refusal &&
-      error.reason.code !== 'deactivated';
+      !['deactivated', 'sessionRevoked'].includes(error.reason.code);
     const twin =
       mayBeTwin && (await new UnitOfWork(server.db).get(receipts, receipt));
     if (!twin) {
@@ -110,7 +131,8 @@ export async function perform<O extends Operation>(
   const machineId = commandReads.find(
     ([collection]) => collection === historyHeads,
   )?.[1];
-  return (await inTurn(machineId, () => atomically(server.db, applyOnce)).catch(
-    unlessTwinSucceeded,
-  )) as ResultOf<O>;
+  const contendedId = handler.getContendedId?.(payload) ?? machineId;
+  return (await inTurn(contendedId, () =>
+    atomically(server.db, applyOnce),
+  ).catch(unlessTwinSucceeded)) as ResultOf<O>;
 }

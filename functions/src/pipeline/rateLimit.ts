@@ -45,3 +45,22 @@ export async function tryToSpend(
   }
   return true;
 }
+
+/** Counts one use against every limit, or against none if any is exhausted. */
+export async function tryToSpendAll(
+  attempt: Attempt,
+  limits: RateLimit[],
+): Promise<boolean> {
+  const hasCapacity = await Promise.all(
+    limits.map(async limit => {
+      const [, windowId] = rateWindowOf(limit, attempt.now);
+      const window = await attempt.work.get(rateWindows, windowId);
+      return (window?.count ?? 0) < limit.most;
+    }),
+  );
+  if (hasCapacity.includes(false)) {
+    return false;
+  }
+  await Promise.all(limits.map(limit => tryToSpend(attempt, limit)));
+  return true;
+}

@@ -75,6 +75,17 @@ export class UnitOfWork {
     );
   }
 
+  /** Like `merge`, but the commit conflicts if the record no longer exists. */
+  update(collection: Collection, id: string, fields: DocumentData): void {
+    const path = pathOf(collection, id);
+    const pendingRecord = this.changed.get(path);
+    if (pendingRecord) {
+      this.put(collection, { ...pendingRecord, ...fields });
+    } else {
+      this.writes.set(path, (batch, ref) => batch.update(ref, fields));
+    }
+  }
+
   remove(collection: Collection, id: string): void {
     const path = pathOf(collection, id);
     const lastUpdateTime = this.read.get(path)?.updateTime;

@@ -3,6 +3,7 @@ import {
   MODULES,
   type Organization,
   organizations,
+  toggleModule,
 } from '@models/accounts/Organization';
 import { Refusal } from '@models/common/Refusal';
 import { IN_SERVICE } from '@models/machines/Machine';
@@ -62,9 +63,7 @@ export const coverageHandlers = [
       const organization = await loadOrganization(context);
       context.work.put(organizations, {
         ...organization,
-        freeModules: MODULES.filter(other =>
-          other === module ? free : organization.freeModules.includes(other),
-        ),
+        freeModules: toggleModule(organization.freeModules, module, free),
       });
       return null;
     },

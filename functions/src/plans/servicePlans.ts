@@ -10,6 +10,7 @@ import {
   type Subscription,
   subscriptions,
 } from '@models/plans/Subscription';
+import { requireKnownCurrency } from '@server/currencies';
 import {
   type Context,
   loadInOrganization,
@@ -75,9 +76,7 @@ export const servicePlanHandlers = [
       context,
       { planId, revision, ownPolicy, withdrawn, ...fields },
     ) {
-      if (!Intl.supportedValuesOf('currency').includes(fields.currency)) {
-        throw new Refusal('invalid', { field: 'currency' });
-      }
+      requireKnownCurrency(fields.currency);
       const [organization, before] = await Promise.all([
         loadOrganization(context),
         planId ? loadInOrganization(context, subscriptions, planId) : null,

@@ -10,17 +10,22 @@ import { loadRows } from './loadRows';
 
 const addNames = (
   groups: ReportGroup[],
+  namedGroupCount: number,
   loadName: (id: string) => Promise<string | undefined>,
 ): Promise<ReportGroup[]> =>
   Promise.all(
-    groups.map(async group => ({
+    groups.map(async (group, index) => ({
       ...group,
-      name: (group.key && (await loadName(group.key))) ?? null,
+      name:
+        group.key && index < namedGroupCount
+          ? (await loadName(group.key)) ?? null
+          : null,
     })),
   );
 
 export const reportHandler = handle(getReport, {
   async apply({ server, work, caller, now }, request) {
+    const { namedGroupCount = Infinity } = request;
     const period = resolvePeriod(request, now);
     const orgRows = await loadRows(
       server.db,
@@ -38,14 +43,17 @@ export const reportHandler = handle(getReport, {
     const [customerId, modelId, assigneeId] = await Promise.all([
       addNames(
         groups.customerId,
+        namedGroupCount,
         async id => (await work.get(customers, id))?.name,
       ),
       addNames(
         groups.modelId,
+        namedGroupCount,
         async id => (await work.get(machineModels, id))?.name,
       ),
       addNames(
         groups.assigneeId,
+        namedGroupCount,
         async id => (await work.get(profiles, id))?.displayName,
       ),
     ]);

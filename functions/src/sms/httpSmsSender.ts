@@ -4,8 +4,8 @@ import type { SmsSender } from './smsSender';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND;
 
-/** A subset of the GSM 03.38 default alphabet that covers English and German. */
-const GSM_TEXT = /^[\n -Z_a-zÄÖÜäöüß]*$/;
+/** The GSM 03.38 default alphabet, without its Greek letters. Other text needs UCS-2. */
+const GSM_TEXT = /^[\n -Z_a-z£¥§¡¿ÄÅÆÇÉÑÖØÜßàäåæèéìñòöøùü]*$/;
 const CODING = { gsm: '0', ucs2: '2' };
 
 /** A client for Kannel's `sendsms` HTTP interface, or null if SMS_GATEWAY_URL is not set. */

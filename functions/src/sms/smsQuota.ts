@@ -1,11 +1,6 @@
 import { DAY, HOUR } from '@models/common/Time';
 import type { Attempt } from '@server/pipeline/context';
-import {
-  type RateLimit,
-  rateWindowOf,
-  rateWindows,
-  tryToSpend,
-} from '@server/pipeline/rateLimit';
+import { type RateLimit, tryToSpendAll } from '@server/pipeline/rateLimit';
 import type { Server } from '@server/server';
 import { sign } from '@server/signature';
 
@@ -32,10 +27,18 @@ export interface SmsUsage {
   orgId: string;
 }
 
+export const getHostSmsLimit = (
+  server: Server,
+  purpose: SmsUsage['purpose'] | 'signIn',
+): RateLimit => ({
+  key: sign(server, ['sms', purpose, 'host']),
+  most: server.settings.SMS_DAILY_LIMIT ?? DEFAULT_HOST_QUOTA_PER_DAY,
+  perMs: DAY,
+  exact: true,
+});
+
 function listRateLimits(server: Server, usage: SmsUsage): RateLimit[] {
   const quota = SMS_QUOTAS[usage.purpose];
-  const hostQuota =
-    server.settings.SMS_DAILY_LIMIT ?? DEFAULT_HOST_QUOTA_PER_DAY;
   const defineLimit = (scope: string, most: number, perMs: number) => ({
     // Hashed, so that the counter's id does not reveal a phone number.
     key: sign(server, ['sms', usage.purpose, scope]),
@@ -48,26 +51,13 @@ function listRateLimits(server: Server, usage: SmsUsage): RateLimit[] {
     defineLimit(usage.phone, quota.numberPerDay, DAY),
     defineLimit(`user:${usage.userId}`, quota.userPerDay, DAY),
     defineLimit(`org:${usage.orgId}`, quota.orgPerDay, DAY),
-    defineLimit('host', hostQuota, DAY),
+    getHostSmsLimit(server, usage.purpose),
   ];
 }
 
 /** Counts one SMS against every quota, or against none if any is exhausted. */
-export async function tryConsumeSmsQuota(
+export const tryConsumeSmsQuota = (
   attempt: Attempt,
   usage: SmsUsage,
-): Promise<boolean> {
-  const limits = listRateLimits(attempt.server, usage);
-  const hasCapacity = await Promise.all(
-    limits.map(async limit => {
-      const [, windowId] = rateWindowOf(limit, attempt.now);
-      const window = await attempt.work.get(rateWindows, windowId);
-      return (window?.count ?? 0) < limit.most;
-    }),
-  );
-  if (hasCapacity.includes(false)) {
-    return false;
-  }
-  await Promise.all(limits.map(limit => tryToSpend(attempt, limit)));
-  return true;
-}
+): Promise<boolean> =>
+  tryToSpendAll(attempt, listRateLimits(attempt.server, usage));

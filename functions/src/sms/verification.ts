@@ -1,10 +1,10 @@
 import * as logger from 'firebase-functions/logger';
-import { SIGN_IN_CODE } from '@models/accounts/AccountOperations';
 import { users } from '@models/accounts/User';
 import { defineCollection } from '@models/common/Collection';
 import { type Language, supportedLanguage } from '@models/common/Language';
 import { Refusal } from '@models/common/Refusal';
 import { MINUTE } from '@models/common/Time';
+import { SIGN_IN_CODE } from '@models/signIn/SignInMethod';
 import { smsNumbers } from '@models/sms/SmsNumber';
 import {
   getSmsAvailability,
@@ -12,12 +12,12 @@ import {
   sendSmsCode,
   verifySmsCode,
 } from '@models/sms/SmsOperations';
-import { generateCode } from '@server/accounts/signInCodes';
 import { atomically } from '@server/pipeline/atomically';
 import type { Context } from '@server/pipeline/context';
 import { handle } from '@server/pipeline/handler';
-import type { Settings } from '@server/settings';
 import { isSigned, sign } from '@server/signature';
+import { generateCode } from '@server/signIn/codes';
+import { requireSmsDestination } from './destination';
 import { tryConsumeSmsQuota } from './smsQuota';
 
 /** A pending verification. Its id is the user's. */
@@ -40,24 +40,13 @@ const CODE_TEXTS: Record<Language, (code: string) => string> = {
     `${code} is your Serialwright code to receive alerts on this number. It works for ${SIGN_IN_CODE.minutes} minutes.`,
   de: code =>
     `${code} ist Ihr Serialwright-Code für Mitteilungen an diese Nummer. Er gilt ${SIGN_IN_CODE.minutes} Minuten lang.`,
+  es: code =>
+    `${code} es su clave de Serialwright para recibir avisos en este teléfono. Vale ${SIGN_IN_CODE.minutes} minutos.`,
+  fr: code =>
+    `${code} est votre code Serialwright pour recevoir les alertes à ce numéro. Il est valable ${SIGN_IN_CODE.minutes} minutes.`,
+  it: code =>
+    `${code} è il suo codice Serialwright per ricevere gli avvisi a questo numero. Vale ${SIGN_IN_CODE.minutes} minuti.`,
 };
-
-/** Rejects landline and premium-rate numbers, and countries outside SMS_COUNTRIES. */
-async function requireSmsDestination(
-  { SMS_COUNTRIES }: Settings,
-  phone: string,
-): Promise<void> {
-  const { parsePhoneNumberFromString } = await import(
-    'libphonenumber-js/mobile'
-  );
-  const parsed = parsePhoneNumberFromString(phone);
-  if (!parsed?.isValid() || !parsed.country) {
-    throw new Refusal('notMobileNumber');
-  }
-  if (SMS_COUNTRIES && !SMS_COUNTRIES.split(',').includes(parsed.country)) {
-    throw new Refusal('smsCountryBlocked');
-  }
-}
 
 /** Commits separately from the request, so that the quota is consumed before anything is sent. */
 function createChallenge(
@@ -71,7 +60,7 @@ function createChallenge(
     if (!(await tryConsumeSmsQuota({ server, work, now }, usage))) {
       throw new Refusal('tooManySmsCodes');
     }
-    const code = generateCode();
+    const code = generateCode(SIGN_IN_CODE);
     const validUntil = now + SIGN_IN_CODE.minutes * MINUTE;
     work.put(smsChallenges, {
       id: userId,
@@ -96,7 +85,7 @@ export const verificationHandlers = [
       if (!server.smsSender) {
         throw new Refusal('smsUnavailable');
       }
-      await requireSmsDestination(server.settings, phone);
+      await requireSmsDestination(phone, server.settings.SMS_COUNTRIES);
       const code = await createChallenge(context, phone);
       const language = work.current(users, caller.id)?.language ?? '';
       const text = CODE_TEXTS[supportedLanguage(language)](code);

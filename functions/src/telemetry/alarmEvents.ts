@@ -9,7 +9,8 @@ type AlarmEventKind = `alarm.${
   | 'recovered'
   | 'resumed'
   | 'merged'
-  | 'dismissed'}`;
+  | 'dismissed'
+  | 'transferred'}`;
 
 /** Requires the machine's history head to be loaded. */
 export function appendAlarmEvent(

@@ -72,6 +72,9 @@ export const alarmTicketHandler = handleAtDesk(createAlarmTicket, {
     if (alarm.ticketId) {
       return { ticketId: alarm.ticketId };
     }
+    if (alarm.customerId && alarm.customerId !== machine.customerId) {
+      throw new Refusal('previousCustomer');
+    }
     const user = desk.work.current(users, desk.caller.id);
     const language = supportedLanguage(user?.language ?? '');
     return { ticketId: await openAlarmTicket(desk, alarm, priority, language) };

@@ -13,6 +13,7 @@ import type { Machine } from '@models/machines/Machine';
 import { type Alarm, alarms, type Episode } from '@models/telemetry/Alarm';
 import { formatAlarmTitle } from '@models/telemetry/AlarmText';
 import type { SensorLimit } from '@models/telemetry/SensorLimit';
+import { loadStaffRoster } from '@server/accounts/staffRoster';
 import { raiseAlert } from '@server/alerts/raiseAlert';
 import { loadOrganization } from '@server/pipeline/context';
 import { type Desk, loadCase } from '@server/tickets/desk';
@@ -24,11 +25,13 @@ import { appendAlarmEvent } from './alarmEvents';
 import { attachTicket, openAlarmTicket } from './alarmTickets';
 import type { Detection, SensorUpdate } from './detectAlarms';
 
+type Recipient = Pick<Profile, 'id' | 'role'>;
+
 const WORK_ORDER_DUE_MS = 3 * DAY;
 
 /** Writes one machine's alarms with their events, alerts, work orders and tickets. Calls must not overlap. */
 export class AlarmWriter {
-  private recipients?: Promise<Profile[]>;
+  private recipients?: Promise<Recipient[]>;
 
   constructor(private readonly desk: Desk, private readonly machine: Machine) {}
 
@@ -174,15 +177,15 @@ export class AlarmWriter {
     raiseAlert(this.desk, event, userIds);
   }
 
-  private async loadRecipients(): Promise<Profile[]> {
+  private async loadRecipients(): Promise<Recipient[]> {
     const { work } = this.desk;
     const { orgId, customerId } = this.machine;
-    const groups = await Promise.all([
-      work.query(profilesByName({ orgId, role: STAFF_ROLES, active: true })),
+    const [roster, customerUsers] = await Promise.all([
+      loadStaffRoster(work, orgId),
       customerId
         ? work.query(profilesByName({ orgId, customerId, active: true }))
         : [],
     ]);
-    return groups.flat();
+    return [...roster.members, ...customerUsers];
   }
 }

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type { Timestamp } from 'firebase-admin/firestore';
 import { defineCollection } from '@models/common/Collection';
 import { defineQuery } from '@models/common/Query';
@@ -49,9 +50,15 @@ export const getChunkStart = (at: number): number =>
   Math.floor(at / HOUR) * HOUR;
 
 export function getChunkId({ machineId, sensor }: Series, at: number): string {
-  const clamped = Math.min(Math.max(at, 0), MAX_CHUNK_TIME);
+  const clamped = clamp(at, 0, MAX_CHUNK_TIME);
   const hour = String(Math.floor(clamped / HOUR)).padStart(HOUR_DIGITS, '0');
   return `${machineId}~${encodeURIComponent(sensor)}~${hour}`;
+}
+
+export function getChunkSeries({ id }: ReadingChunk): Series {
+  // A sensor's name may hold `~`, which encodeURIComponent does not escape.
+  const [machineId = '', ...rest] = id.split('~');
+  return { machineId, sensor: decodeURIComponent(rest.slice(0, -1).join('~')) };
 }
 
 export function encodeReadings(

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { compact, sortBy } from 'es-toolkit';
 import pMap from 'p-map';
 import { HOUR, MINUTE } from '@models/common/Time';
 import type { Machine } from '@models/machines/Machine';
@@ -42,6 +42,18 @@ export interface Detection {
 
 /** Late readings at most this far apart share one range query. */
 const MAX_WINDOW_GAP = 12 * HOUR;
+
+export const isSinceTransfer = (
+  { transferredAt }: Machine,
+  { at }: Reading,
+): boolean => transferredAt === undefined || at >= transferredAt;
+
+/** Changes with each transfer, so that readings never alter a previous customer's alarms. */
+const getSeriesKey = (
+  { id, transferredAt }: Machine,
+  sensor: Sensor,
+  direction: Direction,
+): string => compact([id, sensor.name, direction, transferredAt]).join('~');
 
 /** The alarms that began after `since`, and at least the last one before it. */
 async function loadAlarmsSince(
@@ -106,7 +118,7 @@ export async function detectAlarms(
     return [];
   }
   const series = { machineId: machine.id, sensor: sensor.name };
-  const seriesKey = `${machine.id}~${sensor.name}~${direction}`;
+  const seriesKey = getSeriesKey(machine, sensor, direction);
 
   // A sensor that was removed from the panel may still have stored readings and alarms.
   const latestAt = previous?.latest.at ?? Infinity;
@@ -115,11 +127,14 @@ export async function detectAlarms(
     ? await loadAlarmsSince(context, seriesKey, lateReadings[0].at)
     : await loadActiveAlarm(context, activeAlarmId);
   const recoveryMinutes = [rule, ...known].map(each => each.recoveryMinutes);
-  const neighbours = await loadNeighbours(
+  const stored = await loadNeighbours(
     context,
     series,
     findAmbiguousReadings(lateReadings, known, rule),
     Math.max(...recoveryMinutes) * MINUTE,
+  );
+  const neighbours = stored.filter(reading =>
+    isSinceTransfer(machine, reading),
   );
 
   const inRaisedOrder = sortBy(known, ['createdAt', 'triggeredAt']);

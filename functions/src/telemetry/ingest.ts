@@ -6,6 +6,7 @@ import { idSchema } from '@models/common/Fields';
 import { defineCommand } from '@models/common/Operation';
 import { Refusal } from '@models/common/Refusal';
 import type { Machine } from '@models/machines/Machine';
+import { hourMeters } from '@models/maintenance/HourMeter';
 import type { SensorBatch } from '@models/telemetry/Senml';
 import {
   DIRECTIONS,
@@ -23,7 +24,11 @@ import type { Read } from '@server/pipeline/handler';
 import { type Desk, handleAtDesk } from '@server/tickets/desk';
 import { loadMachineInService } from '@server/tickets/terms';
 import { AlarmWriter } from './alarmWriter';
-import { detectAlarms, type SensorUpdate } from './detectAlarms';
+import {
+  detectAlarms,
+  isSinceTransfer,
+  type SensorUpdate,
+} from './detectAlarms';
 import { updateOperatingHours } from './hourMeter';
 import { loadLimitSets } from './limits';
 import { getChunkReads, storeReadings } from './storeReadings';
@@ -152,7 +157,7 @@ async function applyLimits(
 
 function saveTelemetry(
   desk: Desk,
-  { id, orgId }: Machine,
+  { id, orgId, transferredAt = 0 }: Machine,
   before: MachineTelemetry | null,
   updated: Sensor[],
   addedCount: number,
@@ -172,6 +177,7 @@ function saveTelemetry(
     readingCount: (before?.readingCount ?? 0) + addedCount,
     newestAt: Math.max(
       before?.newestAt ?? 0,
+      transferredAt,
       ...sensors.map(({ latest }) => latest.at),
     ),
   });
@@ -194,6 +200,9 @@ export const ingestHandler = handleAtDesk(ingestReadings, {
     [organizations, orgId],
     [limitSets, machineId],
     [limitSets, modelId],
+    ...batches
+      .filter(({ sensor }) => sensor === HOUR_METER)
+      .map((): Read => [hourMeters, machineId]),
     // For readings that arrive in order, only each sensor's first chunk can exist.
     ...batches.flatMap(({ sensor, readings }) =>
       getChunkReads({ machineId, sensor }, readings.slice(0, 1)),
@@ -233,7 +242,11 @@ export const ingestHandler = handleAtDesk(ingestReadings, {
       logFirstReadings(desk, machine);
     }
 
-    const updates = results.flatMap(({ batch, added }): SensorUpdate[] => {
+    const updates = results.flatMap(({ batch, ...result }): SensorUpdate[] => {
+      // Late readings of a previous customer are stored for staff, but reach neither panel nor alarms.
+      const added = result.added.filter(reading =>
+        isSinceTransfer(machine, reading),
+      );
       const previous =
         telemetry?.sensors.find(({ name }) => name === batch.sensor) ?? null;
       const sensor = advanceSensor(previous, batch, added);
@@ -243,9 +256,9 @@ export const ingestHandler = handleAtDesk(ingestReadings, {
     const { sensors, alarmsRaised } = await applyLimits(desk, machine, updates);
     saveTelemetry(desk, machine, telemetry, sensors, counts.stored);
 
-    const hourMeter = sensors.find(({ name }) => name === HOUR_METER);
+    const hourMeter = updates.find(({ sensor }) => sensor.name === HOUR_METER);
     if (hourMeter) {
-      await updateOperatingHours(desk, machine, hourMeter);
+      await updateOperatingHours(desk, hourMeter);
     }
     return { ...counts, alarmsRaised };
   },

@@ -1,6 +1,8 @@
+import { isStaff } from '@models/accounts/Access';
 import { HOUR } from '@models/common/Time';
+import type { Machine } from '@models/machines/Machine';
 import type { Reading } from '@models/telemetry/Sensor';
-import type { Attempt } from '@server/pipeline/context';
+import type { Attempt, Context } from '@server/pipeline/context';
 import { readPage, readPages } from '@server/pipeline/runQuery';
 import {
   chunksOldestFirst,
@@ -24,6 +26,16 @@ const toIdRange = (
   from: getChunkId(series, from),
   to: getChunkId(series, to),
 });
+
+/** Removes the time of earlier customers from `range`, unless the caller is staff. */
+export const limitToVisible = (
+  { caller }: Context,
+  { transferredAt = 0 }: Machine,
+  range: TimeRange,
+): TimeRange =>
+  isStaff(caller)
+    ? range
+    : { ...range, from: Math.max(range.from, transferredAt) };
 
 /** The first `maxCount` committed readings in `range`, oldest first. */
 export async function readSeries(

@@ -28,7 +28,7 @@ import { handle } from '@server/pipeline/handler';
 import { appendAlarmEvent } from './alarmEvents';
 import type { Series } from './chunks';
 import { loadLimitSets } from './limits';
-import { readSeries } from './readSeries';
+import { limitToVisible, readSeries } from './readSeries';
 
 const CHART_BUCKET_COUNT = 200;
 
@@ -47,6 +47,41 @@ async function loadSensor(
   return { machine, telemetry, sensor };
 }
 
+async function dismissAlarms(
+  context: Context,
+  machine: Machine,
+  alarmIds: string[],
+  kind: 'alarm.dismissed' | 'alarm.transferred',
+): Promise<void> {
+  const active = await Promise.all(
+    alarmIds.map(id => loadInOrganization(context, alarms, id)),
+  );
+  for (const alarm of active) {
+    context.work.put(alarms, {
+      ...alarm,
+      status: 'dismissed',
+      seriesKey: null,
+    });
+    await appendAlarmEvent(context, machine, alarm, kind);
+  }
+}
+
+/**
+ * For a change of customer: the panel holds the previous customer's latest readings and alarms.
+ * Each sensor returns with its next reading. Requires the machine's history head to be loaded.
+ */
+export async function resetSensorPanel(
+  context: Context,
+  machine: Machine,
+): Promise<void> {
+  const telemetry = await context.work.get(machineTelemetry, machine.id);
+  if (telemetry) {
+    context.work.put(machineTelemetry, { ...telemetry, sensors: [] });
+    const alarmIds = telemetry.sensors.flatMap(getActiveAlarmIds);
+    await dismissAlarms(context, machine, alarmIds, 'alarm.transferred');
+  }
+}
+
 export const sensorHandlers = [
   handle(getSensorChart, {
     reads: ({ machineId }) => [
@@ -58,7 +93,7 @@ export const sensorHandlers = [
       const to = Math.min(endAt ?? Infinity, sensor.latest.at);
       const range = { from: to - spanMs, to };
       const [readings, limitSets] = await Promise.all([
-        readSeries(context, series, range),
+        readSeries(context, series, limitToVisible(context, machine, range)),
         loadLimitSets(context, machine),
       ]);
       const limit = findLimit(limitSets, sensor.name);
@@ -92,15 +127,12 @@ export const sensorHandlers = [
         customerId: machine.customerId,
         facts: { serial: machine.serial, sensor: sensor.name },
       });
-      for (const alarmId of getActiveAlarmIds(sensor)) {
-        const alarm = await loadInOrganization(context, alarms, alarmId);
-        context.work.put(alarms, {
-          ...alarm,
-          status: 'dismissed',
-          seriesKey: null,
-        });
-        await appendAlarmEvent(context, machine, alarm, 'alarm.dismissed');
-      }
+      await dismissAlarms(
+        context,
+        machine,
+        getActiveAlarmIds(sensor),
+        'alarm.dismissed',
+      );
       return null;
     },
   }),

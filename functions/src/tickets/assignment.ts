@@ -2,25 +2,29 @@ import { partition } from 'es-toolkit';
 import { profiles } from '@models/accounts/User';
 import { Refusal } from '@models/common/Refusal';
 import { assignTicket, assignTickets } from '@models/tickets/TicketOperations';
+import { ticketsByUrgency } from '@models/tickets/TicketQueries';
+import { UNFINISHED_STATUSES } from '@models/tickets/TicketStatus';
 import type { Context } from '@server/pipeline/context';
 import type { Read } from '@server/pipeline/handler';
-import { handleAtDesk, loadCase, ticketReads } from './desk';
+import { type Desk, handleAtDesk, loadCase, ticketReads } from './desk';
 import { isActiveStaff } from './ticketAlerts';
 import type { TicketCase } from './ticketCase';
 
 const assigneeReads = (assigneeId: string | null): Read[] =>
   assigneeId ? [[profiles, assigneeId]] : [];
 
-async function requireAssignable(
+export async function requireAssignable(
   { work, caller }: Context,
   assigneeId: string | null,
 ): Promise<void> {
-  if (
-    assigneeId &&
-    !isActiveStaff(await work.get(profiles, assigneeId), caller.orgId)
-  ) {
+  if (!assigneeId) {
+    return;
+  }
+  const profile = await work.get(profiles, assigneeId);
+  if (!profile || !isActiveStaff(profile, caller.orgId)) {
     throw new Refusal('notAnAgent');
   }
+  work.guard(profiles, profile);
 }
 
 const isClosed = ({ ticket }: TicketCase): boolean =>
@@ -38,6 +42,20 @@ function assign(ticketCase: TicketCase, to: string | null): void {
   if (to) {
     ticketCase.advance(ticketCase.plan({ kind: 'assign' }));
   }
+}
+
+/** Unassigns one page of the unfinished tickets of `assigneeId`, and returns how many. */
+export async function releaseTickets(
+  desk: Desk,
+  assigneeId: string,
+): Promise<number> {
+  const { orgId } = desk.caller;
+  const assigned = await desk.work.query(
+    ticketsByUrgency({ orgId, assigneeId, status: UNFINISHED_STATUSES }),
+  );
+  const cases = await Promise.all(assigned.map(({ id }) => loadCase(desk, id)));
+  cases.forEach(ticketCase => assign(ticketCase, null));
+  return cases.length;
 }
 
 export const assignmentHandlers = [

@@ -1,8 +1,10 @@
 import type { Operation, PayloadOf, ResultOf } from '@models/common/Operation';
+import { erpEndpoints } from '@models/erp/ErpEndpoint';
 import { historyHeads } from '@models/history/HistoryEvent';
 import { tickets } from '@models/tickets/Ticket';
 import { ticketInternals } from '@models/tickets/TicketInternals';
 import type { TicketReference } from '@models/tickets/TicketOperations';
+import { queueTicketWebhook } from '@server/erp/ticketWebhooks';
 import { queueTicketMail } from '@server/mail/outbound/queueTicketMail';
 import { suppressAlertMail } from '@server/alerts/raiseAlert';
 import { updateTicketEscalation } from '@server/alerts/ticketEscalation';
@@ -12,6 +14,7 @@ import {
   loadVisible,
 } from '@server/pipeline/context';
 import { handle, type Handler, type Read } from '@server/pipeline/handler';
+import { releaseReopenedTicket } from './reopenedAssignee';
 import { mailResolution } from './resolutionMail';
 import { raiseTicketAlerts } from './ticketAlerts';
 import { TicketCase } from './ticketCase';
@@ -47,6 +50,7 @@ async function notifyPeople(
   const [mailedIds] = await Promise.all([
     queueMail(context, ticketCase),
     raiseTicketAlerts(context, ticketCase),
+    queueTicketWebhook(context, ticketCase),
   ]);
   suppressAlertMail(context, ticketCase.events, mailedIds);
   await updateTicketEscalation(context, ticketCase);
@@ -59,11 +63,15 @@ export const handleAtDesk = <O extends Operation>(
 ): Handler<O> =>
   handle(operation, {
     reads,
+    organizationReads: [erpEndpoints],
     async apply(context, payload) {
       const desk: Desk = { ...context, cases: [] };
       const result = await apply(desk, payload);
       await Promise.all(
-        desk.cases.map(ticketCase => notifyPeople(context, ticketCase)),
+        desk.cases.map(async ticketCase => {
+          await releaseReopenedTicket(context, ticketCase);
+          await notifyPeople(context, ticketCase);
+        }),
       );
       return result;
     },

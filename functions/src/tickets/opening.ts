@@ -13,6 +13,7 @@ import type { TicketInternals } from '@models/tickets/TicketInternals';
 import { openTicket } from '@models/tickets/TicketOperations';
 import { idsWithRole, raiseAlert } from '@server/alerts/raiseAlert';
 import { loadCustomerPerson } from '@server/contacts/people';
+import { loadErpEndpoint } from '@server/erp/queueWebhook';
 import { newLog } from '@server/history/machineLog';
 import { machineReads } from '@server/machines/loadMachine';
 import type { Context } from '@server/pipeline/context';
@@ -69,6 +70,7 @@ async function draftTicket(
     termsFor(context, machine),
     takeNumber(context),
     resolveRequester(context, machine, opening.requesterId),
+    loadErpEndpoint(context),
   ]);
   const course = { createdAt, priority, terms, steps: [] };
   const ticket: Ticket = {
@@ -89,6 +91,7 @@ async function draftTicket(
     redactedTexts: opening.title ? [] : ['title'],
     channel: opening.channel,
     chatTurnId: opening.chatTurnId,
+    ...(opening.mapRunId && { mapRunId: opening.mapRunId }),
     course,
     recordedCrossings: [],
     links: [],

@@ -1,4 +1,3 @@
-import { mapValues } from 'es-toolkit';
 import { defineQuery } from '@models/common/Query';
 import { Refusal } from '@models/common/Refusal';
 import {
@@ -17,8 +16,9 @@ import {
   ticketMessages,
 } from '@models/tickets/TicketMessage';
 import { redact, type RedactionTarget } from '@models/tickets/TicketOperations';
+import { clearSealedTexts } from '@server/history/machineLog';
 import { discardUpload } from '@server/media/attachments';
-import { loadVisible } from '@server/pipeline/context';
+import { type Context, loadVisible } from '@server/pipeline/context';
 import { type Desk, handleAtDesk, loadQuietly, ticketReads } from './desk';
 import { linkedId } from './links';
 import { indexMessage, indexTicket } from './search/wordIndex';
@@ -29,20 +29,23 @@ export const eventsOfKind = defineQuery(historyEvents, {
   pageSize: 500,
 });
 
-const messageIdOf = (target: RedactionTarget): string | null =>
+const messageIdOf = (target: ErasureTarget): string | null =>
   'messageId' in target ? target.messageId : null;
 
-function covers(target: RedactionTarget, textName: string): boolean {
+/** A message and a video call are erased with all of their texts. */
+type ErasureTarget = RedactionTarget | { part: 'videoCall' };
+
+function covers(target: ErasureTarget, textName: string): boolean {
   const name = target.part === 'file' ? fileTextName(target.key) : target.part;
-  return target.part === 'message' || textName === name;
+  return ['message', 'videoCall'].includes(target.part) || textName === name;
 }
 
 /** The erasure is recorded in the log that holds the event, even if the ticket has moved since. */
-async function erase(
-  { work }: Desk,
+export async function eraseEventTexts(
+  desk: Desk,
   ticketCase: TicketCase,
   event: HistoryEvent,
-  target: RedactionTarget,
+  target: ErasureTarget,
 ): Promise<void> {
   const erases = Object.entries(event.texts)
     .filter(([name, { value }]) => value !== null && covers(target, name))
@@ -50,11 +53,8 @@ async function erase(
   if (erases.length === 0) {
     return;
   }
-  const texts = mapValues(event.texts, text =>
-    erases.includes(text.digest) ? { ...text, value: null, salt: null } : text,
-  );
-  work.put(historyEvents, { ...event, texts });
-  await work.get(historyHeads, event.machineId);
+  clearSealedTexts(desk, event, erases);
+  await desk.work.get(historyHeads, event.machineId);
   const facts = { part: target.part, messageId: messageIdOf(target) };
   ticketCase.record(
     'ticket.redacted',
@@ -72,12 +72,12 @@ async function eraseFromEventsOfKind(
   const { orgId, id: refId } = ticketCase.ticket;
   const events = await desk.work.query(eventsOfKind({ orgId, refId, kind }));
   for (const event of events) {
-    await erase(desk, ticketCase, event, target);
+    await eraseEventTexts(desk, ticketCase, event, target);
   }
 }
 
-async function discardFiles<T extends Written>(
-  desk: Desk,
+export async function discardFiles<T extends Written>(
+  context: Context,
   written: T,
   target: RedactionTarget,
 ): Promise<T> {
@@ -87,7 +87,7 @@ async function discardFiles<T extends Written>(
   if (target.part === 'file' && gone.length === 0) {
     throw new Refusal('notFound');
   }
-  await Promise.all(gone.map(key => discardUpload(desk, key)));
+  await Promise.all(gone.map(key => discardUpload(context, key)));
   const files = written.files.filter(({ key }) => !gone.includes(key));
   return {
     ...written,
@@ -108,7 +108,7 @@ async function strip<T extends Ticket | TicketMessage>(
     loadVisible(desk, historyEvents, written.eventId),
     discardFiles(desk, written, target),
   ]);
-  await erase(desk, ticketCase, event, target);
+  await eraseEventTexts(desk, ticketCase, event, target);
   if (target.part !== 'file') {
     desk.work.remove(mailOriginals, written.id);
   }
@@ -194,7 +194,7 @@ async function redactReason(
   if (event.refId !== ticketCase.ticket.id || !event.texts.reason) {
     throw new Refusal('notFound');
   }
-  await erase(desk, ticketCase, event, { part: 'reason', eventId });
+  await eraseEventTexts(desk, ticketCase, event, { part: 'reason', eventId });
 }
 
 export const redactionHandler = handleAtDesk(redact, {

@@ -9,13 +9,13 @@ import { indexSerial } from './search/wordIndex';
 const PAGE_SIZE = 200;
 
 /**
- * Gives all of a machine's tickets its corrected serial and model, with up to three small writes each.
+ * Gives a machine's tickets its corrected serial and model, with up to three small writes each.
  * Call it with the machine's head read: the head's precondition guards the query.
  */
 export async function restampTickets(
   context: Context,
   before: Machine,
-  { id: machineId, orgId, serial, modelId }: Machine,
+  { id: machineId, orgId, customerId, serial, modelId }: Machine,
 ): Promise<void> {
   if (before.serial === serial && before.modelId === modelId) {
     return;
@@ -25,7 +25,11 @@ export async function restampTickets(
     pageSize: PAGE_SIZE,
   };
   for await (const page of readPages(context.server.db, query)) {
-    for (const ticket of page) {
+    // A previous customer must not learn of later changes to the machine.
+    const current = page.filter(
+      ticket => !ticket.customerId || ticket.customerId === customerId,
+    );
+    for (const ticket of current) {
       context.work.merge(tickets, ticket.id, { serial, modelId });
       queueTicketRow(context.work, ticket, { ...ticket, modelId });
       indexSerial(context, { ...ticket, serial });

@@ -1,8 +1,7 @@
 import { profilesByName } from '@models/accounts/AccountQueries';
 import { isStaff } from '@models/accounts/Access';
 import { type Profile, profiles, STAFF_ROLES } from '@models/accounts/User';
-import { type Alert, alerts } from '@models/alerts/Alert';
-import { defineQuery } from '@models/common/Query';
+import { type Alert, alerts, alertsAbout } from '@models/alerts/Alert';
 import type { HistoryEvent } from '@models/history/HistoryEvent';
 import { clockBadge, namedClocks } from '@models/sla/SlaBadge';
 import type { Ticket } from '@models/tickets/Ticket';
@@ -18,11 +17,6 @@ type Circle = (
 ) => string[] | Promise<string[]>;
 
 const CROSSING_KINDS = ['sla.amber', 'sla.breach'] as const;
-
-export const alertsAbout = defineQuery(alerts, {
-  where: ['orgId', 'refId', 'kind'],
-  pageSize: 1000,
-});
 
 const idsAmong = (values: unknown[]): string[] =>
   values.filter(value => typeof value === 'string');

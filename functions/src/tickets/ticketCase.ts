@@ -97,9 +97,8 @@ export class TicketCase {
     }
   }
 
-  tryMove(move: TicketMove): MoveResult {
-    const { caller, now } = this.context;
-    return applyMove(this.ticket.course, move, sideOf(caller), now);
+  tryMove(move: TicketMove, side = sideOf(this.context.caller)): MoveResult {
+    return applyMove(this.ticket.course, move, side, this.context.now);
   }
 
   /** Where the move would lead. Record its cause, then `advance`. */

@@ -1,7 +1,7 @@
 import { isStaff, maySee } from '@models/accounts/Access';
 import type { PayloadOf } from '@models/common/Operation';
 import { Refusal } from '@models/common/Refusal';
-import { IN_SERVICE, machines } from '@models/machines/Machine';
+import { IN_SERVICE, type Machine, machines } from '@models/machines/Machine';
 import { type Ticket, tickets } from '@models/tickets/Ticket';
 import { ticketMessages } from '@models/tickets/TicketMessage';
 import type { openTicket, sendMessage } from '@models/tickets/TicketOperations';
@@ -58,12 +58,17 @@ async function addAppRequest(
   );
 }
 
-/** Sends a customer's ticket for their archived machine to triage, and returns whether it did. */
+/** Whether the machine is the caller's but archived, or was theirs before a transfer. */
+const isFormerMachine = ({ caller }: Context, machine: Machine): boolean =>
+  maySee(caller, machine)
+    ? machine.state === 'archived'
+    : !!machine.formerCustomerIds?.some(id => id === caller.customerId);
+
+/** Sends a customer's ticket for their archived or resold machine to triage, and returns whether it did. */
 export async function divertOpening(
   context: Context,
   opening: PayloadOf<typeof openTicket>,
 ): Promise<boolean> {
-  const { work, caller } = context;
   const {
     ticketId,
     machineId,
@@ -73,11 +78,11 @@ export async function divertOpening(
     attachmentKeys,
     writtenAt,
   } = opening;
-  const machine = await work.get(machines, machineId);
+  const machine = await context.work.get(machines, machineId);
   if (
     !isDivertible(context) ||
-    machine?.state !== 'archived' ||
-    !maySee(caller, machine)
+    !machine ||
+    !isFormerMachine(context, machine)
   ) {
     return false;
   }

@@ -1,5 +1,5 @@
 import { STAFF_ROLES } from '@models/accounts/User';
-import { alerts, type AlertSource } from '@models/alerts/Alert';
+import type { AlertSource } from '@models/alerts/Alert';
 import { HOUR } from '@models/common/Time';
 import { type TriageItem, triageItems } from '@models/triage/TriageItem';
 import { triggerEscalation } from '@server/alerts/escalationPolicy';
@@ -7,10 +7,10 @@ import {
   idsWithRole,
   raiseAlert,
   raiseUrgentAlert,
+  withdrawAlertsAbout,
 } from '@server/alerts/raiseAlert';
 import type { Context } from '@server/pipeline/context';
 import { tryToSpend } from '@server/pipeline/rateLimit';
-import { alertsAbout } from '@server/tickets/ticketAlerts';
 
 const ALERT_KINDS = [
   'triage.received',
@@ -71,12 +71,7 @@ export async function raiseTriageAlert(
 }
 
 /** For an item that has left the queue. */
-export async function withdrawTriageAlerts(
-  { work }: Context,
-  { id, orgId }: TriageItem,
-): Promise<void> {
-  const raised = await work.query(
-    alertsAbout({ orgId, refId: id, kind: ALERT_KINDS }),
-  );
-  raised.forEach(alert => work.remove(alerts, alert.id));
-}
+export const withdrawTriageAlerts = (
+  context: Context,
+  { id }: TriageItem,
+): Promise<void> => withdrawAlertsAbout(context, id, ALERT_KINDS);

@@ -108,6 +108,13 @@ export const triageHandlers = [
     async apply(desk, { itemId, machineId, requesterId, title, priority }) {
       const item = await loadUnfiledItem(desk, itemId);
       const { customerId } = await loadMachineInService(desk, machineId);
+      if (
+        item.reason === 'machineUnavailable' &&
+        customerId &&
+        customerId !== item.customerId
+      ) {
+        throw new Refusal('senderNotOfCustomer');
+      }
       const sender = await findSender(desk, item);
       const isForSender =
         customerId !== null &&

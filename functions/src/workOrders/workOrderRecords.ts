@@ -1,33 +1,90 @@
 import { randomUUID } from 'node:crypto';
 import { defineCollection } from '@models/common/Collection';
+import { Refusal } from '@models/common/Refusal';
 import type { HistoryEvent } from '@models/history/HistoryEvent';
 import type { Machine } from '@models/machines/Machine';
-import { type WorkOrder, workOrders } from '@models/workOrders/WorkOrder';
+import {
+  getDueDate,
+  type WorkOrder,
+  workOrders,
+} from '@models/workOrders/WorkOrder';
+import type { WorkOrderReference } from '@models/workOrders/WorkOrderOperations';
+import type { EventDraft } from '@server/history/machineLog';
 import { appendModuleEvent } from '@server/history/moduleEvents';
-import type { Context } from '@server/pipeline/context';
+import { loadMachineWithLog, machineReads } from '@server/machines/loadMachine';
+import { type Context, loadVisible } from '@server/pipeline/context';
+import type { Read } from '@server/pipeline/handler';
+import { getEarliestReminderTime } from './reminderTime';
 
 export type WorkOrderDraft = Pick<
   WorkOrder,
   'type' | 'title' | 'planId' | 'alarmId' | 'ticketId' | 'dueAt' | 'checklist'
 >;
 
+type WorkOrderEventKind = `workOrder.${
+  | 'created'
+  | 'assigned'
+  | 'rescheduled'
+  | 'started'
+  | 'completed'
+  | 'cancelled'
+  | 'reopened'}`;
+
+export interface LoadedWorkOrder {
+  machine: Machine;
+  workOrder: WorkOrder;
+}
+
 /** The last work order number. Its id is the organisation's. */
 export const workOrderCounters = defineCollection<{ id: string; last: number }>(
   'workOrderCounters',
 );
 
-function appendWorkOrderEvent(
+export const getWorkOrderReads = (reference: WorkOrderReference): Read[] => [
+  ...machineReads(reference),
+  [workOrders, reference.workOrderId],
+];
+
+export async function loadWorkOrder(
   context: Context,
-  machine: Machine,
-  { id, customerId, number }: WorkOrder,
-  kind: 'workOrder.created' | 'workOrder.cancelled',
-  facts: HistoryEvent['facts'] = {},
+  { workOrderId, machineId }: WorkOrderReference,
+): Promise<LoadedWorkOrder> {
+  const [{ machine }, workOrder] = await Promise.all([
+    loadMachineWithLog(context, machineId),
+    loadVisible(context, workOrders, workOrderId),
+  ]);
+  if (workOrder.machineId !== machineId) {
+    throw new Refusal('notFound');
+  }
+  return { machine, workOrder };
+}
+
+export async function loadOpenWorkOrder(
+  context: Context,
+  reference: WorkOrderReference,
+): Promise<LoadedWorkOrder> {
+  const loaded = await loadWorkOrder(context, reference);
+  if (loaded.workOrder.status === 'done') {
+    throw new Refusal('workOrderDone');
+  }
+  if (loaded.workOrder.status === 'cancelled') {
+    throw new Refusal('workOrderCancelled');
+  }
+  return loaded;
+}
+
+export function appendWorkOrderEvent(
+  context: Context,
+  { machine, workOrder }: LoadedWorkOrder,
+  kind: WorkOrderEventKind,
+  content: Pick<EventDraft, 'facts' | 'changes' | 'texts'> = {},
 ): Promise<HistoryEvent> {
   return appendModuleEvent(context, machine, 'maintenance', {
+    ...content,
     kind,
-    refId: id,
-    customerId,
-    facts: { workOrderNumber: number, ...facts },
+    refId: workOrder.id,
+    customerId: machine.customerId,
+    facts: { workOrderNumber: workOrder.number, ...content.facts },
   });
 }
 
@@ -57,18 +114,37 @@ export async function createWorkOrder(
     signedBy: null,
     completedAt: null,
     createdAt: now,
+    remindAt: getEarliestReminderTime(draft.dueAt),
   };
   work.put(workOrderCounters, { id: orgId, last: workOrder.number });
   work.put(workOrders, workOrder);
-  const { type, planId, alarmId, dueAt } = workOrder;
+  const { type, title, planId, alarmId } = workOrder;
   const event = await appendWorkOrderEvent(
     context,
-    machine,
-    workOrder,
+    { machine, workOrder },
     'workOrder.created',
-    { type, planId, alarmId, dueAt },
+    {
+      facts: { type, planId, alarmId, dueDate: getDueDate(workOrder) },
+      texts: { title },
+    },
   );
   return { workOrder, event };
+}
+
+export function markCancelled(
+  context: Context,
+  loaded: LoadedWorkOrder,
+  reason = '',
+): Promise<HistoryEvent> {
+  context.work.put(workOrders, {
+    ...loaded.workOrder,
+    status: 'cancelled',
+    cancelReason: reason,
+    remindAt: null,
+  });
+  return appendWorkOrderEvent(context, loaded, 'workOrder.cancelled', {
+    texts: reason ? { reason } : {},
+  });
 }
 
 /** Leaves a work order that someone has started or finished unchanged. */
@@ -79,13 +155,7 @@ export async function cancelPlannedWorkOrder(
 ): Promise<void> {
   const workOrder = await context.work.get(workOrders, workOrderId);
   if (workOrder?.status === 'planned') {
-    context.work.put(workOrders, { ...workOrder, status: 'cancelled' });
-    await appendWorkOrderEvent(
-      context,
-      machine,
-      workOrder,
-      'workOrder.cancelled',
-    );
+    await markCancelled(context, { machine, workOrder });
   }
 }
 

@@ -1,6 +1,9 @@
 import type { Route } from '@server/api/route';
+import { customerRoutes } from './customerRoutes';
 import { machineRoutes } from './machineRoutes';
 import { messageRoutes } from './messageRoutes';
+import { orderRoutes } from './orderRoutes';
+import { partRoutes } from './partRoutes';
 import { readingRoutes } from './readingRoutes';
 import { ticketRoutes } from './ticketRoutes';
 
@@ -9,4 +12,7 @@ export const routes: Route[] = [
   ...ticketRoutes,
   ...messageRoutes,
   ...readingRoutes,
+  ...customerRoutes,
+  ...orderRoutes,
+  ...partRoutes,
 ];

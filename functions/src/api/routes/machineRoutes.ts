@@ -12,7 +12,6 @@ import {
   machineFieldsSchema,
 } from '@models/machines/MachineOperations';
 import {
-  customersByName,
   machinesBySerial,
   modelsByName,
 } from '@models/machines/MachineQueries';
@@ -120,20 +119,5 @@ export const machineRoutes = [
     result: createPageSchema(namedRecordSchema),
     handle: ({ context, query }) =>
       listRecords(context, modelsByName(scopeOf(context.caller)), query),
-  }),
-
-  defineRoute({
-    operationId: 'listCustomers',
-    summary: 'List customers by name',
-    method: 'get',
-    path: '/v1/customers',
-    scope: 'machines.read',
-    query: pageQuerySchema,
-    result: createPageSchema(namedRecordSchema),
-    handle({ context, query }) {
-      const { orgId, customerId } = context.caller;
-      const scope = { orgId, customerId: customerId ?? undefined };
-      return listRecords(context, customersByName(scope), query);
-    },
   }),
 ];

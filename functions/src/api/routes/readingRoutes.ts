@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { scopeOf } from '@models/accounts/Access';
-import { serialSchema } from '@models/machines/Machine';
+import { type Machine, serialSchema } from '@models/machines/Machine';
 import {
   ALARM_STATUSES,
   alarmsNewestFirst,
@@ -33,7 +33,7 @@ import { requireModule } from '@server/machines/loadMachine';
 import type { Context } from '@server/pipeline/context';
 import { MAX_CHUNK_TIME } from '@server/telemetry/chunks';
 import { ingestHandler } from '@server/telemetry/ingest';
-import { readSeries } from '@server/telemetry/readSeries';
+import { limitToVisible, readSeries } from '@server/telemetry/readSeries';
 import { loadMachineBySerial } from './serials';
 
 const readingSchema = z
@@ -91,14 +91,14 @@ function resolveBody(pack: SenmlRecord[], now: number): ResolvedPack {
   }
 }
 
-/** The id of the machine with `serial`, if the key may read its telemetry. */
-async function resolveMachineId(
+/** The machine with `serial`, if the key may read its telemetry. */
+async function loadMonitoredMachine(
   context: Context,
   serial: string,
-): Promise<string> {
+): Promise<Machine> {
   const machine = await loadMachineBySerial(context, serial);
   await requireModule(context, machine, 'iot');
-  return machine.id;
+  return machine;
 }
 
 export const readingRoutes = [
@@ -140,11 +140,12 @@ export const readingRoutes = [
     async handle({ context, query }) {
       const { sensor, from = 0, to = MAX_CHUNK_TIME, limit, cursor } = query;
       const lastSentAt = decodeCursor(z.int(), cursor) ?? -1;
-      const machineId = await resolveMachineId(context, query.serial);
+      const machine = await loadMonitoredMachine(context, query.serial);
+      const range = { from: Math.max(from, lastSentAt + 1), to };
       const fetched = await readSeries(
         context,
-        { machineId, sensor },
-        { from: Math.max(from, lastSentAt + 1), to },
+        { machineId: machine.id, sensor },
+        limitToVisible(context, machine, range),
         limit + 1,
       );
       return createPage(fetched, limit, ({ at }) => at);
@@ -160,8 +161,8 @@ export const readingRoutes = [
     query: z.strictObject(serialShape),
     result: z.object({ items: z.array(sensorSchema) }),
     async handle({ context, query }) {
-      const machineId = await resolveMachineId(context, query.serial);
-      const telemetry = await context.work.get(machineTelemetry, machineId);
+      const { id } = await loadMonitoredMachine(context, query.serial);
+      const telemetry = await context.work.get(machineTelemetry, id);
       const items = (telemetry?.sensors ?? []).map(sensor => ({
         ...sensor,
         stale: isStale(sensor, context.now),
@@ -181,7 +182,7 @@ export const readingRoutes = [
     async handle({ context, query }) {
       const alarmQuery = alarmsNewestFirst({
         ...scopeOf(context.caller),
-        machineId: await resolveMachineId(context, query.serial),
+        machineId: (await loadMonitoredMachine(context, query.serial)).id,
         status: LISTED_ALARM_STATUSES,
       });
       return listRecords(context, alarmQuery, query);

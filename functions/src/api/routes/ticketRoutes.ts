@@ -2,12 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { scopeOf } from '@models/accounts/Access';
 import { idSchema } from '@models/common/Fields';
-import { CHANNELS } from '@models/history/HistoryEvent';
 import { serialSchema } from '@models/machines/Machine';
-import { BADGE_STATES, slaBadge } from '@models/sla/SlaBadge';
-import { PRIORITIES } from '@models/sla/SlaPolicy';
-import { type Ticket, tickets } from '@models/tickets/Ticket';
-import { statusAt } from '@models/tickets/TicketMoves';
+import { tickets } from '@models/tickets/Ticket';
 import {
   changeStatus,
   openTicket,
@@ -19,51 +15,25 @@ import {
   listRecords,
   pageQuerySchema,
 } from '@server/api/paging';
+import {
+  type TicketResource,
+  ticketSchema,
+  toTicketResource,
+} from '@server/api/resources';
 import { defineRoute, getHandler } from '@server/api/route';
-import { instantSchema } from '@server/api/schemas';
 import { type Context, loadVisible } from '@server/pipeline/context';
 import { loadMachineBySerial } from './serials';
 import { ticketsNewestFirst } from './ticketQueries';
-
-const ticketSchema = z
-  .object({
-    id: z.string(),
-    number: z.int(),
-    machineId: z.string(),
-    serial: z.string(),
-    customerId: z.string().nullable(),
-    title: z.string(),
-    description: z.string(),
-    priority: z.enum(PRIORITIES),
-    status: z.enum(TICKET_STATUSES),
-    channel: z.enum(CHANNELS),
-    assigneeId: z.string().nullable(),
-    mergedInto: z.string().nullable(),
-    slaBadge: z.enum(BADGE_STATES).describe('At the time of the request.'),
-    createdAt: instantSchema,
-    responseDueAt: instantSchema,
-    resolveDueAt: instantSchema,
-    firstResponseAt: instantSchema.nullable(),
-    resolvedAt: instantSchema.nullable(),
-  })
-  .meta({ id: 'Ticket' });
-type TicketResource = z.input<typeof ticketSchema>;
 
 export const ticketParams = z.object({ ticketId: idSchema });
 
 const { title, description, priority } = ticketFieldsSchema.shape;
 
-const toResource = (ticket: Ticket, now: number): TicketResource => ({
-  ...ticket,
-  status: statusAt(ticket, now),
-  slaBadge: slaBadge(ticket.clocks, now).state,
-});
-
 const loadResource = async (
   context: Context,
   ticketId: string,
 ): Promise<TicketResource> =>
-  toResource(await loadVisible(context, tickets, ticketId), context.now);
+  toTicketResource(await loadVisible(context, tickets, ticketId), context.now);
 
 export const ticketRoutes = [
   defineRoute({
@@ -85,7 +55,9 @@ export const ticketRoutes = [
         ticketsNewestFirst({ ...scopeOf(context.caller), machineId, status }),
         pageRequest,
       );
-      const items = page.items.map(ticket => toResource(ticket, context.now));
+      const items = page.items.map(ticket =>
+        toTicketResource(ticket, context.now),
+      );
       return { ...page, items };
     },
   }),

@@ -28,7 +28,7 @@ function formatPeriod(
   return to ? strings.until(date(to)) : strings.wholeHistory;
 }
 
-function writeFieldGrid(writer: RecordWriter, fields: Field[]): void {
+export function writeFieldGrid(writer: RecordWriter, fields: Field[]): void {
   const { pdf } = writer;
   const columnWidth = CONTENT_WIDTH / FIELD_COLUMN_COUNT;
   for (const row of chunk(fields, FIELD_COLUMN_COUNT)) {

@@ -111,6 +111,29 @@ export class RecordWriter {
     this.pdf.y = y + padding;
   }
 
+  /** Writes `lines` and the page number at the bottom of every page. Call it last. */
+  writeFooters(
+    lines: string[],
+    formatPageNumber: (page: number, pageCount: number) => string,
+  ): void {
+    const { pdf } = this;
+    const pageCount = pdf.bufferedPageRange().count;
+    const top = PAGE.height - PAGE.footer + 18;
+    for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+      pdf.switchToPage(pageIndex);
+      // PDFKit would start a new page for text inside the bottom margin.
+      pdf.page.margins.bottom = 0;
+      pdf.y = top;
+      this.writeText(
+        formatPageNumber(pageIndex + 1, pageCount),
+        STYLES.caption,
+        { ...FULL_WIDTH, align: 'right' },
+      );
+      pdf.y = top;
+      lines.forEach(line => this.writeText(line, STYLES.caption));
+    }
+  }
+
   /** Starts a new page unless `height` points are left on this one. */
   reserveHeight(height: number): void {
     if (this.pdf.y + height > this.pdf.page.maxY()) {

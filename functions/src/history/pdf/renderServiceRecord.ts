@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 import { DateTime } from 'luxon';
+import { appendColon } from '@models/common/Language';
 import { Refusal } from '@models/common/Refusal';
 import { SECOND } from '@models/common/Time';
 import { detailValue } from '@models/history/EventDetails';
@@ -24,7 +25,6 @@ const COLUMNS = {
   seq: { x: PAGE.margin, width: 36 },
   time: { x: PAGE.margin + 38, width: 108 },
   event: { x: PAGE.margin + 152, width: CONTENT_WIDTH - 152 },
-  pageNumber: { x: PAGE.margin, width: CONTENT_WIDTH, align: 'right' },
 } satisfies Record<string, Column>;
 
 const ROW_PADDING = 6;
@@ -86,6 +86,7 @@ function writeEvent(
   writer: RecordWriter,
   event: EventContent,
   voice: Voice,
+  { language }: ServiceRecord,
 ): void {
   const { title, subject, who, when, channel, quote, details } = tell(
     event,
@@ -104,39 +105,12 @@ function writeEvent(
   }
   for (const detail of details) {
     writer.writeText(
-      `${detail.label}: ${detailValue(detail)}`,
+      `${appendColon(detail.label, language)} ${detailValue(detail)}`,
       STYLES.detail,
       COLUMNS.event,
     );
   }
   writer.drawRule(ROW_PADDING);
-}
-
-function writeFooters(
-  writer: RecordWriter,
-  { serial, head, language }: ServiceRecord,
-): void {
-  const { pdf } = writer;
-  const strings = RECORD_STRINGS[language];
-  const pageCount = pdf.bufferedPageRange().count;
-  const top = PAGE.height - PAGE.footer + 18;
-  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
-    pdf.switchToPage(pageIndex);
-    // PDFKit would start a new page for text inside the bottom margin.
-    pdf.page.margins.bottom = 0;
-    pdf.y = top;
-    writer.writeText(
-      strings.page(pageIndex + 1, pageCount),
-      STYLES.caption,
-      COLUMNS.pageNumber,
-    );
-    pdf.y = top;
-    writer.writeText(
-      `${strings.headHash(head.seq)}: ${head.hash}`,
-      STYLES.caption,
-    );
-    writer.writeText(dotted(strings.title, serial), STYLES.caption);
-  }
 }
 
 export async function renderServiceRecord(
@@ -164,14 +138,23 @@ export async function renderServiceRecord(
     if (timeoutSignal.aborted) {
       throw new Refusal('serviceRecordTooLong', EXPORT_LIMITS.pdf);
     }
-    writeEvent(writer, event, voice);
+    writeEvent(writer, event, voice, record);
     // Lets the instance serve other requests.
     await setImmediate();
   }
   if (writer.hasSubstitutedGlyphs) {
     writer.writeText(strings.fallbackFont, STYLES.caption);
   }
-  writeFooters(writer, record);
+  const { head, serial } = record;
+  writer.writeFooters(
+    [
+      `${appendColon(strings.headHash(head.seq), record.language)} ${
+        head.hash
+      }`,
+      dotted(strings.title, serial),
+    ],
+    strings.page,
+  );
   writer.pdf.end();
   return buffer(writer.pdf);
 }

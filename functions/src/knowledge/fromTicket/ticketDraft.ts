@@ -1,7 +1,7 @@
 import { compact, uniq } from 'es-toolkit';
 import { profilesByName } from '@models/accounts/AccountQueries';
 import { profiles, STAFF_ROLES } from '@models/accounts/User';
-import { type Language, supportedLanguage } from '@models/common/Language';
+import { supportedLanguage } from '@models/common/Language';
 import { Refusal } from '@models/common/Refusal';
 import { ARTICLE_LIMITS } from '@models/knowledge/Article';
 import { draftFromTicket } from '@models/knowledge/KnowledgeOperations';
@@ -16,11 +16,7 @@ import { languageOf } from '@server/manuals/chat/enquiries';
 import { type Context, loadVisible } from '@server/pipeline/context';
 import { handle } from '@server/pipeline/handler';
 import type { KnownIdentifiers } from './anonymizer';
-
-const HEADINGS: Record<Language, Record<'problem' | 'solution', string>> = {
-  en: { problem: '# Problem', solution: '# Solution' },
-  de: { problem: '# Problem', solution: '# Lösung' },
-};
+import { HEADINGS } from './strings';
 
 /** Applies to the ticket's messages and to the customer's machines. */
 const QUERY_LIMIT = 200;

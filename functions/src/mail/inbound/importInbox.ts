@@ -3,6 +3,7 @@ import type { FetchMessageObject, ImapFlow, MailboxObject } from 'imapflow';
 import { DAY, MINUTE, SECOND } from '@models/common/Time';
 import type { Mailbox, PollCursor } from '@models/mail/Mailbox';
 import { MAIL_LIMITS } from '@models/mail/MailLimits';
+import { StoreUnavailableError } from '@server/media/s3Bucket';
 import type { Server } from '@server/server';
 import { ingestMail } from './ingestMail';
 
@@ -134,11 +135,20 @@ export async function importInbox(
       mailbox.connectedAt,
       server.now(),
     );
-    await ingestMail(server, mailbox.orgId, {
-      source,
-      size: entry.size,
-      arrivedAt,
-    });
+    try {
+      await ingestMail(server, mailbox.orgId, {
+        source,
+        size: entry.size,
+        arrivedAt,
+      });
+    } catch (error) {
+      if (!(error instanceof StoreUnavailableError)) {
+        throw error;
+      }
+      // The message is not at fault, so the attempt is uncounted again.
+      await saveCursor(cursor);
+      return false;
+    }
     cursor = { ...cursor, lastUid: entry.uid, attemptCount: 0 };
     await saveCursor(cursor);
   }

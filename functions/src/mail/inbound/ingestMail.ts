@@ -9,7 +9,7 @@ import { isWorthRetrying, reasonOf } from '@models/common/Refusal';
 import { MAIL_LIMITS } from '@models/mail/MailLimits';
 import { TICKET_LIMITS } from '@models/tickets/TicketLimits';
 import { createMailboxSender } from '@server/mail/mailboxSender';
-import { toSingleLine, truncateText } from '@server/mail/parsing/headers';
+import { toSingleLine } from '@server/mail/parsing/headers';
 import {
   type InboundMail,
   type MailAttachment,
@@ -22,6 +22,8 @@ import { receiptId, receipts } from '@server/pipeline/receipts';
 import { UnitOfWork } from '@server/pipeline/unitOfWork';
 import type { Server } from '@server/server';
 import { handleAtDesk } from '@server/tickets/desk';
+import { truncateText } from '@server/truncateText';
+import { MAIL_SOURCE_FILE } from './mailSourceFile';
 import {
   type Delivery,
   MAIL_OUTCOMES,
@@ -49,8 +51,7 @@ const receiveHandler = handleAtDesk(
 );
 
 const wrapSource = (bytes: Buffer): MailAttachment => ({
-  name: 'original.eml',
-  contentType: 'message/rfc822',
+  ...MAIL_SOURCE_FILE,
   bytes,
 });
 

@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { withTimeout } from 'es-toolkit';
 import { SECOND } from '@models/common/Time';
 import {
@@ -13,6 +12,7 @@ import {
   saveMailbox,
   testMailbox,
 } from '@models/mail/MailOperations';
+import { createWebhookSecret } from '@server/encryption';
 import { resolvePublicHost } from '@server/network/publicHost';
 import { type Context, loadInOrganization } from '@server/pipeline/context';
 import { handle } from '@server/pipeline/handler';
@@ -138,7 +138,7 @@ export const mailboxHandlers = [
 
   handle(rotateIntakeSecret, {
     async apply(context) {
-      const secret = `whsec_${randomBytes(32).toString('base64')}`;
+      const secret = createWebhookSecret();
       await setIntakeSecret(context, secret);
       return { secret };
     },

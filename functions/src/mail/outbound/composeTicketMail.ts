@@ -8,7 +8,7 @@ import type { StoredFile } from '@models/media/StoredFile';
 import { ticketLabel, tickets } from '@models/tickets/Ticket';
 import { ticketMessages } from '@models/tickets/TicketMessage';
 import { belongsToCustomer, findPerson } from '@server/contacts/people';
-import { readBytes } from '@server/media/firestoreParts';
+import { readBytes } from '@server/media/fileBytes';
 import { uploads } from '@server/media/upload';
 import type { Attempt } from '@server/pipeline/context';
 import { MAIL_STRINGS } from './mailStrings';
@@ -42,7 +42,7 @@ async function readAttachments(
       .map(async upload => ({
         filename: upload.name,
         contentType: upload.contentType,
-        content: await buffer(readBytes(server.db, upload)),
+        content: await buffer(readBytes(server, upload)),
       })),
   );
 }

@@ -51,4 +51,46 @@ export const MAIL_STRINGS: Record<Language, MailStrings> = {
       `Ticket ${label}, Maschine ${serial}. Antworten Sie auf diese E-Mail, um etwas zu ergänzen.`,
     appLink: url => `In der App öffnen: ${url}`,
   },
+  es: {
+    acknowledgement: ({ maker, label, serial }) =>
+      `${maker} ha recibido su solicitud sobre la máquina ${serial} y ha abierto el ticket ${label}.\n\nEsta es una confirmación automática. El servicio técnico se pondrá en contacto con usted.`,
+    resolution: ({ maker, label, serial }) =>
+      `${maker} ha resuelto el ticket ${label} de la máquina ${serial}. Si el problema continúa, responda en un plazo de ${REOPEN_DAYS} días para reabrirlo.`,
+    historyProof: ({ seq, hash }) =>
+      `Conserve este correo. Con estos dos valores podrá demostrar más adelante que el historial de la máquina hasta hoy no ha cambiado.\n\nEntrada: ${seq}\nHash: ${hash}`,
+    citation: ({ title, page }) => `Fuente: ${title}, página ${page}`,
+    omittedFiles: names =>
+      `Estos archivos son demasiado grandes para un correo: ${names}. Pídanos que se los enviemos por otra vía.`,
+    replyHint: ({ label, serial }) =>
+      `Ticket ${label}, máquina ${serial}. Responda a este correo para añadir algo.`,
+    appLink: url => `Abrir en la app: ${url}`,
+  },
+  fr: {
+    acknowledgement: ({ maker, label, serial }) =>
+      `${maker} a bien reçu votre demande concernant la machine ${serial} et a ouvert le ticket ${label}.\n\nCeci est une confirmation automatique. L’équipe SAV reviendra vers vous.`,
+    resolution: ({ maker, label, serial }) =>
+      `${maker} a résolu le ticket ${label} pour la machine ${serial}. Si le problème persiste, répondez sous ${REOPEN_DAYS} jours pour le rouvrir.`,
+    historyProof: ({ seq, hash }) =>
+      `Conservez cet e-mail. Ces deux valeurs vous permettront de prouver que l’historique de la machine à ce jour n’a pas changé.\n\nEntrée\u00a0: ${seq}\nEmpreinte\u00a0: ${hash}`,
+    citation: ({ title, page }) => `Source\u00a0: ${title}, page ${page}`,
+    omittedFiles: names =>
+      `Ces fichiers sont trop volumineux pour un e-mail\u00a0: ${names}. Nous pouvons vous les transmettre autrement sur demande.`,
+    replyHint: ({ label, serial }) =>
+      `Ticket ${label}, machine ${serial}. Répondez à cet e-mail pour le compléter.`,
+    appLink: url => `Ouvrir dans l’appli\u00a0: ${url}`,
+  },
+  it: {
+    acknowledgement: ({ maker, label, serial }) =>
+      `${maker} ha ricevuto la sua richiesta sulla macchina ${serial} e ha aperto il ticket ${label}.\n\nQuesta è una conferma automatica. L’assistenza la ricontatterà.`,
+    resolution: ({ maker, label, serial }) =>
+      `${maker} ha risolto il ticket ${label} per la macchina ${serial}. Se il problema persiste, risponda entro ${REOPEN_DAYS} giorni per riaprirlo.`,
+    historyProof: ({ seq, hash }) =>
+      `Conservi questa e-mail. Con questi due valori potrà dimostrare che la cronologia della macchina fino a oggi non è cambiata.\n\nVoce: ${seq}\nHash: ${hash}`,
+    citation: ({ title, page }) => `Fonte: ${title}, pagina ${page}`,
+    omittedFiles: names =>
+      `Questi file sono troppo grandi per un’e-mail: ${names}. Su richiesta glieli inviamo in altro modo.`,
+    replyHint: ({ label, serial }) =>
+      `Ticket ${label}, macchina ${serial}. Risponda a questa e-mail per aggiungere qualcosa.`,
+    appLink: url => `Apra nell’app: ${url}`,
+  },
 };

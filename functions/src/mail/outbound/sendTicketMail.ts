@@ -56,20 +56,26 @@ const setSmtpFailure = (
     failures.smtp === smtp ? null : { failures: { ...failures, smtp } },
   );
 
+export async function reportUndeliveredMail(
+  server: Server,
+  { id, orgId }: Effect,
+  task: TicketMailTask,
+): Promise<void> {
+  const sender = createMailboxSender(orgId);
+  await perform(server, failedDeliveryHandler, sender, { id, payload: task });
+}
+
 /** Sends through the organisation's own SMTP server. Throws if the effect is to be retried. */
 export async function sendTicketMail(
   server: Server,
-  { id, orgId, dueAt }: Effect,
+  effect: Effect,
   task: TicketMailTask,
 ): Promise<void> {
-  const reportUndelivered = async (): Promise<void> => {
-    const sender = createMailboxSender(orgId);
-    await perform(server, failedDeliveryHandler, sender, { id, payload: task });
-  };
+  const { orgId } = effect;
   const store = { server, work: new UnitOfWork(server.db) };
   const account = await findMailboxAccount(store, orgId);
   if (!account) {
-    return reportUndelivered();
+    return reportUndeliveredMail(server, effect, task);
   }
   const mail = await composeTicketMail(store, account, task);
   if (!mail) {
@@ -80,13 +86,9 @@ export async function sendTicketMail(
     await (await createSmtpTransport(endpoint)).sendMail(mail);
   } catch (error) {
     if (isPermanentRejection(error as MailServerError)) {
-      return reportUndelivered();
+      return reportUndeliveredMail(server, effect, task);
     }
     await setSmtpFailure(server, orgId, classifyFailure(error));
-    const isLastAttempt = dueAt === null;
-    if (isLastAttempt) {
-      await reportUndelivered();
-    }
     throw error;
   }
   if (account.failures.smtp) {

@@ -1,7 +1,8 @@
 import type { HtmlToTextOptions } from 'html-to-text';
 import type { ParsedMail } from 'mailparser';
 import { MAIL_LIMITS } from '@models/mail/MailLimits';
-import { getHeader, truncateText } from './headers';
+import { truncateText } from '@server/truncateText';
+import { getHeader } from './headers';
 
 /** Parsing time grows quadratically with the nesting depth. */
 export const MAX_HTML_LENGTH = 500_000;

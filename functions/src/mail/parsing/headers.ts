@@ -2,6 +2,7 @@ import { domainToASCII } from 'node:url';
 import type { AddressObject, ParsedMail } from 'mailparser';
 import { emailSchema, NAME_LENGTH } from '@models/common/Fields';
 import type { MailAddress } from '@models/contacts/Contact';
+import { truncateText } from '@server/truncateText';
 
 const MESSAGE_ID = /<[!-;=?-~]{1,250}>/g;
 
@@ -18,12 +19,6 @@ export function getHeader(mail: ParsedMail, key: string): string | null {
 
 export const extractMessageIds = (text: string | null): string[] =>
   text?.match(MESSAGE_ID) ?? [];
-
-/** Shortens `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
-export const truncateText = (text: string, maxLength: number): string =>
-  text.length <= maxLength
-    ? text
-    : `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
 
 /** Removes line breaks, control characters and the overrides that can disguise a file's extension. */
 export const toSingleLine = (text: string, maxLength: number): string =>

@@ -1,3 +1,4 @@
+import { maySee } from '@models/accounts/Access';
 import type { Collection, Stored } from '@models/common/Collection';
 import { Refusal } from '@models/common/Refusal';
 import { chatTurns, conversations, turnsInOrder } from '@models/manuals/Chat';
@@ -7,7 +8,7 @@ import { handle } from '@server/pipeline/handler';
 import { queueQuestionRow } from '@server/reports/pendingRows';
 import { addToGroup, takeFromGroup } from './groups';
 
-/** Null where there is no such record. Refuses one that is someone else's. */
+/** Null where there is no such record. Refuses one that is someone else's, or from the caller's previous role or customer. */
 export async function findOwn<
   T extends Stored & Record<'orgId' | 'userId', string>,
 >(
@@ -16,10 +17,7 @@ export async function findOwn<
   id: string,
 ): Promise<T | null> {
   const record = await work.get(collection, id);
-  if (
-    record &&
-    (record.userId !== caller.id || record.orgId !== caller.orgId)
-  ) {
+  if (record && (record.userId !== caller.id || !maySee(caller, record))) {
     throw new Refusal('notFound');
   }
   return record;

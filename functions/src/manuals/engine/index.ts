@@ -1,12 +1,5 @@
 export { citationOf } from './answer/citations';
-export type { Pin } from './answer/pins';
-export {
-  answerQuestion,
-  type Enquiry,
-  type RankedPassage,
-  rankPassages,
-} from './answerQuestion';
-export type { SynonymGroup } from './question/companyWords';
+export { answerQuestion, type Enquiry, rankPassages } from './answerQuestion';
 export {
   keySimilarity,
   questionKey,

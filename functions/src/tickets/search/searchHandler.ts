@@ -1,12 +1,12 @@
 import { compact, sumBy } from 'es-toolkit';
 import { maySee, scopeOf } from '@models/accounts/Access';
+import { askedWords } from '@models/common/SearchWords';
 import { type Ticket, tickets } from '@models/tickets/Ticket';
 import { searchTickets } from '@models/tickets/TicketOperations';
 import { ticketsWithNumber } from '@models/tickets/TicketQueries';
 import type { Context } from '@server/pipeline/context';
 import { handle } from '@server/pipeline/handler';
 import { WordCursor } from './wordCursor';
-import { askedWords } from './words';
 
 const RESULTS_PER_PAGE = 20;
 

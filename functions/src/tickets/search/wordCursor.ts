@@ -1,9 +1,9 @@
 import { scopeOf } from '@models/accounts/Access';
 import { positionIn } from '@models/common/QueryMatch';
+import { keysOf } from '@models/common/SearchWords';
 import type { Context } from '@server/pipeline/context';
 import { readPage } from '@server/pipeline/runQuery';
 import { entriesNewestFirst, type WordEntry } from './wordIndex';
-import { keysOf } from './words';
 
 /** No ticket above `number` holds the word. With a `ticketId`, the one at `number` does. */
 export interface Lead {
@@ -11,9 +11,15 @@ export interface Lead {
   ticketId: string | null;
 }
 
+const FIRST_PAGE_SIZE = 20;
+/** For a word that is so much more common than another that a full page would be skipped. */
+const PROBE_PAGE_SIZE = 5;
+
 /** Walks down the numbers of the tickets in which the caller can see a word that begins so. */
 export class WordCursor {
   pagesRead = 0;
+  /** The last page's entries per ticket number. */
+  private density = 0;
   private hits: WordEntry[] = [];
   private lastOfFullPage: WordEntry | undefined;
 
@@ -34,6 +40,14 @@ export class WordCursor {
     );
   }
 
+  private choosePageSize(highest: number, fullPageSize: number): number {
+    if (!this.lastOfFullPage) {
+      return FIRST_PAGE_SIZE;
+    }
+    const skippedCount = (this.lastOfFullPage.number - highest) * this.density;
+    return skippedCount > fullPageSize ? PROBE_PAGE_SIZE : fullPageSize;
+  }
+
   private async readFrom(highest: number): Promise<void> {
     const { server, caller } = this.context;
     const query = entriesNewestFirst(scopeOf(caller), {
@@ -43,9 +57,14 @@ export class WordCursor {
     const last = this.lastOfFullPage;
     const after =
       last && last.number <= highest ? positionIn(query, last) : undefined;
-    const page = await readPage(server.db, query, after);
+    const pageSize = this.choosePageSize(highest, query.pageSize);
+    const page = await readPage(server.db, { ...query, pageSize }, after);
     this.pagesRead += 1;
     this.hits = page.filter(({ words }) => words.includes(` ${this.word}`));
-    this.lastOfFullPage = page[query.pageSize - 1];
+    this.lastOfFullPage = page[pageSize - 1];
+    if (page[0] && this.lastOfFullPage) {
+      this.density =
+        pageSize / (page[0].number - this.lastOfFullPage.number + 1);
+    }
   }
 }

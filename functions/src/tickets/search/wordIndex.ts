@@ -2,10 +2,10 @@ import { uniq } from 'es-toolkit';
 import type { Audience } from '@models/accounts/Access';
 import { defineCollection } from '@models/common/Collection';
 import { defineQuery } from '@models/common/Query';
+import { indexedWords, keysOf } from '@models/common/SearchWords';
 import type { Ticket, Written } from '@models/tickets/Ticket';
 import type { TicketMessage } from '@models/tickets/TicketMessage';
 import type { Attempt } from '@server/pipeline/context';
-import { indexedWords, keysOf } from './words';
 
 /** The words of one message, or of a ticket's own text, serial or tags. A reply adds one and reads none. */
 export interface WordEntry {

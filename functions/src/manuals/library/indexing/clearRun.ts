@@ -1,9 +1,11 @@
 import { chunk } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Collection } from '@models/common/Collection';
+import { buildEqualityQuery } from '@models/common/Query';
 import { indexParts } from '@server/manuals/library/sources/records';
 import { purgeUpload } from '@server/media/attachments';
 import { atomically } from '@server/pipeline/atomically';
+import { readAllIds } from '@server/pipeline/runQuery';
 import type { Server } from '@server/server';
 import { docChunks } from './chunks';
 import { type Clearing, type IndexJob, indexJobs } from './jobs';
@@ -15,14 +17,10 @@ async function deleteOfRun(
   runId: string,
   perCommit: number,
 ): Promise<void> {
-  const { docs } = await db
-    .collection(collection.name)
-    .where('runId', '==', runId)
-    .select()
-    .get();
-  for (const some of chunk(docs, perCommit)) {
+  const query = buildEqualityQuery(collection, [['runId', '==', runId]]);
+  for (const ids of chunk(await readAllIds(db, query), perCommit)) {
     await atomically(db, async work =>
-      some.forEach(({ id }) => work.remove(collection, id)),
+      ids.forEach(id => work.remove(collection, id)),
     );
   }
 }

@@ -41,6 +41,15 @@ export function claimJob(server: Server, id: string): Promise<IndexJob | null> {
   });
 }
 
+/** Undoes a claim. The sweep replaces the job when its lease ends, and counts no loss. */
+export const releaseJob = (server: Server, id: string): Promise<void> =>
+  atomically(server.db, async work => {
+    const job = await work.get(indexJobs, id);
+    if (job) {
+      work.put(indexJobs, { ...job, claimed: false });
+    }
+  });
+
 /** Commits a change and renews the lease, provided that both the job and its document still want it. */
 export function underLease<Result>(
   server: Server,

@@ -16,7 +16,7 @@ import {
   type PagesRead,
   UnreadableManualError,
 } from '@server/manuals/reading';
-import { readBytes } from '@server/media/firestoreParts';
+import { readBytes } from '@server/media/fileBytes';
 import { type Upload, uploads } from '@server/media/upload';
 import { UnitOfWork } from '@server/pipeline/unitOfWork';
 import type { Server } from '@server/server';
@@ -107,8 +107,8 @@ async function publish(
   const file = { key, name, size, contentType: 'application/pdf' };
   for (const part of range(parts)) {
     await underLease(server, job, async (attempt, document) => {
-      attempt.work.put(indexParts, {
-        id: indexPartId(job.runId, part),
+      // Not `put`, which fails on a part that a killed worker has stored.
+      attempt.work.merge(indexParts, indexPartId(job.runId, part), {
         orgId: document.orgId,
         runId: job.runId,
         bytes: bytes.subarray(part * RECORD_BYTES, (part + 1) * RECORD_BYTES),
@@ -138,7 +138,7 @@ const fail = (
 async function takeStep(step: Step, deadline: number): Promise<void> {
   const { server, job } = step;
   const upload = await uploadOf(step);
-  const manual = await openManual(await buffer(readBytes(server.db, upload)));
+  const manual = await openManual(await buffer(readBytes(server, upload)));
   const read = await readOn(step, manual, deadline).finally(manual.close);
   if (read.task.nextPage !== null) {
     return underLease(server, job, attempt => {

@@ -1,9 +1,10 @@
 import * as logger from 'firebase-functions/logger';
+import { StoreUnavailableError } from '@server/media/s3Bucket';
 import type { Server } from '@server/server';
 import { forEachDue } from '@server/sweep/forEachDue';
 import { clearRun } from './clearRun';
 import { jobsByDueTime } from './jobs';
-import { claimJob, handOver, LeaseEnded } from './lease';
+import { claimJob, handOver, LeaseEnded, releaseJob } from './lease';
 
 export async function runJob(server: Server, id: string): Promise<void> {
   const job = await claimJob(server, id);
@@ -22,7 +23,9 @@ export async function runJob(server: Server, id: string): Promise<void> {
         cause: String(error),
       });
     }
-    return handOver(server, id);
+    return error instanceof StoreUnavailableError
+      ? releaseJob(server, id)
+      : handOver(server, id);
   });
 }
 

@@ -19,7 +19,7 @@ import {
   loadVisible,
 } from '@server/pipeline/context';
 import type { Read } from '@server/pipeline/handler';
-import { readPages } from '@server/pipeline/runQuery';
+import { readPage, readPages } from '@server/pipeline/runQuery';
 import { openIndex } from './openedIndexes';
 import { entriesIn, manifests, publishedSources } from './records';
 
@@ -104,29 +104,35 @@ export async function sourcesFor(
   );
 }
 
+/** The first machine usually grants access, so it is read on its own. It is yielded twice. */
+async function* readOwnMachines(
+  { server: { db }, caller: { orgId, customerId } }: Context,
+  modelIds: string[],
+): AsyncGenerator<Machine> {
+  const query = machinesBySerial({
+    orgId,
+    customerId,
+    state: 'active',
+    modelId: modelIds,
+  });
+  yield* await readPage(db, { ...query, pageSize: 1 });
+  for await (const page of readPages(db, query)) {
+    yield* page;
+  }
+}
+
 /** A customer needs one machine at which the source is theirs to read. */
 async function barrierAtEveryMachine(
   context: Context,
   card: SourceCard,
 ): Promise<RefusalCode | null> {
-  const { orgId, customerId } = context.caller;
   let barrier: RefusalCode | null = 'notFound';
-  for await (const page of readPages(
-    context.server.db,
-    machinesBySerial({
-      orgId,
-      customerId,
-      state: 'active',
-      modelId: card.modelIds,
-    }),
-  )) {
-    for (const machine of page) {
-      if (mayReadSource(context.caller, card, machine)) {
-        barrier = await barrierTo(context, card.kind, machine);
-      }
-      if (!barrier) {
-        return null;
-      }
+  for await (const machine of readOwnMachines(context, card.modelIds)) {
+    if (mayReadSource(context.caller, card, machine)) {
+      barrier = await barrierTo(context, card.kind, machine);
+    }
+    if (!barrier) {
+      return null;
     }
   }
   return barrier;

@@ -1,0 +1,86 @@
+import type { Language } from '@models/common/Language';
+
+const english = {
+  title: 'Service report',
+  type: 'Type',
+  timeSpent: 'Time spent',
+  signedBy: 'Signed off by',
+  checked: 'Done',
+  unchecked: 'Not done',
+  uncheckedReason: 'Why items were not done',
+  photos: 'Photos',
+  otherFiles: 'Other files, available in the app',
+  types: {
+    preventive: 'Preventive',
+    corrective: 'Corrective',
+    predictive: 'Predictive',
+  },
+};
+
+export const REPORT_STRINGS: Record<Language, typeof english> = {
+  en: english,
+  de: {
+    title: 'Servicebericht',
+    type: 'Art',
+    timeSpent: 'Zeitaufwand',
+    signedBy: 'Abgezeichnet von',
+    checked: 'Erledigt',
+    unchecked: 'Nicht erledigt',
+    uncheckedReason: 'Warum Punkte nicht erledigt wurden',
+    photos: 'Fotos',
+    otherFiles: 'Weitere Dateien, in der App verfügbar',
+    types: {
+      preventive: 'Vorbeugend',
+      corrective: 'Instandsetzung',
+      predictive: 'Vorausschauend',
+    },
+  },
+  es: {
+    title: 'Informe de servicio',
+    type: 'Tipo',
+    timeSpent: 'Tiempo empleado',
+    signedBy: 'Firmado por',
+    checked: 'Hecho',
+    unchecked: 'No hecho',
+    uncheckedReason: 'Motivo de los puntos no hechos',
+    photos: 'Fotos',
+    otherFiles: 'Otros archivos, disponibles en la aplicación',
+    types: {
+      preventive: 'Preventivo',
+      corrective: 'Correctivo',
+      predictive: 'Predictivo',
+    },
+  },
+  fr: {
+    title: 'Rapport d’intervention',
+    type: 'Type',
+    timeSpent: 'Temps passé',
+    signedBy: 'Validé par',
+    checked: 'Fait',
+    unchecked: 'Non fait',
+    uncheckedReason: 'Motif des points non faits',
+    photos: 'Photos',
+    otherFiles: 'Autres fichiers, disponibles dans l’application',
+    types: {
+      preventive: 'Préventif',
+      corrective: 'Correctif',
+      predictive: 'Prédictif',
+    },
+  },
+  it: {
+    title: 'Rapporto di intervento',
+    type: 'Tipo',
+    timeSpent: 'Tempo impiegato',
+    signedBy: 'Firmato da',
+    checked: 'Eseguito',
+    unchecked: 'Non eseguito',
+    uncheckedReason: 'Motivo dei punti non eseguiti',
+    photos: 'Foto',
+    otherFiles: 'Altri file, disponibili nell’app',
+    types: {
+      preventive: 'Preventiva',
+      corrective: 'Correttiva',
+      predictive: 'Predittiva',
+    },
+  },
+};
