@@ -2,8 +2,12 @@ import { useMemo } from 'react';
 import type { TFunction } from 'i18next';
 import { DateTime, Duration } from 'luxon';
 import { useTranslation } from 'react-i18next';
+import { getFormatLocale } from '@models/common/Language';
+import { formatMoney } from '@models/common/NumberFormats';
 
 export interface Formats {
+  /** The BCP-47 tag that these formats use. */
+  locale: string;
   /** An instant, or a calendar day as YYYY-MM-DD. */
   date(at: number | string): string;
   time(at: number, zone?: string): string;
@@ -12,6 +16,9 @@ export interface Formats {
   /** The two largest units, such as "2 h 5 min". */
   duration(ms: number): string;
   fileSize(bytes: number): string;
+  number(value: number, options?: Intl.NumberFormatOptions): string;
+  /** `amount` is an exact decimal string, such as "1249.50". */
+  money(amount: string, currency: string): string;
 }
 
 const UNITS = ['days', 'hours', 'minutes', 'seconds'] as const;
@@ -20,6 +27,7 @@ export function formatsFor(locale: string, t: TFunction): Formats {
   const moment = (at: number, zone?: string): DateTime =>
     DateTime.fromMillis(at, { locale, zone });
   return {
+    locale,
     date: at =>
       (typeof at === 'string'
         ? DateTime.fromISO(at, { locale })
@@ -54,23 +62,21 @@ export function formatsFor(locale: string, t: TFunction): Formats {
     fileSize(bytes) {
       const [size, unit] =
         bytes < 2 ** 20
-          ? [Math.ceil(bytes / 2 ** 10), 'KB']
-          : [bytes / 2 ** 20, 'MB'];
+          ? [Math.ceil(bytes / 2 ** 10), t('sizeUnit.kilobytes')]
+          : [bytes / 2 ** 20, t('sizeUnit.megabytes')];
       return `${size.toLocaleString(locale, {
         maximumFractionDigits: 1,
       })} ${unit}`;
     },
+    number: (value, options) => value.toLocaleString(locale, options),
+    money: (amount, currency) => formatMoney(amount, currency, locale),
   };
 }
 
 export function useFormats(): Formats {
   const { t, i18n } = useTranslation();
-  return useMemo(() => {
-    // The device's region decides the order of day and month, where it speaks the same language.
-    const device = Intl.DateTimeFormat().resolvedOptions().locale;
-    return formatsFor(
-      device.startsWith(i18n.language) ? device : i18n.language,
-      t,
-    );
-  }, [t, i18n.language]);
+  return useMemo(
+    () => formatsFor(getFormatLocale(i18n.language), t),
+    [t, i18n.language],
+  );
 }

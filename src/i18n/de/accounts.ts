@@ -5,27 +5,17 @@ const strings: typeof english = {
   yourName: 'Ihr Name',
   inviteCode: 'Einladungscode',
   role: 'Rolle',
-  company: 'Firma',
-  languageName: 'Deutsch',
   signedInAs: 'Angemeldet als {{email}}',
   signIn: {
     title: 'Anmelden',
-    subtitle:
-      'Sie erhalten einen Code per E-Mail und brauchen kein Passwort. Neu hier? Beginnen Sie genauso.',
     emailExample: 'name@firma.de',
     sendCode: 'Code senden',
     expired:
       'Ihre Anmeldung ist abgelaufen. Nicht Gesendetes bleibt erhalten und wird nach der Anmeldung gesendet.',
   },
   code: {
-    title: 'Sie haben Post',
-    sentTo: 'Wir haben einen Code an {{email}} gesendet.',
     label: 'Anmeldecode',
-    hint: '{{digits}} Ziffern, {{minutes}} Minuten gültig. Keine E-Mail? Sehen Sie im Spam-Ordner nach.',
     sendAgain: 'Erneut senden',
-    sentAgain:
-      'Wir haben einen neuen Code gesendet. Verwenden Sie den aus der neuesten E-Mail.',
-    changeAddress: 'Adresse ändern',
   },
   welcome: {
     title: 'Loslegen',
@@ -34,6 +24,11 @@ const strings: typeof english = {
       label: 'Organisation beitreten',
       detail: 'Ich habe einen Code',
       action: 'Beitreten',
+    },
+    recover: {
+      label: 'Konto wiederherstellen',
+      detail: 'Meine alte Anmeldung ist verloren',
+      action: 'Wiederherstellen',
     },
     create: {
       label: 'Neue Organisation',
@@ -56,7 +51,7 @@ const strings: typeof english = {
   deactivated: {
     title: 'Konto deaktiviert',
     message:
-      '{{email}} hat keinen Zugang mehr. Bitten Sie Ihren Admin um Freischaltung, oder melden Sie sich ab, um eine andere Adresse zu verwenden.',
+      'Dieses Konto hat keinen Zugang mehr. Bitten Sie Ihren Admin um Freischaltung, oder melden Sie sich ab, um ein anderes Konto zu verwenden.',
   },
   signOut: {
     action: 'Abmelden',
@@ -72,14 +67,6 @@ const strings: typeof english = {
     lost_other:
       '{{count}} nicht gesendete Einträge und Ihre Entwürfe werden endgültig gelöscht.',
     discard: 'Nicht Gesendetes verwerfen',
-  },
-  account: {
-    title: 'Konto',
-    language: 'Sprache',
-    changeName: 'Namen ändern',
-    nameHint: 'Andere sehen ihn an Ihren Tickets und Nachrichten.',
-    organization: 'Organisation',
-    version: 'Version',
   },
   invites: {
     title: 'Einladungen',
@@ -102,7 +89,7 @@ const strings: typeof english = {
     copy: 'Einladung kopieren',
     copied: 'Kopiert. Fügen Sie den Text in eine E-Mail oder einen Chat ein.',
     message:
-      '{{organization}} lädt Sie zu Serialwright ein. Melden Sie sich mit Ihrer E-Mail-Adresse an und geben Sie dann diesen Einladungscode ein:\n\n{{code}}\n\nEr gilt einmal, bis {{time}}.',
+      '{{organization}} lädt Sie zu Serialwright ein. Melden Sie sich an und geben Sie dann diesen Einladungscode ein:\n\n{{code}}\n\nEr gilt einmal, bis {{time}}.',
     revoke: 'Widerrufen',
     revokeCode: '{{code}} widerrufen',
     revokeTitle: 'Einladung widerrufen?',
@@ -119,7 +106,7 @@ const strings: typeof english = {
       'Der Einladungscode ist falsch, verbraucht oder abgelaufen. Bitten Sie Ihren Admin um einen neuen.',
   },
   validation: {
-    signInCode: 'Geben Sie die 6 Ziffern aus der E-Mail ein.',
+    signInCode: 'Geben Sie die 6 Ziffern des Codes ein.',
     inviteCode: 'Ein Einladungscode hat 12 Buchstaben und Ziffern.',
   },
 };

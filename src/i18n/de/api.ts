@@ -23,6 +23,10 @@ const strings: typeof english = {
     readings: { write: 'Messwerte senden', read: 'Messwerte lesen' },
     tickets: { write: 'Tickets schreiben', read: 'Tickets lesen' },
     machines: { write: 'Maschinen ändern', read: 'Maschinen lesen' },
+    orders: { write: 'Bestellungen ändern', read: 'Bestellungen lesen' },
+    parts: { write: 'Preise und Bestand ändern', read: 'Ersatzteile lesen' },
+    customers: { write: 'Kunden ändern' },
+    fees: { read: 'Plangebühren lesen' },
   },
   form: {
     title: 'Schlüssel',
@@ -44,7 +48,7 @@ const strings: typeof english = {
   validation: {
     scopeRequired: 'Wählen Sie mindestens eine Berechtigung.',
     scopeNotForCustomer:
-      'Der Schlüssel eines Kunden kann keine Maschinen ändern.',
+      'Der Schlüssel eines Kunden kann nur Messwerte und Tickets nutzen sowie Maschinen und Bestellungen lesen.',
   },
 };
 

@@ -4,7 +4,7 @@ const strings: typeof english = {
   title: 'Handbuch fragen',
   question: 'Frage oder Fehlercode',
   ask: 'Fragen',
-  searching: 'Handbücher werden durchsucht …',
+  searching: 'Handbücher werden durchsucht\u00a0…',
   offline:
     'Zum Fragen brauchen Sie eine Verbindung. Gespeicherte Antworten bleiben lesbar.',
   newConversation: 'Neues Gespräch',
@@ -110,7 +110,7 @@ const strings: typeof english = {
   },
   passages: {
     title: 'Passende Textstellen',
-    search: 'Handbücher durchsuchen',
+    search: 'Textstelle suchen',
     insert: 'Mit Quelle einfügen',
     notesOnly:
       'Dieser Kunde darf die Quelle nicht lesen. Sie gehört nur in interne Notizen.',

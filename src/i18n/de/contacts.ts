@@ -22,7 +22,6 @@ const strings: typeof english = {
     emailHint: 'Antworten auf Tickets gehen an diese Adresse.',
     phone: 'Telefon',
     language: 'Sprache der E-Mails',
-    languages: { en: 'Englisch', de: 'Deutsch' },
   },
   deletion: {
     label: '{{name}} löschen',

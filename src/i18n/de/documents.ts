@@ -25,9 +25,9 @@ const strings: typeof english = {
     failed: 'Neue Revision fehlgeschlagen',
   },
   progress: {
-    waiting: 'Datei wird geöffnet …',
+    waiting: 'Datei wird geöffnet\u00a0…',
     reading: '{{read, number}} von {{pages, number}} Seiten gelesen',
-    finishing: 'Suchindex wird erstellt …',
+    finishing: 'Suchindex wird erstellt\u00a0…',
     hint: 'Sie können diese Ansicht verlassen. Gescannte Seiten brauchen je einige Sekunden.',
   },
   failure: {
@@ -112,7 +112,7 @@ const strings: typeof english = {
   copy: { current: 'Offline verfügbar', superseded: 'Offline-Kopie veraltet' },
   viewer: {
     title: 'Handbuch',
-    opening: 'Handbuch wird geöffnet …',
+    opening: 'Handbuch wird geöffnet\u00a0…',
     pageOf: 'Seite {{page}} von {{pages}}',
     goTo: 'Zu Seite springen',
     go: 'Anzeigen',
@@ -124,7 +124,7 @@ const strings: typeof english = {
     share: 'Teilen',
     search: 'Im Handbuch suchen',
     endSearch: 'Suche beenden',
-    searching: 'Suche läuft …',
+    searching: 'Suche läuft\u00a0…',
     match: '{{current, number}} von {{total, number}}',
     noMatch: 'Keine Treffer',
     next: 'Nächster Treffer',
@@ -145,8 +145,6 @@ const strings: typeof english = {
       'Das Handbuch lässt sich nicht anzeigen. Versuchen Sie es erneut oder teilen Sie es mit einer anderen App.',
   },
   refusals: {
-    notDownloaded:
-      'Das Handbuch konnte nicht geladen werden. Prüfen Sie Verbindung und Speicherplatz.',
     libraryFull:
       'Für weitere Dokumente oder Artikel ist kein Platz. Löschen Sie nicht mehr benötigte.',
     machineOfOtherModel:

@@ -22,7 +22,7 @@ const strings: typeof english = {
   },
   verify: {
     action: 'Prüfen',
-    running: 'Alle Einträge werden geprüft…',
+    running: 'Alle Einträge werden geprüft\u00a0…',
     incomplete: 'Die Prüfung wurde nicht beendet',
     intact: 'Der Verlauf ist unversehrt',
     failed: 'Prüfung nicht bestanden',

@@ -1,8 +1,8 @@
 import type english from '@i18n/en/home';
 
 const strings: typeof english = {
+  title: 'Start',
   alerts: 'Mitteilungen',
-  account: 'Konto',
   seeAll: 'Alle anzeigen',
   figure: {
     open: 'Offene Tickets',
@@ -23,19 +23,34 @@ const strings: typeof english = {
     Machines: 'Maschinen',
     ManualChat: 'Handbuch fragen',
     Documents: 'Dokumente',
-    Articles: 'Wissen',
+    Articles: 'Wissensdatenbank',
     Alarms: 'Alarme',
-    ApiKeys: 'API-Schlüssel',
     OnCall: 'Bereitschaft',
     LogCall: 'Anruf erfassen',
     QuestionGroups: 'Offene Fragen',
     Reports: 'Berichte',
-    Policy: 'Servicefristen',
-    Plans: 'Servicepläne',
     Triage: 'Eingang',
-    Mailbox: 'Service-Postfach',
     Contacts: 'Kontakte',
-    Invites: 'Einladungen',
+  },
+  group: {
+    service: 'Service',
+    library: 'Know-how',
+  },
+  setup: {
+    title: 'Einrichtung',
+    progress: '{{done}} von {{total}} erledigt',
+    step: {
+      machines: 'Maschinen importieren',
+      manuals: 'Erstes Handbuch hochladen',
+      terms: 'Servicebedingungen festlegen',
+      team: 'Team einladen',
+      customers: 'Kunden einladen',
+      mailbox: 'Postfach verbinden',
+    },
+    hide: 'Ausblenden',
+    hideTitle: 'Einrichtung ausblenden?',
+    hideMessage:
+      'Sie verschwindet für alle Admins. Die Seiten dazu bleiben in den Einstellungen und auf der Startseite.',
   },
 };
 

@@ -27,10 +27,11 @@ const strings: typeof english = {
     site: 'Standort',
     operatingHours: 'Betriebsstunden',
     installDate: 'Installiert am',
+    position: 'GPS-Position',
   },
   scanner: {
     title: 'Maschine scannen',
-    starting: 'Kamera wird gestartet…',
+    starting: 'Kamera wird gestartet\u00a0…',
     ready: 'Auf den Code am Typenschild richten',
     denied: {
       title: 'Kein Zugriff auf die Kamera',
@@ -49,7 +50,7 @@ const strings: typeof english = {
     scanAgain: 'Erneut scannen',
   },
   lookup: {
-    loading: '{{serial}} wird gesucht…',
+    loading: '{{serial}} wird gesucht\u00a0…',
     notASerial:
       'Das ist keine Seriennummer. Geben Sie sie so ein, wie sie auf dem Typenschild steht.',
     unknownTitle: 'Keine Maschine zu {{serial}} gefunden',
@@ -93,6 +94,7 @@ const strings: typeof english = {
       message:
         'Geben Sie die Seriennummer vom ersten Zeichen an ein und prüfen Sie die anderen Listen.',
     },
+    labels: 'Etiketten drucken',
   },
   form: {
     title: 'Maschinendaten',
@@ -104,8 +106,7 @@ const strings: typeof english = {
     },
     serialPlaceholder: 'Laut Typenschild',
     sitePlaceholder: 'Werk, Halle oder Linie',
-    customerHint:
-      'Ohne Kunde sieht nur Ihr Team die Maschine. Der Kunde lässt sich später nicht ändern.',
+    customerHint: 'Ohne Kunden sieht nur Ihr Team die Maschine.',
     claimRefused:
       'Diese Seriennummer konnte nicht registriert werden. Vergleichen Sie sie mit dem Typenschild oder wenden Sie sich an den Hersteller.',
   },
@@ -119,9 +120,22 @@ const strings: typeof english = {
     title: 'Maschine',
     ask: 'Handbuch fragen',
     newTicket: 'Neues Ticket',
-    invite: 'Diesen Kunden einladen',
     tabs: 'Zu dieser Maschine',
-    tab: { tickets: 'Tickets', manuals: 'Handbücher', history: 'Verlauf' },
+    tab: {
+      tickets: 'Tickets',
+      maintenance: 'Wartung',
+      manuals: 'Handbücher',
+      parts: 'Ersatzteile',
+      history: 'Verlauf',
+    },
+    parts: {
+      title: 'Noch keine Bestellungen',
+      message: 'Bestellungen für diese Maschine erscheinen hier.',
+    },
+    maintenance: {
+      title: 'Noch keine Arbeitsaufträge',
+      message: 'Geplante und erledigte Wartungen erscheinen hier.',
+    },
     tickets: {
       title: 'Noch keine Tickets',
       message:
@@ -161,11 +175,61 @@ const strings: typeof english = {
     duplicateSerial:
       'Eine Maschine mit der Seriennummer {{serial}} gibt es bereits.',
     ownerIsFixed:
-      'Eine Maschine mit Kunde kann keinem anderen zugeordnet werden.',
+      'Ein Admin ändert ihn über „Kunden wechseln“ im Menü der Maschine.',
     machineArchived: 'Diese Maschine ist nicht mehr in Betrieb.',
     claimDecided: 'Über diese Registrierung wurde bereits entschieden.',
+    machineHasOpenTicket:
+      'Ticket {{ticket}} ist noch offen. Lösen Sie es zuerst.',
+    claimPending:
+      'Bestätigen Sie zuerst die Registrierung dieser Maschine oder lehnen Sie sie ab.',
+    previousCustomer: 'Das gehört zum früheren Kunden der Maschine.',
+    transferDateInFuture: 'Das Datum darf nicht in der Zukunft liegen.',
   },
-  validation: {},
+  validation: {
+    sameCustomer: 'Die Maschine gehört bereits diesem Kunden.',
+  },
+  menu: {
+    invite: 'Diesen Kunden einladen',
+    transfer: 'Kunden wechseln',
+    label: 'Etikett drucken',
+  },
+  transfer: {
+    reason: 'Grund',
+    reasonLabel: {
+      resale: 'Weiterverkauft',
+      takeBack: 'Zurückgenommen',
+      correction: 'Falscher Kunde',
+    },
+    reasonHint: {
+      resale: 'Der Serviceplan endet, der Standort wird gelöscht.',
+      takeBack:
+        'Nur Ihr Team sieht die Maschine noch. Der Serviceplan endet, der Standort wird gelöscht.',
+      correction:
+        'Der Kunde wurde irrtümlich eingetragen. Serviceplan und Standort bleiben.',
+    },
+    newCustomer: 'Neuer Kunde',
+    date: 'Datum',
+    dateHint: 'Für den Verlauf. Der Zugriff wechselt, sobald Sie bestätigen.',
+    effects:
+      'Tickets, Bestellungen, Chats und Sensordaten von {{customer}} sieht der nächste Kunde nie. Wartungspläne, Arbeitsaufträge und Handbücher gehen mit der Maschine.',
+    openTickets_one: '{{count}} Ticket ist noch offen. Lösen Sie es zuerst.',
+    openTickets_other:
+      '{{count}} Tickets sind noch offen. Lösen Sie sie zuerst.',
+    showTickets: 'Tickets anzeigen',
+    confirmTitle: 'An {{customer}} übertragen?',
+    confirmNoCustomerTitle: 'Ohne Kunden weiterführen?',
+    confirmMessage:
+      '{{customer}} verliert sofort den Zugriff auf {{serial}}. Gelöste Tickets werden geschlossen, aktive Alarme enden.',
+    noCustomerHint: 'Bearbeiten Sie die Maschine, um einen Kunden einzutragen.',
+  },
+  position: {
+    locate: 'Meinen Standort verwenden',
+    remove: 'Position entfernen',
+    denied:
+      'Der Standortzugriff ist aus. Sie können die Maschine ohne Position speichern.',
+    unavailable:
+      'Keine Position gefunden. Schalten Sie die Ortung ein und versuchen Sie es erneut, oder speichern Sie ohne.',
+  },
 };
 
 export default strings;

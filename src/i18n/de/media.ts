@@ -48,6 +48,10 @@ const strings: typeof english = {
     fileEmpty: '{{name}} ist leer.',
     fileUnreadable:
       '{{name}} ist auf diesem Gerät nicht mehr lesbar. Fügen Sie die Datei erneut hinzu.',
+    fileStoreUnavailable:
+      'Der Dateispeicher ist gerade nicht verfügbar. Versuchen Sie es in einigen Minuten erneut.',
+    fileStoreNotConfigured:
+      'Diese Datei liegt in einem Dateispeicher, der nicht mehr verbunden ist. Bitten Sie den Betreiber Ihres Serialwright-Servers, ihn wieder zu verbinden.',
     uploadUnavailable:
       'Eine Datei hat den Server nicht erreicht. Fügen Sie sie erneut hinzu.',
   },

@@ -2,12 +2,13 @@ import type english from '@i18n/en/notifications';
 
 const strings: typeof english = {
   title: 'Benachrichtigungen',
-  accountHint: 'Welche Mitteilungen Sie wie erreichen',
   intro:
     'Alles steht unter „Mitteilungen“. Ist die App geschlossen, erreichen Sie nur E-Mail und SMS.',
   introWithoutSms:
     'Alles steht unter „Mitteilungen“. Ist die App geschlossen, erreicht Sie nur E-Mail.',
-  channel: { device: 'Einblendung', email: 'E-Mail', sms: 'SMS' },
+  introWithoutEmail:
+    'Alles steht unter „Mitteilungen“. Ihr Konto hat keine E-Mail-Adresse, daher erhalten Sie keine E-Mails.',
+  channel: { device: 'App', email: 'E-Mail', sms: 'SMS' },
   category: {
     urgent: 'Dringend',
     messages: 'Nachrichten',
@@ -22,7 +23,7 @@ const strings: typeof english = {
     tickets: 'Eröffnet, gelöst und andere Änderungen.',
     deadlines:
       'Gefährdet oder verpasst, bei Tickets, die Sie verfolgen oder beaufsichtigen.',
-    machines: 'Registrierungen und Alarme.',
+    machines: 'Registrierungen, Alarme, Wartung und Bestellungen.',
   },
   delayHint:
     'Was Sie binnen 2 Minuten in der App lesen, kommt nicht per E-Mail.',

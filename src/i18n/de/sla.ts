@@ -28,7 +28,7 @@ const strings: typeof english = {
   used: 'Verbrauchter Anteil der Zielzeit',
   earlierMiss:
     'Eine frühere Frist wurde verfehlt ({{clock}}). Näheres steht im Verlauf.',
-  standardTerms: 'Standard\u00adbedingungen',
+  standardTerms: 'Reguläre Bedingungen',
   serviceHours: 'Servicezeiten',
   always: 'Rund um die Uhr',
   timeZone: 'Zeitzone',
@@ -94,6 +94,11 @@ const strings: typeof english = {
     knowledge: 'Wissensdatenbank',
     iot: 'Sensoren und Alarme',
     onCall: 'Bereitschaft',
+    maintenance: 'Wartung',
+    decisionMaps: 'Entscheidungs\u00adbäume',
+    parts: 'Ersatzteile',
+    academy: 'Akademie',
+    remoteSupport: 'Fernunterstützung',
   },
   policy: {
     title: 'Servicebedingungen',
@@ -172,7 +177,7 @@ const strings: typeof english = {
     one: 'Serviceplan',
     many: 'Servicepläne',
     none: 'Kein Serviceplan',
-    noneHint: 'Standardbedingungen und die kostenlosen Module',
+    noneHint: 'Reguläre Bedingungen und die kostenlosen Module',
     notLoaded: 'Er erscheint, sobald die Verbindung wieder steht.',
     change: 'Serviceplan ändern',
     add: 'Neuer Plan',
@@ -198,7 +203,7 @@ const strings: typeof english = {
     termsHint: {
       standard: 'Für den Plan gelten die üblichen Ziel- und Servicezeiten.',
       starting:
-        'Sie beginnen als Kopie der Standardbedingungen. Sie bearbeiten sie nach dem Speichern.',
+        'Sie beginnen als Kopie der regulären Bedingungen. Sie bearbeiten sie nach dem Speichern.',
       own: 'Der Plan hat eigene Ziel- und Servicezeiten.',
       ending:
         'Beim Speichern werden die eigenen Bedingungen gelöscht. Für neue Tickets gilt dann der Standard.',
@@ -217,7 +222,7 @@ const strings: typeof english = {
     leaving: {
       title: '{{serial}} aus {{plan}} entfernen?',
       message:
-        'Es bleiben nur die kostenlosen Module, und für neue Tickets gelten die Standardbedingungen.',
+        'Es bleiben nur die kostenlosen Module, und für neue Tickets gelten die regulären Bedingungen.',
       confirm: 'Entfernen',
     },
     replaces: 'Das ersetzt den bisherigen Plan {{plan}}.',

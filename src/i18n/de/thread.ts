@@ -41,7 +41,7 @@ const strings: typeof english = {
   },
   presence: {
     viewing: '{{name}} liest mit',
-    typing: '{{name}} schreibt …',
+    typing: '{{name}} schreibt\u00a0…',
     others: '+{{count}} weitere',
   },
   composer: {
@@ -117,6 +117,7 @@ const strings: typeof english = {
     priority: 'Priorität ändern',
     rename: 'Titel bearbeiten',
     logCall: 'Anruf erfassen',
+    workOrder: 'Arbeitsauftrag anlegen',
     tags: 'Schlagwörter bearbeiten',
     follow: 'Beobachten',
     unfollow: 'Nicht mehr beobachten',

@@ -137,7 +137,7 @@ const strings: typeof english = {
   outbox: {
     waiting:
       'Noch nicht gesendet. Es geht hinaus, sobald Sie wieder online sind.',
-    sending: 'Noch nicht gesendet. Wird übertragen …',
+    sending: 'Noch nicht gesendet. Wird übertragen\u00a0…',
     sent: 'Gesendet',
     refused: 'Nicht gesendet',
     sendAgain: 'Erneut senden',

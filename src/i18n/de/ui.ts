@@ -7,7 +7,7 @@ const strings: typeof english = {
   clearSearch: 'Suche leeren',
   clearField: '{{label}} leeren',
   choose: 'Auswählen',
-  loading: 'Wird geladen …',
+  loading: 'Wird geladen\u00a0…',
   showMore: 'Mehr anzeigen',
   tagline: 'Jede Maschine, eine Historie',
   noMatches: 'Keine Treffer. Versuchen Sie andere Wörter.',
@@ -27,7 +27,7 @@ const strings: typeof english = {
     more: 'Weitere Einträge werden geladen, sobald Sie wieder online sind.',
   },
   reconnecting: {
-    title: 'Verbindungsaufbau …',
+    title: 'Verbindungsaufbau\u00a0…',
     retry: 'Jetzt versuchen',
   },
 };

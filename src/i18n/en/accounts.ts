@@ -3,26 +3,17 @@ export default {
   yourName: 'Your name',
   inviteCode: 'Invite code',
   role: 'Role',
-  company: 'Company',
-  languageName: 'English',
   signedInAs: 'Signed in as {{email}}',
   signIn: {
     title: 'Sign in',
-    subtitle:
-      'We mail you a code, so you need no password. New here? Start the same way.',
     emailExample: 'name@company.com',
     sendCode: 'Send code',
     expired:
       'Your sign-in has expired. Anything unsent is kept, and goes out once you sign in again.',
   },
   code: {
-    title: 'Check your mail',
-    sentTo: 'We sent a code to {{email}}.',
     label: 'Sign-in code',
-    hint: '{{digits}} digits, valid for {{minutes}} minutes. No mail? Look in your spam folder.',
     sendAgain: 'Send again',
-    sentAgain: 'We sent a new code. Use the one in the latest mail.',
-    changeAddress: 'Change address',
   },
   welcome: {
     title: 'Get started',
@@ -31,6 +22,11 @@ export default {
       label: 'Join an organisation',
       detail: 'I have an invite code',
       action: 'Join',
+    },
+    recover: {
+      label: 'Recover my account',
+      detail: 'I lost my old sign-in',
+      action: 'Recover account',
     },
     create: {
       label: 'Create an organisation',
@@ -52,7 +48,7 @@ export default {
   deactivated: {
     title: 'Account deactivated',
     message:
-      '{{email}} no longer has access. Ask your admin to restore it, or sign out to use another address.',
+      'This account no longer has access. Ask your admin to restore it, or sign out to use another account.',
   },
   signOut: {
     action: 'Sign out',
@@ -67,14 +63,6 @@ export default {
     lost_other:
       '{{count}} unsent items and your drafts will be deleted for good.',
     discard: 'Discard what is unsent',
-  },
-  account: {
-    title: 'Account',
-    language: 'Language',
-    changeName: 'Change name',
-    nameHint: 'Others see it on your tickets and messages.',
-    organization: 'Organisation',
-    version: 'Version',
   },
   invites: {
     title: 'Invitations',
@@ -96,7 +84,7 @@ export default {
     copy: 'Copy invitation',
     copied: 'Copied. Paste it into a mail or chat.',
     message:
-      '{{organization}} invites you to Serialwright. Sign in with your e-mail address, then enter this invite code:\n\n{{code}}\n\nIt works once, until {{time}}.',
+      '{{organization}} invites you to Serialwright. Sign in, then enter this invite code:\n\n{{code}}\n\nIt works once, until {{time}}.',
     revoke: 'Revoke',
     revokeCode: 'Revoke {{code}}',
     revokeTitle: 'Revoke this invitation?',
@@ -112,7 +100,7 @@ export default {
       'That invite code is wrong, used or expired. Ask your admin for a new one.',
   },
   validation: {
-    signInCode: 'Enter the 6 digits from the mail.',
+    signInCode: 'Enter the 6 digits of the code.',
     inviteCode: 'An invite code has 12 letters and digits.',
   },
 };

@@ -21,6 +21,10 @@ export default {
     readings: { write: 'Send readings', read: 'View readings' },
     tickets: { write: 'Write tickets', read: 'View tickets' },
     machines: { write: 'Edit machines', read: 'View machines' },
+    orders: { write: 'Update orders', read: 'View orders' },
+    parts: { write: 'Set prices and stock', read: 'View parts' },
+    customers: { write: 'Edit customers' },
+    fees: { read: 'View plan fees' },
   },
   form: {
     title: 'Key',
@@ -41,6 +45,7 @@ export default {
   },
   validation: {
     scopeRequired: 'Choose at least one permission.',
-    scopeNotForCustomer: "A customer's key cannot edit machines.",
+    scopeNotForCustomer:
+      'A customer’s key can only use readings and tickets, and view machines and orders.',
   },
 };

@@ -9,11 +9,32 @@ export default {
   retry: 'Try again',
   you: 'You',
   someone: 'Someone',
+  goHome: 'Go to Home',
   notSet: 'Not set',
   notFound: 'Not found',
   showingSaved: 'Showing what is saved on this device.',
   unsent_one: '{{count}} item is waiting to be sent.',
   unsent_other: '{{count}} items are waiting to be sent.',
+  saveFailure: {
+    title: 'This device cannot save',
+    detail:
+      'Free some space. Until then, your latest drafts are lost if the app closes.',
+  },
+  unreadable: {
+    title_one: '{{count}} unsent item cannot be read',
+    title_other: '{{count}} unsent items cannot be read',
+    detail: 'Everything else is sent as usual.',
+    show: 'Show',
+    keep: 'Keep',
+    damaged:
+      'This item was damaged on this device and cannot be sent. Please enter it again.',
+    unreadableTicket:
+      'This message belongs to an unsent ticket that cannot be read.',
+    inaccessible: 'This device’s storage could not be opened',
+    restart: 'Restart the app to send anything that you saved earlier.',
+    newerVersion:
+      'A newer version of the app saved this item. Update the app to get it back.',
+  },
   role: { admin: 'Admin', agent: 'Service agent', customer: 'Customer' },
   priority: {
     low: 'Low',
@@ -42,6 +63,7 @@ export default {
     minutes: '{{count}} min',
     seconds: '{{count}} s',
   },
+  sizeUnit: { kilobytes: 'KB', megabytes: 'MB' },
   leave: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',
@@ -62,6 +84,9 @@ export default {
     unexpected: 'Something went wrong. Try again.',
     storageFailed:
       'This device could not save it. Free some space and try again.',
+    sessionRevoked: 'This device was signed out. Sign in again.',
+    notDownloaded:
+      'The file could not be downloaded. Check your connection and free space.',
     signedOut: 'Your sign-in has expired. Sign in again.',
     deactivated: 'Your account has been deactivated. Ask your admin.',
     forbidden: 'Your role does not allow this.',
@@ -75,4 +100,5 @@ export default {
     rateLimited: 'Too many requests. Wait a minute and try again.',
     busy: 'Many people are changing this right now. Try again.',
   },
+  moreActions: 'More actions',
 };

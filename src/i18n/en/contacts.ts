@@ -20,7 +20,6 @@ export default {
     emailHint: 'Replies to their tickets are sent here.',
     phone: 'Phone',
     language: 'Language of mails',
-    languages: { en: 'English', de: 'German' },
   },
   deletion: {
     label: 'Delete {{name}}',

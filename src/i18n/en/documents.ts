@@ -136,8 +136,6 @@ export default {
       'The manual could not be shown. Try again, or share it to open it in another app.',
   },
   refusals: {
-    notDownloaded:
-      'The manual could not be downloaded. Check your connection and free space.',
     libraryFull:
       'There is no room for more documents or articles. Delete some that are no longer needed.',
     machineOfOtherModel:

@@ -1,6 +1,6 @@
 export default {
+  title: 'Home',
   alerts: 'Alerts',
-  account: 'Account',
   seeAll: 'See all',
   figure: {
     open: 'Open tickets',
@@ -23,16 +23,31 @@ export default {
     Documents: 'Documents',
     Articles: 'Knowledge base',
     Alarms: 'Alarms',
-    ApiKeys: 'API keys',
     OnCall: 'On-call',
     LogCall: 'Log a call',
     QuestionGroups: 'Questions to review',
     Reports: 'Reports',
-    Policy: 'Service terms',
-    Plans: 'Service plans',
     Triage: 'Triage',
-    Mailbox: 'Service mailbox',
     Contacts: 'Contacts',
-    Invites: 'Invitations',
+  },
+  group: {
+    service: 'Service',
+    library: 'Know-how',
+  },
+  setup: {
+    title: 'Set-up',
+    progress: '{{done}} of {{total}} done',
+    step: {
+      machines: 'Import your machines',
+      manuals: 'Upload your first manual',
+      terms: 'Set your service terms',
+      team: 'Invite your team',
+      customers: 'Invite a customer',
+      mailbox: 'Connect your mailbox',
+    },
+    hide: 'Hide',
+    hideTitle: 'Hide the set-up steps?',
+    hideMessage:
+      'They disappear for every admin. Their screens stay in Settings and on Home.',
   },
 };

@@ -25,6 +25,7 @@ export default {
     site: 'Site',
     operatingHours: 'Operating hours',
     installDate: 'Install date',
+    position: 'GPS position',
   },
   scanner: {
     title: 'Scan a machine',
@@ -89,6 +90,7 @@ export default {
       message:
         'Type the serial from its first character, and check the other lists.',
     },
+    labels: 'Print labels',
   },
   form: {
     title: 'Machine details',
@@ -100,8 +102,7 @@ export default {
     },
     serialPlaceholder: 'As printed on the plate',
     sitePlaceholder: 'Plant, hall or line',
-    customerHint:
-      'Until it has a customer, only your staff see it. The customer cannot be changed later.',
+    customerHint: 'Until it has a customer, only your staff see it.',
     claimRefused:
       'This serial could not be registered. Check it against the plate, or contact the manufacturer.',
   },
@@ -115,9 +116,22 @@ export default {
     title: 'Machine',
     ask: 'Ask the manual',
     newTicket: 'New ticket',
-    invite: 'Invite this customer',
     tabs: 'About this machine',
-    tab: { tickets: 'Tickets', manuals: 'Manuals', history: 'History' },
+    tab: {
+      tickets: 'Tickets',
+      maintenance: 'Maintenance',
+      manuals: 'Manuals',
+      parts: 'Parts',
+      history: 'History',
+    },
+    parts: {
+      title: 'No orders yet',
+      message: 'Orders for this machine appear here.',
+    },
+    maintenance: {
+      title: 'No work orders yet',
+      message: 'Planned and completed maintenance appears here.',
+    },
     tickets: {
       title: 'No tickets yet',
       message: 'If something is wrong with this machine, open a ticket.',
@@ -153,9 +167,57 @@ export default {
   },
   refusals: {
     duplicateSerial: 'A machine with the serial {{serial}} already exists.',
-    ownerIsFixed: 'A machine that has a customer cannot be given to another.',
+    ownerIsFixed:
+      'An admin changes it with “Change customer” in the machine’s menu.',
     machineArchived: 'This machine is no longer in service.',
     claimDecided: 'This registration has already been decided.',
+    machineHasOpenTicket: 'Ticket {{ticket}} is still open. Resolve it first.',
+    claimPending: 'Confirm or reject this machine’s registration first.',
+    previousCustomer: 'This belongs to the machine’s previous customer.',
+    transferDateInFuture: 'The date cannot be in the future.',
   },
-  validation: {},
+  validation: {
+    sameCustomer: 'The machine already belongs to this customer.',
+  },
+  menu: {
+    invite: 'Invite this customer',
+    transfer: 'Change customer',
+    label: 'Print label',
+  },
+  transfer: {
+    reason: 'Reason',
+    reasonLabel: {
+      resale: 'Resold',
+      takeBack: 'Taken back',
+      correction: 'Wrong customer',
+    },
+    reasonHint: {
+      resale: 'The service plan ends and the site is cleared.',
+      takeBack:
+        'Only your staff will see the machine. The service plan ends and the site is cleared.',
+      correction:
+        'The customer was entered by mistake. The service plan and site stay.',
+    },
+    newCustomer: 'New customer',
+    date: 'Date',
+    dateHint: 'For the history. Access changes as soon as you confirm.',
+    effects:
+      'Tickets, orders, chats and sensor data of {{customer}} are never shown to the next customer. Maintenance plans, work orders and manuals go with the machine.',
+    openTickets_one: '{{count}} ticket is still open. Resolve it first.',
+    openTickets_other: '{{count}} tickets are still open. Resolve them first.',
+    showTickets: 'Show tickets',
+    confirmTitle: 'Give it to {{customer}}?',
+    confirmNoCustomerTitle: 'Leave it without a customer?',
+    confirmMessage:
+      '{{customer}} loses access to {{serial}} at once. Its resolved tickets are closed and its active alarms end.',
+    noCustomerHint: 'Edit the machine to give it one.',
+  },
+  position: {
+    locate: 'Use my location',
+    remove: 'Remove position',
+    denied:
+      'Location access is off. You can save the machine without a position.',
+    unavailable:
+      'No position was found. Switch location on and try again, or save without it.',
+  },
 };

@@ -43,6 +43,10 @@ export default {
     fileEmpty: '{{name}} is empty.',
     fileUnreadable:
       '{{name}} can no longer be read on this device. Add it again.',
+    fileStoreUnavailable:
+      'The file storage is not available right now. Try again in a few minutes.',
+    fileStoreNotConfigured:
+      'This file is in a file storage that is no longer connected. Ask whoever runs your Serialwright server to reconnect it.',
     uploadUnavailable: 'A file did not reach the server. Add it again.',
   },
   validation: {},

@@ -1,10 +1,11 @@
 export default {
   title: 'Notifications',
-  accountHint: 'Which alerts reach you, and how',
   intro:
     'Every alert is in your Alerts inbox. While the app is closed, only e-mail and SMS reach you.',
   introWithoutSms:
     'Every alert is in your Alerts inbox. While the app is closed, only e-mail reaches you.',
+  introWithoutEmail:
+    'Every alert is in your Alerts inbox. Your account has no e-mail address, so nothing is mailed to you.',
   channel: { device: 'Notification', email: 'E-mail', sms: 'SMS' },
   category: {
     urgent: 'Urgent',
@@ -19,7 +20,7 @@ export default {
     messages: 'New messages on your tickets.',
     tickets: 'Opened, resolved and other changes.',
     deadlines: 'At risk or missed, on tickets that you follow or oversee.',
-    machines: 'Registrations and alarms.',
+    machines: 'Registrations, alarms, maintenance and orders.',
   },
   delayHint: 'Alerts that you read in the app within 2 minutes are not mailed.',
   permission: {

@@ -92,6 +92,11 @@ export default {
     knowledge: 'Knowledge base',
     iot: 'Sensors and alarms',
     onCall: 'On-call service',
+    maintenance: 'Maintenance',
+    decisionMaps: 'Decision maps',
+    parts: 'Spare parts',
+    academy: 'Academy',
+    remoteSupport: 'Remote support',
   },
   policy: {
     title: 'Service terms',

@@ -113,6 +113,7 @@ export default {
     priority: 'Change priority',
     rename: 'Edit title',
     logCall: 'Log a call',
+    workOrder: 'Create a work order',
     tags: 'Edit tags',
     follow: 'Follow',
     unfollow: 'Stop following',

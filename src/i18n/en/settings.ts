@@ -1,0 +1,37 @@
+export default {
+  title: 'Settings',
+  group: {
+    account: 'Your account',
+    organization: 'Organisation',
+    service: 'Service',
+    connections: 'Connections',
+    data: 'Data',
+  },
+  language: 'Language',
+  changeName: 'Change name',
+  nameHint: 'Others see it on your tickets and messages.',
+  organizationNameHint: 'Customers see it in the app and in your mails.',
+  timeZone: 'Time zone',
+  timeZoneHint: 'Due maintenance is reported at 06:00 in this time zone.',
+  version: 'Version {{version}}',
+  modules: {
+    title: 'Modules',
+    heading: 'What you use',
+    alwaysOn: 'Machines, tickets and history are always on.',
+    hint: {
+      manuals: 'PDFs per model, and answers with their sources',
+      knowledge: 'Articles written by your service team',
+      maintenance: 'Plans, due dates and work orders',
+      decisionMaps: 'Step-by-step troubleshooting',
+      parts: 'Catalogue, stock and orders',
+      iot: 'While off, incoming readings are refused',
+      onCall: 'A rota, and a number that customers can call',
+      academy: 'Courses, quizzes and certificates',
+      remoteSupport: 'Live video with drawings and captions',
+    },
+    disable: 'Switch off',
+    disableTitle: 'Switch off “{{module}}”?',
+    disableMessage:
+      'It disappears at once for staff and customers, also where a service plan includes it. Its data is kept, and returns when you switch it on again.',
+  },
+};
