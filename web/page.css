@@ -49,6 +49,18 @@ body {
   box-shadow: 0 0 0 2px #ffffff;
 }
 
+@media (hover: hover) {
+  :is(
+      button,
+      [role='link'],
+      [role='tab'],
+      [role='radio'],
+      [role='checkbox']
+    ):not([aria-disabled='true']):hover {
+    filter: brightness(0.96);
+  }
+}
+
 /* The box round a text input changes its border instead. */
 input:focus-visible,
 textarea:focus-visible {

@@ -1,5 +1,6 @@
 import { AppRegistry } from 'react-native';
 import { createTranslator } from '@i18n/translator';
+import { captureProviderRedirect } from '@services/signIn/providerAuthorization.web';
 import type { Services } from '@services/types';
 import { createApp } from '../App';
 import { name } from '../app.json';
@@ -9,6 +10,7 @@ import { loadSettings } from './loadSettings';
 export async function showApp(
   servicesFor: (settings: unknown) => Services,
 ): Promise<void> {
+  captureProviderRedirect();
   const settings = await loadSettings();
   const translator = createTranslator();
   const declareLanguage = (): void => {

@@ -1,8 +1,10 @@
 import { connectivity } from './device/connectivity';
 import { fileStorage } from './device/fileStorage';
-import { onForeground } from './device/foreground';
+import { onBackground, onForeground } from './device/foreground';
 import { textStorage } from './device/textStorage';
 import { functionsMediaStore } from './media/functionsMediaStore';
+import { addStorageRefusals } from './offline/storageRefusals';
+import { createWebRtcTransport } from './remote/webRtcTransport';
 import { Api } from './server/api';
 import {
   firebaseBackend,
@@ -23,9 +25,11 @@ export function createServices(firebase: FirebaseClients): Services {
     database,
     identity,
     media: functionsMediaStore(api, fileStorage, firebase.functionsUrl),
+    arTransport: createWebRtcTransport({ api, database, clock }),
     texts: textStorage,
-    files: fileStorage,
+    files: addStorageRefusals(fileStorage),
     connectivity,
     onForeground,
+    onBackground,
   };
 }

@@ -1,5 +1,6 @@
 import type { Connectivity, FileStorage, TextStorage } from './device/types';
 import type { MediaStore } from './media/mediaStore';
+import type { ArTransport } from './remote/arTransport';
 import type { Api } from './server/api';
 import type { Database, Identity, Stop } from './server/backend';
 import type { ServerClock } from './server/serverClock';
@@ -13,8 +14,10 @@ export interface Services {
   database: Database;
   identity: Identity;
   media: MediaStore;
+  arTransport: ArTransport;
   texts: TextStorage;
   files: FileStorage;
   connectivity: Connectivity;
   onForeground(listener: () => void): Stop;
+  onBackground(listener: () => void): Stop;
 }

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { attempt, noop } from 'es-toolkit';
 import { Refusal } from '@models/common/Refusal';
 import { extensionOf } from '@models/media/LocalFile';
 import type { StoredFile } from '@models/media/StoredFile';
@@ -7,9 +8,12 @@ import {
   type TicketMessage,
   ticketMessages,
 } from '@models/tickets/TicketMessage';
+import { type WorkOrder, workOrders } from '@models/workOrders/WorkOrder';
 import { cacheFolder } from '@services/offline/userFolders';
 import type { Services } from '@services/types';
+import { selectCatalogueFileHolders } from './catalogueFiles';
 import { valueKept } from './keptSlice';
+import { selectMapImageHolders } from './mapImages';
 import { selectTable } from './selectors';
 import type { State, Store } from './store';
 
@@ -18,21 +22,28 @@ type NamedFile = Pick<StoredFile, 'key' | 'name'>;
 export interface AttachmentCopies {
   /** The URI of the device's copy, which is downloaded first if need be. */
   fetch(file: NamedFile): Promise<string>;
+  /** Makes the next `fetch` replace a copy that could not be decoded. False if `file` was marked before. */
+  markDamaged(file: NamedFile): boolean;
   stop(): void;
 }
 
 const INDEX = { shelf: 'copies', key: 'attachments' } as const;
 const NONE: NamedFile[] = [];
 
-const selectCopies = ({ kept }: State): NamedFile[] =>
-  (kept[INDEX.shelf][INDEX.key] ?? NONE) as NamedFile[];
+function selectCopies({ kept }: State): NamedFile[] {
+  const copies = kept[INDEX.shelf][INDEX.key];
+  return Array.isArray(copies) ? copies : NONE;
+}
 
 const selectOrphans = createSelector(
   [
     selectCopies,
     (state: State) => selectTable<Ticket>(state, tickets.name),
     (state: State) => selectTable<TicketMessage>(state, ticketMessages.name),
+    (state: State) => selectTable<WorkOrder>(state, workOrders.name),
     (state: State) => state.outbox.justSent,
+    selectMapImageHolders,
+    selectCatalogueFileHolders,
   ],
   (copies, ...holders) => {
     const held = new Set(
@@ -54,6 +65,7 @@ export function keepAttachmentCopies(
   userId: string,
 ): AttachmentCopies {
   const downloads = new Map<string, Promise<string>>();
+  const damageByKey = new Map<string, 'marked' | 'replaced'>();
   let stopped = false;
 
   const pathOf = ({ key, name }: NamedFile): string =>
@@ -89,17 +101,38 @@ export function keepAttachmentCopies(
     return running;
   }
 
+  async function fetchCopy(file: NamedFile): Promise<string> {
+    if (damageByKey.get(file.key) === 'marked') {
+      // Offline, the copy stays marked and is tried again.
+      await downloadOnce(file).then(
+        () => damageByKey.set(file.key, 'replaced'),
+        noop,
+      );
+    }
+    return (await find(file)) ?? downloadOnce(file);
+  }
+
   const unsubscribe = store.subscribe(() => {
     const state = store.getState();
-    const orphans = selectCopies(state).length > 0 ? selectOrphans(state) : [];
-    if (orphans.length > 0) {
+    // A malformed cached record must not make every dispatch throw.
+    const [, orphans] = attempt(() =>
+      selectCopies(state).length > 0 ? selectOrphans(state) : [],
+    );
+    if (orphans?.length) {
       orphans.forEach(erase);
       index([], orphans);
     }
   });
 
   return {
-    fetch: async file => (await find(file)) ?? downloadOnce(file),
+    fetch: fetchCopy,
+    markDamaged({ key }) {
+      const isFirstReport = !damageByKey.has(key);
+      if (isFirstReport) {
+        damageByKey.set(key, 'marked');
+      }
+      return isFirstReport;
+    },
     stop() {
       stopped = true;
       unsubscribe();

@@ -1,5 +1,6 @@
 import { readServerTime } from '@models/accounts/AccountOperations';
 import { users } from '@models/accounts/User';
+import { reasonOf } from '@models/common/Refusal';
 import type { LiveData } from '@services/live/liveData';
 import { RetryingListener } from '@services/live/retryingListener';
 import type { Outbox } from '@services/offline/outbox';
@@ -17,15 +18,17 @@ export interface ConnectionKeeper {
 /** Notices when the server comes and goes, and resumes listeners and the outbox without delay. */
 export function keepConnected(
   { dispatch, getState }: Store,
-  { api, database, connectivity, onForeground }: Services,
+  { api, database, identity, connectivity, onForeground }: Services,
   { userId, live, outbox }: { userId: string; live: LiveData; outbox: Outbox },
 ): ConnectionKeeper {
+  let isStopped = false;
+
   function resume(): void {
     outbox.wake();
     live.retryNow();
     if (selectMember(getState())) {
       // Any later reply corrects the clock too.
-      api.call(readServerTime, null).catch(() => undefined);
+      checkSession();
     }
   }
 
@@ -39,12 +42,27 @@ export function keepConnected(
     }
   }
 
+  /** Corrects the clock, or signs out if the server says that the session is revoked. */
+  function checkSession(): void {
+    void api.call(readServerTime, null).catch(async error => {
+      // After `stop`, the sign-in may be a newer one than the reply is about.
+      if (!isStopped && reasonOf(error).code === 'sessionRevoked') {
+        await identity.signOut();
+      }
+    });
+  }
+
   // The SDK shows its connection only through a listener's snapshots.
   const probe = new RetryingListener(
     observer => database.listenToRecord(users.name, userId, observer),
     {
       next: ({ confirmed }) => heard(confirmed),
-      fail: () => heard(false),
+      fail(cause) {
+        heard(false);
+        if (cause === 'denied') {
+          checkSession();
+        }
+      },
     },
   );
 
@@ -74,5 +92,11 @@ export function keepConnected(
       }
     }),
   ];
-  return { reconnect, stop: () => stops.forEach(stop => stop()) };
+  return {
+    reconnect,
+    stop() {
+      isStopped = true;
+      stops.forEach(stop => stop());
+    },
+  };
 }

@@ -1,3 +1,5 @@
+import { isEqual, noop } from 'es-toolkit';
+import { idSchema } from '@models/common/Fields';
 import { readStored, writeStored } from '@services/offline/storedFormat';
 import { cacheFolder, unsentFolder } from '@services/offline/userFolders';
 import type { Stop } from '@services/server/backend';
@@ -24,7 +26,7 @@ export class SessionKeeper {
     // On a bad connection Firebase takes long to confirm a stored sign-in, so the app opens without waiting.
     void this.inOrder(async () => {
       const [userId] = await Promise.all([
-        readStored<string>(services.texts, LAST_USER_PATH),
+        readStored(services.texts, LAST_USER_PATH, idSchema),
         services.clock.restore(),
       ]);
       if (userId) {
@@ -48,6 +50,11 @@ export class SessionKeeper {
         await this.erase(unsentFolder(userId));
       }
     });
+  }
+
+  /** Starts the session again without its cache. The outbox and drafts stay. */
+  clearCache(): Promise<void> {
+    return this.inOrder(() => this.restart());
   }
 
   /** Stops all activity and leaves what is stored, as closing the app does. */
@@ -79,15 +86,25 @@ export class SessionKeeper {
     return this.store.subscribe(() => {
       const [was, session] = [member, this.running];
       member = selectMember(this.store.getState());
-      if (session && was && was !== member) {
+      if (session && was && !isEqual(was, member)) {
         void this.inOrder(async () => {
           if (this.running === session) {
-            await this.end('starting');
-            await this.follow(await this.services.identity.userId());
+            await this.restart();
           }
         });
       }
     });
+  }
+
+  private async restart(): Promise<void> {
+    const wasSignedIn = this.running !== null;
+    await this.end('starting');
+    const userId = await this.services.identity.userId();
+    // A revoked session loses its user record and its sign-in at the same time.
+    if (wasSignedIn && !userId) {
+      this.store.dispatch(sessionEnded('expired'));
+    }
+    await this.follow(userId);
   }
 
   private async begin(userId: string): Promise<void> {
@@ -97,7 +114,8 @@ export class SessionKeeper {
       userId,
     );
     this.store.dispatch(sessionStarted(userId));
-    await writeStored(this.services.texts, LAST_USER_PATH, userId);
+    // On a full disk, the next start waits for Firebase instead.
+    await writeStored(this.services.texts, LAST_USER_PATH, userId).catch(noop);
   }
 
   private async end(how: SessionEnd): Promise<void> {

@@ -9,6 +9,7 @@ import { keptSlice } from './keptSlice';
 import { outboxSlice } from './outboxSlice';
 import { recordsSlice } from './recordsSlice';
 import { sessionSlice, sessionEnded } from './sessionSlice';
+import { storageSlice } from './storageSlice';
 
 const slices = combineSlices(
   sessionSlice,
@@ -16,6 +17,7 @@ const slices = combineSlices(
   recordsSlice,
   outboxSlice,
   keptSlice,
+  storageSlice,
 );
 
 export type State = ReturnType<typeof slices>;

@@ -1,7 +1,9 @@
 import { users } from '@models/accounts/User';
+import type { FileStorage } from '@services/device/types';
 import { LiveData } from '@services/live/liveData';
 import type { Outbox } from '@services/offline/outbox';
 import { OutboxStorage } from '@services/offline/outboxStorage';
+import { openSessionFiles } from '@services/offline/sessionFiles';
 import type { Services } from '@services/types';
 import {
   type AttachmentCopies,
@@ -11,6 +13,7 @@ import { keepConnected } from './connectionKeeper';
 import { persistState, restoreState } from './persistence';
 import { liveUpdated, watchClosed } from './recordsSlice';
 import { selectTable } from './selectors';
+import { storageChanged } from './storageSlice';
 import type { Store } from './store';
 import { openOutbox } from './userOutbox';
 
@@ -22,6 +25,8 @@ export interface UserSession {
   /** Keeps picked files, for drafts and the outbox. */
   unsent: OutboxStorage;
   attachments: AttachmentCopies;
+  /** For files in the cache directory, which must not outlive the session. */
+  files: FileStorage;
   reconnect(): void;
   stop(): Promise<void>;
 }
@@ -31,12 +36,16 @@ export async function startUserSession(
   services: Services,
   userId: string,
 ): Promise<UserSession> {
-  const { database, texts, files } = services;
-  const unsent = new OutboxStorage(texts, files, userId);
+  const { database, texts } = services;
+  const unsent = new OutboxStorage(texts, services.files, userId);
   const outbox = openOutbox(store, services, userId, unsent);
-  await Promise.all([restoreState(store, texts, userId), outbox.ready]);
+  const unreadable = await Promise.all([
+    restoreState(store, texts, userId),
+    outbox.ready,
+  ]);
+  store.dispatch(storageChanged({ unreadableFiles: unreadable.flat() }));
 
-  const stopPersisting = persistState(store, texts, userId);
+  const stopPersisting = persistState(store, services, userId);
   const live = new LiveData(database, {
     cached: collection => selectTable(store.getState(), collection),
     updated: update => store.dispatch(liveUpdated(update)),
@@ -45,6 +54,7 @@ export async function startUserSession(
   live.followRecord(users.name, userId);
   const connection = keepConnected(store, services, { userId, live, outbox });
   const attachments = keepAttachmentCopies(store, services, userId);
+  const files = openSessionFiles(services.files);
 
   return {
     userId,
@@ -52,9 +62,12 @@ export async function startUserSession(
     outbox,
     unsent,
     attachments,
+    files,
     reconnect: connection.reconnect,
     stop() {
-      [connection, outbox, live, attachments].forEach(part => part.stop());
+      [connection, outbox, live, attachments, files].forEach(part =>
+        part.stop(),
+      );
       return stopPersisting();
     },
   };

@@ -55,10 +55,11 @@ async function open(size: number, { page, boxes }: Spot): Promise<void> {
   await measureAround(viewer, pdf, spot.page);
   showSpot(viewer, spot);
 
+  const pageCount = pdf.numPages;
   eventBus.on('pagechanging', ({ pageNumber }: { pageNumber: number }) =>
-    report({ type: 'at', page: pageNumber }),
+    report({ type: 'at', page: pageNumber, pageCount }),
   );
-  report({ type: 'at', page: viewer.currentPageNumber });
+  report({ type: 'at', page: viewer.currentPageNumber, pageCount });
   onCommand('showPassage', () => showSpot(viewer, spot));
   onCommand('goTo', ({ page: pageNumber }) =>
     viewer.scrollPageIntoView({ pageNumber }),

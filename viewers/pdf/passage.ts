@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import type {
   PDFPageView,
@@ -12,9 +13,6 @@ const READING_SCALE = 1.1;
 const MARGIN = 0.03;
 
 const percent = (share: number): string => `${share * 100}%`;
-
-const clamp = (value: number, least: number, most: number): number =>
-  Math.max(least, Math.min(value, most));
 
 function outlineOf(boxes: PageBox[]): PageBox {
   const x = Math.min(...boxes.map(box => box.x)) - MARGIN;

@@ -10,6 +10,7 @@ import { VisionCamera } from 'react-native-vision-camera';
 import type { LocalFile } from '@models/media/LocalFile';
 import { CameraAccessError } from './errors';
 import {
+  buildTimestampName,
   jpegName,
   PHOTO_MAX_EDGE,
   PHOTO_QUALITY,
@@ -33,16 +34,26 @@ const CONVERSION = {
 const KEPT_IMAGE_TYPES =
   Platform.OS === 'ios' ? ['image/png', 'image/gif'] : ['image/png'];
 
-function toLocalFile({ uri, fileName, fileSize, type }: Asset): LocalFile {
+/** The library's name for a captured file, and on iOS for every photo. */
+const GENERATED_NAME = /^(rn_image_picker_lib_temp_)?[\da-f-]{36}(?=\.)/i;
+
+function toLocalFile(
+  { uri, fileName, fileSize, type }: Asset,
+  index: number,
+): LocalFile {
   if (!uri || !fileName || !fileSize) {
     throw new Error('The photo or video could not be read.');
   }
   const contentType = type ?? UNKNOWN_CONTENT_TYPE;
-  const file = { uri, name: fileName, contentType, size: fileSize };
+  const name = fileName.replace(
+    GENERATED_NAME,
+    `${buildTimestampName(Date.now())}_${index + 1}`,
+  );
+  const file = { uri, name, contentType, size: fileSize };
   const isJpeg =
     contentType.startsWith('image/') && !KEPT_IMAGE_TYPES.includes(contentType);
   return isJpeg
-    ? { ...file, name: jpegName(fileName), contentType: 'image/jpeg' }
+    ? { ...file, name: jpegName(name), contentType: 'image/jpeg' }
     : file;
 }
 
@@ -75,6 +86,10 @@ export const mediaPicker: MediaPicker = {
   takePhoto: () => capture({ mediaType: 'photo' }),
   recordVideo: () =>
     capture({ mediaType: 'video', durationLimit: VIDEO_MAX_SECONDS }),
+  pickOne: async mediaType =>
+    filesFrom(
+      await launchImageLibrary({ ...CONVERSION, mediaType, selectionLimit: 1 }),
+    ),
   pickPhotosAndVideos: async () =>
     filesFrom(
       await launchImageLibrary({

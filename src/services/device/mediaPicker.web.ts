@@ -33,6 +33,10 @@ export const mediaPicker: MediaPicker = {
     chooseFiles({ accept: 'image/*', fromCamera: true }).then(prepare),
   recordVideo: () =>
     chooseFiles({ accept: 'video/*', fromCamera: true }).then(prepare),
+  pickOne: mediaType =>
+    chooseFiles({ accept: mediaType === 'photo' ? 'image/*' : 'video/*' }).then(
+      prepare,
+    ),
   pickPhotosAndVideos: () =>
     chooseFiles({ accept: 'image/*,video/*', multiple: true }).then(prepare),
 };

@@ -55,6 +55,7 @@ export interface MediaPicker {
   takePhoto(): Promise<LocalFile[]>;
   recordVideo(): Promise<LocalFile[]>;
   pickPhotosAndVideos(): Promise<LocalFile[]>;
+  pickOne(mediaType: 'photo' | 'video'): Promise<LocalFile[]>;
 }
 
 export interface FilePicker {
@@ -105,4 +106,19 @@ export interface AppInfo {
 export interface SystemSettings {
   /** Opens this app's permissions. Null in a browser, which has no such link. */
   open: (() => Promise<void>) | null;
+}
+
+/** The part of the W3C Geolocation API that the app uses. */
+export interface GeolocationProvider {
+  getCurrentPosition(
+    onPosition: (position: {
+      coords: { latitude: number; longitude: number };
+    }) => void,
+    onError: (error: { code: number }) => void,
+    options: {
+      enableHighAccuracy: boolean;
+      timeout: number;
+      maximumAge: number;
+    },
+  ): void;
 }

@@ -1,4 +1,5 @@
-import { fromByteArray } from 'base64-js';
+import { byteLength, fromByteArray } from 'base64-js';
+import { noop } from 'es-toolkit';
 import { Refusal } from '@models/common/Refusal';
 import {
   readSnippets,
@@ -31,6 +32,7 @@ export class ManualFile {
     private readonly storage: Storage,
     userId: string,
     private readonly key: StoredFile['key'],
+    private readonly snippetOperation = readSnippets,
   ) {
     this.path = `${cacheFolder(userId)}/manuals/${key}.pdf`;
   }
@@ -55,15 +57,36 @@ export class ManualFile {
 
   async read(ranges: ByteRange[]): Promise<Snippet[]> {
     const uri = await this.uri();
-    if (uri) {
-      const { files } = this.storage;
-      return Promise.all(
-        ranges.map(async ({ start, end }) => ({
-          start,
-          base64: await files.readBase64(uri, start, end),
-        })),
-      );
+    const storedSnippets = uri && (await this.readCopy(uri, ranges));
+    if (storedSnippets) {
+      return storedSnippets;
     }
+    const snippets = await this.fetchRanges(ranges);
+    if (uri) {
+      // The server answers, so the damaged copy can be downloaded again.
+      await this.remove();
+      this.keep().catch(noop);
+    }
+    return snippets;
+  }
+
+  /** Null if the copy is truncated or cannot be read. */
+  private readCopy(
+    uri: string,
+    ranges: ByteRange[],
+  ): Promise<Snippet[] | null> {
+    return Promise.all(
+      ranges.map(async ({ start, end }) => {
+        const base64 = await this.storage.files.readBase64(uri, start, end);
+        if (byteLength(base64) !== end - start) {
+          throw new Error(`${this.path} ends before byte ${end}.`);
+        }
+        return { start, base64 };
+      }),
+    ).catch(() => null);
+  }
+
+  private async fetchRanges(ranges: ByteRange[]): Promise<Snippet[]> {
     const snippets = await Promise.all([
       ...this.fetchSnippets(ranges.filter(isSmall)),
       ...ranges
@@ -80,11 +103,7 @@ export class ManualFile {
   private async download(): Promise<void> {
     const { files, media } = this.storage;
     if (!(await this.uri())) {
-      await files
-        .download(await media.getUrl(this.key), this.path)
-        .catch(() => {
-          throw new Refusal('notDownloaded');
-        });
+      await files.download(await media.getUrl(this.key), this.path);
     }
   }
 
@@ -92,7 +111,7 @@ export class ManualFile {
     return Array.from(
       { length: Math.ceil(ranges.length / SNIPPETS_PER_REQUEST) },
       (_, batch) =>
-        this.storage.api.call(readSnippets, {
+        this.storage.api.call(this.snippetOperation, {
           fileKey: this.key,
           ranges: ranges.slice(
             batch * SNIPPETS_PER_REQUEST,

@@ -1,6 +1,8 @@
+import { noop } from 'es-toolkit';
 import isEqual from 'fast-deep-equal';
 import type { Stored } from '@models/common/Collection';
 import type { Query } from '@models/common/Query';
+import { getPageEnd, matching } from '@models/common/QueryMatch';
 import { SECOND } from '@models/common/Time';
 import type { Database, Stop } from '@services/server/backend';
 import {
@@ -25,15 +27,20 @@ export interface LiveSink {
   closed(key: string): void;
 }
 
+type OpenWatch = (report: (news: WatchNews) => void) => Watch;
+
 interface SharedWatch {
   collection: string;
   watch: Watch;
   users: number;
   closing?: ReturnType<typeof setTimeout>;
+  /** Resolves with the server's first answer, or when the watch closes. */
+  firstAnswer: Promise<void>;
+  resolveFirstAnswer(): void;
 }
 
 /** Going back and forth between screens should not read everything again. */
-const LINGER = 20 * SECOND;
+export const LINGER_MS = 20 * SECOND;
 
 export const recordKey = (collection: string, id: string): string =>
   `${collection}/${id}`;
@@ -42,6 +49,7 @@ export const listKey = (query: Query): string => JSON.stringify(query);
 /** The one owner of listeners. Screens that show the same thing share one. */
 export class LiveData {
   private readonly watches = new Map<string, SharedWatch>();
+  private isStopped = false;
 
   constructor(
     private readonly database: Database,
@@ -64,37 +72,84 @@ export class LiveData {
     this.watches.get(listKey(query))?.watch.loadMore?.();
   }
 
+  /** Caches a query's first page that no listener delivered. Where a listener knows a record, its answer stands. */
+  cachePage(query: Query, records: Stored[]): void {
+    const watches = this.listWatches(query.collection);
+    const isWatched = (record: Stored): boolean =>
+      watches.some(
+        ({ watch }) => watch.holds(record.id) || watch.covers(record),
+      );
+    const window = { after: null, through: getPageEnd(query, records) };
+    this.take(listKey(query), query.collection, {
+      records: records.filter(record => !isWatched(record)),
+      expected: cached => matching(query, Object.values(cached), window),
+    });
+  }
+
+  /** Resolves once every open watch on `collection` has had an answer. */
+  async waitForAnswers(collection: string): Promise<void> {
+    await Promise.all(
+      this.listWatches(collection).map(({ firstAnswer }) => firstAnswer),
+    );
+  }
+
   retryNow(): void {
     this.watches.forEach(({ watch }) => watch.retryNow());
   }
 
   stop(): void {
+    this.isStopped = true;
     this.watches.forEach((shared, key) => this.close(key, shared));
   }
 
-  private share(
-    key: string,
-    collection: string,
-    open: (report: (news: WatchNews) => void) => Watch,
-  ): Stop {
-    const shared = this.watches.get(key) ?? {
-      collection,
-      users: 0,
-      watch: open(news => this.take(key, collection, news)),
-    };
+  private share(key: string, collection: string, open: OpenWatch): Stop {
+    // Screens still render between `stop` and their unmounting, and `sink` is shared with the next session.
+    if (this.isStopped) {
+      return noop;
+    }
+    const shared =
+      this.watches.get(key) ?? this.openWatch(key, collection, open);
     this.watches.set(key, shared);
     shared.users += 1;
     clearTimeout(shared.closing);
     return () => {
       shared.users -= 1;
       if (shared.users === 0 && this.watches.has(key)) {
-        shared.closing = setTimeout(() => this.close(key, shared), LINGER);
+        shared.closing = setTimeout(() => this.close(key, shared), LINGER_MS);
       }
     };
   }
 
-  private close(key: string, { watch, closing }: SharedWatch): void {
+  private openWatch(
+    key: string,
+    collection: string,
+    open: OpenWatch,
+  ): SharedWatch {
+    let resolveFirstAnswer = noop;
+    const firstAnswer = new Promise<void>(resolve => {
+      resolveFirstAnswer = resolve;
+    });
+    const watch = open(news => {
+      this.take(key, collection, news);
+      if (news.state) {
+        resolveFirstAnswer();
+      }
+    });
+    return { collection, users: 0, watch, firstAnswer, resolveFirstAnswer };
+  }
+
+  private listWatches(collection: string): SharedWatch[] {
+    return [...this.watches.values()].filter(
+      shared => shared.collection === collection,
+    );
+  }
+
+  private close(
+    key: string,
+    { watch, closing, resolveFirstAnswer }: SharedWatch,
+  ): void {
     clearTimeout(closing);
+    resolveFirstAnswer();
     watch.stop();
     this.watches.delete(key);
     this.sink.closed(key);
@@ -108,9 +163,7 @@ export class LiveData {
   ): void {
     const cached = this.sink.cached(collection);
     const given = new Set(records.map(({ id }) => id));
-    const siblings = [...this.watches.values()].filter(
-      shared => shared.collection === collection,
-    );
+    const siblings = this.listWatches(collection);
     this.sink.updated({
       key,
       collection,

@@ -4,7 +4,6 @@ import type { Observer, Stop } from '@services/server/backend';
 /** A listener that opens itself again after a failure. */
 export class RetryingListener {
   private failures = 0;
-  private isDenied = false;
   private timer?: ReturnType<typeof setTimeout>;
   private stopListening: Stop;
 
@@ -33,15 +32,10 @@ export class RetryingListener {
       next: snapshot => {
         if (snapshot.confirmed) {
           this.failures = 0;
-          this.isDenied = false;
         }
-        // The SDK's cache still holds denied or deleted records, and replays them when offline.
-        if (!this.isDenied) {
-          this.observer.next(snapshot);
-        }
+        this.observer.next(snapshot);
       },
       fail: cause => {
-        this.isDenied ||= cause === 'denied';
         this.timer = setTimeout(
           () => this.retryNow(),
           backoffDelay(this.failures++),

@@ -1,9 +1,9 @@
 import type { Stored } from '@models/common/Collection';
 import type { Query } from '@models/common/Query';
 import {
+  getPageEnd,
   matching,
   type Position,
-  positionIn,
   type Window,
 } from '@models/common/QueryMatch';
 import type { Database } from '@services/server/backend';
@@ -25,6 +25,8 @@ export interface WatchNews {
 
 export interface Watch {
   holds(id: string): boolean;
+  /** Whether the server's answer would include `record`, if that version of it were current. */
+  covers(record: Stored): boolean;
   loadMore?(): void;
   retryNow(): void;
   stop(): void;
@@ -39,8 +41,10 @@ export function watchRecord(
   report: Report,
 ): Watch {
   let exists = false;
+  let isAnswered = false;
   const answered = (records: Stored[], answer: WatchState['answer']): void => {
     exists = records.length > 0;
+    isAnswered = answer !== 'failed';
     const expected: WatchNews['expected'] = cached =>
       cached[id] && answer !== 'failed' ? [cached[id]] : [];
     report({ records, expected, state: { answer, through: null } });
@@ -55,6 +59,7 @@ export function watchRecord(
   );
   return {
     holds: other => exists && other === id,
+    covers: record => isAnswered && record.id === id,
     retryNow: () => listener.retryNow(),
     stop: () => listener.stop(),
   };
@@ -88,10 +93,7 @@ export function watchList(
     page.ids = new Set(records.map(({ id }) => id));
     const window = { ...page.window };
     if (!window.through && answer !== 'failed') {
-      const lastOfFullPage = records[query.pageSize - 1];
-      window.through = through = lastOfFullPage
-        ? positionIn(query, lastOfFullPage)
-        : null;
+      window.through = through = getPageEnd(query, records);
     }
     const trouble = pages.find(
       other => other.answer && other.answer !== 'given',
@@ -122,6 +124,9 @@ export function watchList(
   addPage({ after: null, through: null });
   return {
     holds: id => pages.some(({ ids }) => ids.has(id)),
+    covers: record =>
+      pages.every(({ answer }) => answer === 'given') &&
+      matching(query, [record], { after: null, through }).length > 0,
     loadMore() {
       const [last, end] = [pages.at(-1), through];
       if (last?.answer === 'given' && end) {

@@ -14,6 +14,7 @@ import type { MediaStore } from './mediaStore';
 
 const PARTS_AT_ONCE = 3;
 const PART_TIMEOUT = 4 * MINUTE;
+const SERVICE_UNAVAILABLE = 503;
 
 async function sendPart(
   url: string,
@@ -29,7 +30,11 @@ async function sendPart(
   }).catch(() => null);
   clearTimeout(timer);
   if (!response?.ok) {
-    throw new Refusal('unreachable');
+    throw new Refusal(
+      response?.status === SERVICE_UNAVAILABLE
+        ? 'fileStoreUnavailable'
+        : 'unreachable',
+    );
   }
 }
 

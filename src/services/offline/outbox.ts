@@ -1,6 +1,7 @@
 import type { InputOf, Operation } from '@models/common/Operation';
 import type { OutboxEntry, QueuedFile } from '@models/common/OutboxEntry';
 import { isWorthRetrying, reasonOf, Refusal } from '@models/common/Refusal';
+import type { UnreadableFile } from '@models/common/UnreadableFile';
 import { backoffDelay } from './backoff';
 import type { OutboxStorage } from './outboxStorage';
 
@@ -36,11 +37,16 @@ export class Outbox {
   private saved: Promise<unknown>;
   private stopped = false;
 
-  /** Settles once what is on disk has been loaded. */
-  readonly ready: Promise<void>;
+  /** Resolves once what is on disk has been loaded, with the entries that could not be read. */
+  readonly ready: Promise<UnreadableFile[]>;
 
   constructor(private readonly parts: OutboxParts) {
-    this.ready = parts.storage.readAll().then(entries => this.publish(entries));
+    this.ready = parts.storage
+      .readAll()
+      .then(({ readableFiles, unreadableFiles }) => {
+        this.publish(readableFiles.map(({ data }) => data));
+        return unreadableFiles;
+      });
     this.saved = this.ready;
   }
 

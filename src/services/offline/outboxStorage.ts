@@ -1,8 +1,15 @@
+import { partition } from 'es-toolkit';
 import type { OutboxEntry, QueuedFile } from '@models/common/OutboxEntry';
+import { outboxEntrySchema } from '@models/common/QueuedCommands';
 import { Refusal } from '@models/common/Refusal';
 import { extensionOf, type LocalFile } from '@models/media/LocalFile';
 import type { FileStorage, TextStorage } from '@services/device/types';
-import { readStoredFolder, writeStored } from './storedFormat';
+import {
+  type DirectoryContent,
+  readStoredDirectory,
+  serializeStored,
+  writeStored,
+} from './storedFormat';
 import { unsentFolder } from './userFolders';
 
 export type OutgoingFile = LocalFile & { key: string };
@@ -19,8 +26,23 @@ export class OutboxStorage {
     this.folder = unsentFolder(userId);
   }
 
-  readAll(): Promise<OutboxEntry[]> {
-    return readStoredFolder(this.texts, `${this.folder}/outbox`);
+  async readAll(): Promise<DirectoryContent<OutboxEntry>> {
+    const { readableFiles, unreadableFiles } = await readStoredDirectory(
+      this.texts,
+      `${this.folder}/outbox`,
+      outboxEntrySchema,
+    );
+    // A queued ticket's id is the lane of its messages, which no screen could show without it.
+    const [orphans, others] = partition(readableFiles, ({ data }) =>
+      unreadableFiles.some(
+        ({ path }) => path === this.pathOf({ id: data.lane }),
+      ),
+    );
+    for (const { path, data } of orphans) {
+      const text = serializeStored(data);
+      unreadableFiles.push({ path, text, cause: 'unreadableTicket' });
+    }
+    return { readableFiles: others, unreadableFiles };
   }
 
   save(entry: OutboxEntry): Promise<void> {
@@ -56,7 +78,7 @@ export class OutboxStorage {
     await Promise.all(files.map(({ path }) => this.files.remove(path)));
   }
 
-  private pathOf({ id }: OutboxEntry): string {
+  private pathOf({ id }: Pick<OutboxEntry, 'id'>): string {
     return `${this.folder}/outbox/${id}.json`;
   }
 }

@@ -7,7 +7,7 @@ export type Stop = () => void;
 
 export interface Snapshot {
   records: Stored[];
-  /** False while the server is out of reach: what is absent then may well exist. */
+  /** False until the server has answered. `records` then holds only those with pending writes. */
   confirmed: boolean;
 }
 

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { FirebaseError } from 'firebase/app';
 import {
   type Auth,
@@ -42,7 +43,7 @@ function toRefusal({ code, details }: FunctionsError): Refusal {
 }
 
 const callableTransport =
-  ({ functions, functionsUrl }: FirebaseClients): Transport =>
+  ({ auth, functions, functionsUrl }: FirebaseClients): Transport =>
   (endpoint, envelope) =>
     httpsCallableFromURL<Envelope, Reply>(
       functions,
@@ -50,7 +51,14 @@ const callableTransport =
       { timeout: TIMEOUT[endpoint] },
     )(envelope).then(
       ({ data }) => data,
-      error => Promise.reject(toRefusal(error)),
+      async error => {
+        const refusal = toRefusal(error);
+        if (refusal.reason.code === 'signedOut') {
+          // The SDK judges expiry by the device's clock. A forced refresh renews the token, or ends the session.
+          await auth.currentUser?.getIdToken(true).catch(noop);
+        }
+        throw refusal;
+      },
     );
 
 const firebaseIdentity = (auth: Auth): Identity => ({

@@ -1,8 +1,10 @@
+import { retry } from 'es-toolkit';
 import {
   collection,
   disableNetwork,
   doc,
   documentId,
+  type DocumentSnapshot,
   enableNetwork,
   endAt,
   type Firestore,
@@ -13,13 +15,15 @@ import {
   orderBy,
   query as constrain,
   type Query as FirestoreQuery,
+  type SnapshotMetadata,
   startAfter,
   where,
   writeBatch,
 } from 'firebase/firestore';
 import type { Stored } from '@models/common/Collection';
 import { COUNT_LIMIT, type Query } from '@models/common/Query';
-import type { Database, Observer } from './backend';
+import { SECOND } from '@models/common/Time';
+import type { Database, Observer, Snapshot } from './backend';
 
 // Without this, the SDK is silent when the server merely confirms what it had.
 const WITH_CONNECTION_CHANGES = { includeMetadataChanges: true };
@@ -35,6 +39,17 @@ function toFirestore(db: Firestore, query: Query): FirestoreQuery {
   );
 }
 
+/** Drops what the SDK replays from its cache, which outlives sessions and keeps denied and deleted documents. */
+const toSnapshot = (
+  documents: DocumentSnapshot[],
+  { fromCache }: SnapshotMetadata,
+): Snapshot => ({
+  records: documents
+    .filter(({ metadata }) => !fromCache || metadata.hasPendingWrites)
+    .map(document => document.data() as Stored),
+  confirmed: !fromCache,
+});
+
 const reportTo =
   (observer: Observer) =>
   ({ code }: FirestoreError): void =>
@@ -48,10 +63,9 @@ export function firestoreDatabase(db: Firestore): Database {
         doc(db, name, encodeURIComponent(id)),
         WITH_CONNECTION_CHANGES,
         snapshot =>
-          observer.next({
-            records: snapshot.exists() ? [snapshot.data() as Stored] : [],
-            confirmed: !snapshot.metadata.fromCache,
-          }),
+          observer.next(
+            toSnapshot(snapshot.exists() ? [snapshot] : [], snapshot.metadata),
+          ),
         reportTo(observer),
       ),
 
@@ -63,20 +77,21 @@ export function firestoreDatabase(db: Firestore): Database {
           through ? endAt(...through) : limit(query.pageSize),
         ),
         WITH_CONNECTION_CHANGES,
-        ({ docs, metadata }) =>
-          observer.next({
-            records: docs.map(found => found.data() as Stored),
-            confirmed: !metadata.fromCache,
-          }),
+        ({ docs, metadata }) => observer.next(toSnapshot(docs, metadata)),
         reportTo(observer),
       ),
 
-    count: async query =>
-      (
-        await getCountFromServer(
-          constrain(toFirestore(db, query), limit(COUNT_LIMIT)),
-        )
-      ).data().count,
+    async count(query) {
+      const limited = constrain(toFirestore(db, query), limit(COUNT_LIMIT));
+      // The SDK reconnects listeners by itself, but sends a count only once.
+      const snapshot = await retry(() => getCountFromServer(limited), {
+        retries: 2,
+        delay: SECOND,
+        shouldRetry: error =>
+          (error as FirestoreError).code !== 'permission-denied',
+      });
+      return snapshot.data().count;
+    },
 
     writeOwn(writes) {
       const batch = writeBatch(db);

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { SECOND } from '@models/common/Time';
 import type { TextStorage } from '@services/device/types';
 import { readStored, writeStored } from '@services/offline/storedFormat';
@@ -18,7 +19,7 @@ export class ServerClock {
 
   async restore(): Promise<void> {
     this.offset =
-      (await readStored<number>(this.storage, OFFSET_PATH)) ?? this.offset;
+      (await readStored(this.storage, OFFSET_PATH, z.number())) ?? this.offset;
   }
 
   /** `serverTime` was read between `sentAt` and now, which bounds the true offset. */

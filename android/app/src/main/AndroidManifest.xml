@@ -1,11 +1,18 @@
 <manifest xmlns:android="http://schemas.android.com/apk/res/android"
     xmlns:tools="http://schemas.android.com/tools">
 
+    <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
+    <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" />
     <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
     <uses-permission android:name="android.permission.CAMERA" />
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE_MICROPHONE" />
     <uses-permission android:name="android.permission.INTERNET" />
+    <uses-permission android:name="android.permission.MODIFY_AUDIO_SETTINGS" />
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
+    <uses-permission android:name="android.permission.RECORD_AUDIO" />
     <uses-permission android:name="android.permission.VIBRATE" />
+    <uses-permission android:name="android.permission.WAKE_LOCK" />
 
     <!-- Libraries declare these for features that the app does not use. -->
     <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
@@ -16,6 +23,10 @@
     <!-- A serial can be typed, so a device with no camera may install the app. -->
     <uses-feature android:name="android.hardware.camera" android:required="false" />
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
+    <uses-feature android:name="android.hardware.microphone" android:required="false" />
+
+    <!-- A machine's position is optional. -->
+    <uses-feature android:name="android.hardware.location" android:required="false" />
 
     <!-- React Native's Gradle plugin allows cleartext in debug builds only. -->
     <application
@@ -25,6 +36,7 @@
       android:allowBackup="false"
       android:fullBackupContent="false"
       android:dataExtractionRules="@xml/data_extraction_rules"
+      android:localeConfig="@xml/locales_config"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
       android:supportsRtl="true">
@@ -45,6 +57,18 @@
             <category android:name="android.intent.category.BROWSABLE" />
             <data android:scheme="serialwright" />
         </intent-filter>
+        <!-- The link on a machine's label. -->
+        <intent-filter android:autoVerify="true">
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <category android:name="android.intent.category.BROWSABLE" />
+            <data android:scheme="https" android:host="${appHost}" android:pathPrefix="/machines/" />
+        </intent-filter>
       </activity>
+      <!-- Keeps a call's microphone and timers running while another app is in front. -->
+      <service
+        android:name="app.notifee.core.ForegroundService"
+        android:foregroundServiceType="microphone"
+        android:exported="false" />
     </application>
 </manifest>

@@ -1,0 +1,6 @@
+module.exports = {
+  dependencies: {
+    // On Android, captions take their audio from WebRTC through MicrophoneTapModule.kt.
+    'react-native-audio-api': { platforms: { android: null } },
+  },
+};

@@ -1,0 +1,3 @@
+import type { GeolocationProvider } from './types';
+
+export const geolocation: GeolocationProvider = navigator.geolocation;
