@@ -5,8 +5,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ServicesContext } from '@context/ServicesContext';
 import { createTranslator } from '@i18n/translator';
+import CrashBoundary from '@navigation/CrashBoundary';
 import StageSwitch from '@navigation/StageSwitch';
 import type { Services } from '@services/types';
+import { syncCrashReportUser } from '@store/crashReportUser';
 import { SessionKeeper } from '@store/sessionKeeper';
 import { createStore } from '@store/store';
 
@@ -15,6 +17,7 @@ export function createApp(
   translator = createTranslator(),
 ): ComponentType {
   const store = createStore();
+  syncCrashReportUser(store);
   const running = { ...services, sessions: new SessionKeeper(store, services) };
 
   return function App(): ReactElement {
@@ -24,7 +27,9 @@ export function createApp(
           <I18nextProvider i18n={translator}>
             <Provider store={store}>
               <ServicesContext value={running}>
-                <StageSwitch />
+                <CrashBoundary>
+                  <StageSwitch />
+                </CrashBoundary>
               </ServicesContext>
             </Provider>
           </I18nextProvider>

@@ -3,8 +3,8 @@ import { LaunchView } from '@ui';
 import { type Stage, useStage } from '@viewmodels/common/StageViewModel';
 import AwaitingUserScreen from '@views/accounts/AwaitingUserScreen';
 import DeactivatedScreen from '@views/accounts/DeactivatedScreen';
-import SignInScreen from '@views/accounts/SignInScreen';
 import WelcomeScreen from '@views/accounts/WelcomeScreen';
+import SignInScreen from '@views/signIn/SignInScreen';
 import MemberStack from './MemberStack';
 
 const SCREENS: Record<Stage, ComponentType> = {

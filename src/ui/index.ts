@@ -1,5 +1,6 @@
+export { useFontScale } from './fontScale';
 export * from './tokens';
-export { layout, useIsWide } from './layout';
+export { layout, useIsDesktop, useIsWide } from './layout';
 
 export { Avatar } from './primitives/Avatar';
 export { BrandMark } from './primitives/BrandMark';
@@ -18,11 +19,13 @@ export { ProgressBar } from './primitives/ProgressBar';
 export { SectionHeading } from './primitives/SectionHeading';
 export { Text } from './primitives/Text';
 export { Touchable } from './primitives/Touchable';
+export { useAnnouncement } from './primitives/useAnnouncement';
 
 export { Card, Divider } from './cards/Card';
 export { FactBoxes, type Fact } from './cards/FactBoxes';
 export { LogCard } from './cards/LogCard';
-export { RowCard } from './cards/RowCard';
+export { MenuCard, type MenuItem } from './cards/MenuCard';
+export { RowCard, RowCardGroup } from './cards/RowCard';
 export { StripCard } from './cards/StripCard';
 export { TileGrid, type Tile } from './cards/TileGrid';
 export { ValueRows, type ValueRow } from './cards/ValueRows';
@@ -37,11 +40,14 @@ export {
 } from './frames/Frame';
 export { FrameContext } from './frames/FrameContext';
 export { LaunchView } from './frames/LaunchView';
+export { PinnedArea } from './frames/PinnedArea';
 export { RecordCard } from './frames/RecordCard';
+export { Sidebar } from './frames/Sidebar';
 export { SignInFrame } from './frames/SignInFrame';
 export { SplitView } from './frames/SplitView';
 export { SummaryCard, type Figure } from './frames/SummaryCard';
 
+export { ListCell } from './states/ListCell';
 export {
   PagedList,
   type PagedItems,
@@ -71,9 +77,9 @@ export { Field, FieldError } from './fields/Field';
 export { FieldRow } from './fields/FieldRow';
 export * from './fields/FormFields';
 export { DateField, TimeField } from './fields/MomentFields';
-export { PickerButton } from './fields/PickerButton';
+export { PickerButton, type PickerProps } from './fields/PickerButton';
 export { SearchField } from './fields/SearchField';
-export { MultiSelectField, SelectField } from './fields/SelectField';
+export { SelectField } from './fields/SelectField';
 export { TextBox } from './fields/TextBox';
 export { TextField } from './fields/TextField';
 export { Checkbox, SwitchRow } from './fields/Toggles';

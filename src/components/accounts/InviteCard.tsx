@@ -28,7 +28,7 @@ export default function InviteCard({
     <RowCard
       icon={ROLE_ICONS[invite.role]}
       title={invitee}
-      subtitle={code}
+      subtitle={invite.email ?? code}
       body={t('invites.validUntil', { time })}
       onPress={onPress}
       trailing={

@@ -1,53 +1,62 @@
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import CustomerSelect from '@components/machines/CustomerSelect';
-import { INVITE_DAYS } from '@models/accounts/Invite';
-import { ROLES } from '@models/accounts/User';
-import { Button, FormCard, FormChips, Notice } from '@ui';
+import { INVITE_DAYS, INVITE_MAIL_LIMITS } from '@models/accounts/Invite';
+import { LANGUAGE_CHOICES } from '@models/common/Language';
+import { Button, FormCard, FormSelect, FormText, glyphs, Notice } from '@ui';
 import type { Invites } from '@viewmodels/accounts/InvitesViewModel';
-
-const LEAST_POWER_FIRST = [...ROLES].reverse();
+import RoleFields from './RoleFields';
 
 export default function InviteForm({
   form,
 }: Pick<Invites, 'form'>): ReactElement {
-  const { t } = useTranslation(['accounts', 'common']);
+  const { t } = useTranslation(['accounts', 'people']);
+  const { control, hasAddresses, sentCount, memberAddresses } = form;
   return (
     <FormCard
-      icon="account-plus-outline"
+      icon={glyphs.invite}
       title={t('invites.new')}
       hint={t('invites.terms', { days: INVITE_DAYS })}
     >
-      <FormChips
-        control={form.control}
-        name="role"
-        label={t('role')}
-        hint={t(`invites.powers.${form.role}`)}
-        options={LEAST_POWER_FIRST.map(role => ({
-          value: role,
-          label: t(`common:role.${role}`),
-        }))}
+      <RoleFields control={control} role={form.role} />
+      <FormText
+        multiline
+        control={control}
+        name="addresses"
+        label={t('people:mail.addresses')}
+        hint={t('people:mail.addressesHint', {
+          limit: INVITE_MAIL_LIMITS.perCommand,
+        })}
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoCorrect={false}
       />
-      {form.role === 'customer' && (
-        <Controller
-          control={form.control}
-          name="customerId"
-          render={({ field: { value, onChange }, fieldState: { error } }) => (
-            <CustomerSelect
-              required
-              value={value}
-              onChange={onChange}
-              error={error?.message}
-            />
-          )}
+      {hasAddresses && (
+        <FormSelect
+          required
+          control={control}
+          name="language"
+          label={t('people:mail.language')}
+          options={LANGUAGE_CHOICES}
         />
       )}
       {!!form.error && <Notice tone="danger" message={form.error} />}
+      {sentCount > 0 && (
+        <Notice
+          tone="success"
+          message={t('people:mail.sent', { count: sentCount })}
+        />
+      )}
+      {memberAddresses.length > 0 && (
+        <Notice
+          message={t('people:mail.skipped', {
+            addresses: memberAddresses.join(', '),
+          })}
+        />
+      )}
       <Button
-        label={t('invites.create')}
+        label={t(hasAddresses ? 'people:mail.send' : 'invites.create')}
         busy={form.busy}
-        onPress={form.create}
+        onPress={form.submit}
       />
     </FormCard>
   );

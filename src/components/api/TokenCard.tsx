@@ -10,11 +10,17 @@ const SHARE_ACTION =
     ? ({ label: 'token.copy', icon: 'content-copy' } as const)
     : ({ label: 'token.share', icon: glyphs.share } as const);
 
-export default function TokenCard({ token }: { token: string }): ReactElement {
+interface Props {
+  token: string;
+  title?: string;
+  hint?: string;
+}
+
+export default function TokenCard({ token, title, hint }: Props): ReactElement {
   const { t } = useTranslation('api');
   const { shareToken, isCopied, error } = useTokenSharing(token);
   return (
-    <FormCard icon={API_KEY_ICON} title={t('token.title')}>
+    <FormCard icon={API_KEY_ICON} title={title ?? t('token.title')} hint={hint}>
       <Notice tone="warning" message={t('token.shownOnce')} />
       <Card tone="info">
         <Text selectable testID="api-token" variant="label">

@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
 import { scaleLinear } from 'd3-scale';
-import { faces, palette } from '@ui';
+import { faces, palette, useFontScale } from '@ui';
 
 /** The area inside the axes, in SVG coordinates. */
 export interface Plot {
@@ -72,7 +72,7 @@ export default function ChartFrame({
   renderMarks,
 }: Props): ReactElement {
   const [width, setWidth] = useState(0);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const fontSize = LABEL_SIZE * Math.min(fontScale, MAX_FONT_SCALE);
   const font = { fontSize, fontFamily: faces.medium, fill: palette.muted };
   const measureLabel = (text: string): number =>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { CHAT_LIMITS } from '@models/manuals/Chat';
 import { glyphs, IconButton, layout, Notice, sizes, TextBox } from '@ui';
 import type { Asking } from '@viewmodels/chat/AskingViewModel';
@@ -26,8 +26,13 @@ export default function QuestionBox({
         <Notice tone="neutral" icon={glyphs.offline} message={t('offline')} />
       )}
       {isOnline && !!error && <Notice tone="danger" message={error} />}
-      <View style={layout.row}>
+      <View style={[layout.row, styles.entry]}>
         <TextBox
+          multiline
+          minLines={1}
+          maxLines={4}
+          // Unlike submitBehavior, this also makes Enter submit in the browser.
+          blurOnSubmit
           aria-label={t('question')}
           placeholder={t('question')}
           value={text}
@@ -50,3 +55,5 @@ export default function QuestionBox({
     </>
   );
 }
+
+const styles = StyleSheet.create({ entry: { alignItems: 'flex-end' } });

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState, LoadingState, OfflineState } from '@ui';
@@ -9,6 +10,7 @@ export default function AbsentRecord({
   retry,
 }: Omit<LiveRecord<unknown>, 'record'>): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   switch (phase) {
     case 'offline':
       return <OfflineState onRetry={retry} />;
@@ -20,6 +22,10 @@ export default function AbsentRecord({
           icon="file-question-outline"
           title={t('notFound')}
           message={t('refusals.notFound')}
+          secondaryAction={{
+            label: t('goHome'),
+            onPress: () => navigation.dispatch(StackActions.popToTop()),
+          }}
         />
       );
     default:

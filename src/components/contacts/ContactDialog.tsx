@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import CustomerSelect from '@components/machines/CustomerSelect';
-import { LANGUAGES } from '@models/common/Language';
+import EraseButton from '@components/privacy/EraseButton';
+import { LANGUAGE_CHOICES } from '@models/common/Language';
 import type { Contact } from '@models/contacts/Contact';
 import { Dialog, FormChips, FormText } from '@ui';
 import { useContactForm } from '@viewmodels/contacts/ContactFormViewModel';
@@ -69,11 +70,9 @@ export default function ContactDialog({
         control={control}
         name="language"
         label={t('form.language')}
-        options={LANGUAGES.map(value => ({
-          value,
-          label: t(`form.languages.${value}`),
-        }))}
+        options={LANGUAGE_CHOICES}
       />
+      {!!contact.id && <EraseButton personId={contact.id} onOpen={onClose} />}
     </Dialog>
   );
 }

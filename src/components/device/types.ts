@@ -29,3 +29,10 @@ export interface EmbeddedPageProps {
   onLost?(): void;
   ref?: Ref<EmbeddedPageHandle>;
 }
+
+/** Fills its parent with the whole picture. `Stream` is the platform's MediaStream. */
+export interface CallVideoProps<Stream> {
+  stream: Stream;
+  /** Reports the upright picture's width over its height. Reliable only for this device's camera. */
+  onAspectRatio?(aspectRatio: number): void;
+}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import BackButtonOverride from '@components/common/BackButtonOverride';
 import { EmbeddedPage } from '@components/device/EmbeddedPage';
 import type { Edition } from '@models/manuals/Document';
 import {
@@ -40,7 +41,7 @@ export default function ManualReader({
       <ViewerBar title={edition.title} onClose={viewer.close}>
         <IconButton
           variant={isSearching ? 'primary' : 'onHeader'}
-          icon={isSearching ? 'magnify-close' : glyphs.search}
+          icon={glyphs.search}
           label={t(isSearching ? 'viewer.endSearch' : 'viewer.search')}
           disabled={pdf.phase !== 'drawn'}
           onPress={() => search.setText(isSearching ? null : '')}
@@ -54,6 +55,9 @@ export default function ManualReader({
         />
       </ViewerBar>
       {isSearching && <SearchBar {...search} />}
+      {isSearching && (
+        <BackButtonOverride onPress={() => search.setText(null)} />
+      )}
       {warning && (
         <View style={[layout.column, styles.warning]}>{warning}</View>
       )}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormats } from '@i18n/formats';
 import type { NewestFile } from '@models/manuals/Document';
 import { ProgressBar, space, Text } from '@ui';
-import type { PdfUpload } from '@viewmodels/documents/PdfUploadViewModel';
+import type { FileUpload } from '@viewmodels/media/FileUploadViewModel';
 
 export function IndexProgress({ pages, pagesRead }: NewestFile): ReactElement {
   const { t } = useTranslation('documents');
@@ -27,7 +27,7 @@ export function UploadProgress({
   file,
   progress,
   sendError,
-}: PdfUpload): ReactElement | null {
+}: FileUpload): ReactElement | null {
   const { t } = useTranslation('documents');
   const { fileSize } = useFormats();
   return file && progress !== null ? (

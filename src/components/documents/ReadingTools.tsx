@@ -14,7 +14,7 @@ import {
   Text,
   Touchable,
 } from '@ui';
-import type { PdfPage } from '@viewmodels/documents/PdfPageViewModel';
+import type { PdfBridge } from '@viewmodels/documents/PdfPageViewModel';
 import {
   type ManualSearch,
   usePageJump,
@@ -69,7 +69,7 @@ export function SearchBar({
 }
 
 interface PageBarProps {
-  pdf: PdfPage;
+  pdf: PdfBridge;
   pages: number;
   hasPassage: boolean;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, layout, palette, Text } from '@ui';
 
 /** Covers its parent. */
-export function ViewerSpinner(): ReactElement {
+export function ViewerSpinner({ label }: { label?: string }): ReactElement {
   const { t } = useTranslation('documents');
   return (
     <View
@@ -18,7 +18,7 @@ export function ViewerSpinner(): ReactElement {
     >
       <ActivityIndicator aria-hidden size="large" color={palette.white} />
       <Text variant="caption" color={palette.white}>
-        {t('viewer.opening')}
+        {label ?? t('viewer.opening')}
       </Text>
     </View>
   );

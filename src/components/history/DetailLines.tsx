@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { appendColon } from '@models/common/Language';
 import { type Detail, detailValue } from '@models/history/EventDetails';
 import { faces, palette, Text } from '@ui';
 
@@ -10,6 +12,7 @@ export default function DetailLines({
   details: Detail[];
   linesEach?: number;
 }): ReactNode {
+  const { i18n } = useTranslation();
   return details.map((detail, position) => (
     <Text
       key={position}
@@ -17,7 +20,7 @@ export default function DetailLines({
       numberOfLines={linesEach}
       style={styles.line}
     >
-      {detail.label}:{' '}
+      {appendColon(detail.label, i18n.language)}{' '}
       <Text variant="caption" color={palette.body}>
         {detailValue(detail)}
       </Text>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { type Action, Button, layout, space } from '@ui';
+import { type Action, Button, layout, space, useFontScale } from '@ui';
 
 interface Props {
   main: Action;
@@ -11,7 +11,8 @@ const NARROWEST_WITH_ICONS = 390;
 
 /** Two buttons abreast. Short of room, they first drop their icons and then stack. */
 export default function ActionPair({ main, second }: Props): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const hasIcons = width / fontScale >= NARROWEST_WITH_ICONS;
   const button = (
     action: Action,

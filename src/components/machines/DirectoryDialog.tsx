@@ -8,7 +8,7 @@ import {
   ChoiceRow,
   Dialog,
   glyphs,
-  LoadingState,
+  layout,
   SearchField,
   space,
   Text,
@@ -144,6 +144,21 @@ export default function DirectoryDialog<T extends Stored>({
   );
 }
 
+/** As tall as the text `sizeOf` that may replace it, so that a button below it does not move during a tap. */
+function LoadingText({ sizeOf }: { sizeOf: string }): ReactElement {
+  const { t } = useTranslation('ui');
+  return (
+    <View role="status">
+      <View aria-hidden style={styles.invisible}>
+        <Text centered>{sizeOf}</Text>
+      </View>
+      <View style={[StyleSheet.absoluteFill, layout.centered]}>
+        <Text centered>{t('loading')}</Text>
+      </View>
+    </View>
+  );
+}
+
 export function ListEnd({
   matches: { items, phase, hasMore, loadMore },
   whyEmpty,
@@ -161,7 +176,7 @@ export function ListEnd({
   }
   if (items.length === 0) {
     return phase === 'loading' ? (
-      <LoadingState />
+      <LoadingText sizeOf={whyEmpty} />
     ) : (
       <Text centered>{whyEmpty}</Text>
     );
@@ -171,4 +186,7 @@ export function ListEnd({
   ) : null;
 }
 
-const styles = StyleSheet.create({ rows: { gap: space.sm } });
+const styles = StyleSheet.create({
+  rows: { gap: space.sm },
+  invisible: { opacity: 0 },
+});

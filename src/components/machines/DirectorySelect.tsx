@@ -22,7 +22,7 @@ export interface SelectOneProps extends SelectFieldProps {
   onChange(id: string): void;
 }
 
-const ICONS = {
+export const DIRECTORY_ICONS = {
   machine: glyphs.serial,
   model: glyphs.machine,
   customer: glyphs.company,
@@ -40,7 +40,7 @@ export default function DirectorySelect<T extends Stored>(
       <PickerButton
         {...props}
         label={label}
-        icon={ICONS[kind]}
+        icon={DIRECTORY_ICONS[kind]}
         text={useLabels(directory, chosen).join(', ')}
         onPress={() => setOpen(true)}
       />

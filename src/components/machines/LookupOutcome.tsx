@@ -13,8 +13,10 @@ export default function LookupOutcome({
   scanner: { lookup, register, scanAgain },
   canScan,
 }: Props): ReactElement | null {
-  const { t } = useTranslation(['machines', 'common']);
-  const { phase, serial, retry } = lookup;
+  const { t } = useTranslation(['machines', 'labels', 'common']);
+  const { phase, retry } = lookup;
+  // A label's link holds no serial.
+  const serial = lookup.serial || t('labels:lookup.code');
   const again = canScan
     ? { label: t('scanner.scanAgain'), onPress: scanAgain }
     : undefined;
@@ -31,10 +33,15 @@ export default function LookupOutcome({
         />
       );
     case 'notASerial':
+    case 'unknownLabel':
       return (
         <Notice
           tone="warning"
-          message={t('lookup.notASerial')}
+          message={t(
+            phase === 'unknownLabel'
+              ? 'labels:lookup.unknown'
+              : 'lookup.notASerial',
+          )}
           action={again}
         />
       );

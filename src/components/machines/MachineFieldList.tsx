@@ -5,6 +5,7 @@ import { FormDate, FormText, glyphs } from '@ui';
 import type { MachineForm } from '@viewmodels/machines/MachineFormViewModel';
 import CustomerSelect from './CustomerSelect';
 import ModelSelect from './ModelSelect';
+import PositionField from './PositionField';
 
 export default function MachineFieldList({
   form: { control, mode, edited },
@@ -14,6 +15,7 @@ export default function MachineFieldList({
   const { t } = useTranslation('machines');
   const model = useController({ control, name: 'modelId' });
   const customer = useController({ control, name: 'customerId' });
+  const position = useController({ control, name: 'position' }).field;
   const isOwned = !!edited.record?.customerId;
   return (
     <>
@@ -50,6 +52,10 @@ export default function MachineFieldList({
         label={t('field.site')}
         placeholder={t('form.sitePlaceholder')}
         icon={glyphs.place}
+      />
+      <PositionField
+        value={position.value ?? null}
+        onChange={position.onChange}
       />
       <FormDate
         control={control}

@@ -2,15 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '@i18n/formats';
 import type { Machine } from '@models/machines/Machine';
+import { formatPosition, getPosition } from '@models/machines/Position';
 import { type Fact, glyphs, RecordCard } from '@ui';
 import { useMachineNames } from '@viewmodels/machines/MachineNamesViewModel';
+import { POSITION_ICON } from './PositionField';
 
 export default function MachinePlate({
   machine,
 }: {
   machine: Machine;
 }): ReactElement {
-  const { t, i18n } = useTranslation('machines');
+  const { t } = useTranslation('machines');
   const formats = useFormats();
   const { model, customer } = useMachineNames(machine);
   const { serial, customerId, site, installDate, operatingHours } = machine;
@@ -27,9 +29,14 @@ export default function MachinePlate({
     },
     { label: t('field.site'), icon: glyphs.place, value: site },
     {
+      label: t('field.position'),
+      icon: POSITION_ICON,
+      value: formatPosition(getPosition(machine)),
+    },
+    {
       label: t('field.operatingHours'),
       icon: glyphs.time,
-      value: operatingHours ? operatingHours.toLocaleString(i18n.language) : '',
+      value: operatingHours ? formats.number(operatingHours) : '',
     },
   ];
   return (

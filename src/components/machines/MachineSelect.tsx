@@ -30,7 +30,7 @@ export default function MachineSelect({
   );
 }
 
-function MachineRow({
+export function MachineRow({
   record,
   ...row
 }: DirectoryRowProps<Machine>): ReactElement {

@@ -1,9 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import MachinePartsHeader from '@components/catalogues/MachinePartsHeader';
 import ManualRow from '@components/documents/ManualRow';
 import EventCard from '@components/history/EventCard';
+import MachineMaintenanceHeader from '@components/maintenance/MachineMaintenanceHeader';
+import { OrderCard } from '@components/orders/OrderCards';
+import { ORDER_ICON } from '@components/parts/partIcons';
 import TicketRowCard from '@components/tickets/TicketRowCard';
+import WorkOrderCard from '@components/workOrders/WorkOrderCard';
+import { MAINTENANCE_ICONS } from '@components/workOrders/workOrderStyles';
+import { refusalText } from '@i18n/messages';
 import type { Stored } from '@models/common/Collection';
 import { IN_SERVICE, type Machine } from '@models/machines/Machine';
 import {
@@ -17,6 +24,7 @@ import {
   PagedList,
   space,
 } from '@ui';
+import { useMachineOrders } from '@viewmodels/catalogues/MachinePartsViewModel';
 import { countLabel } from '@viewmodels/common/CountViewModel';
 import { useMachineManuals } from '@viewmodels/documents/MachineManualsViewModel';
 import {
@@ -29,6 +37,7 @@ import {
   useMachineTickets,
   useTabLinks,
 } from '@viewmodels/machines/MachineTabsViewModel';
+import { useMachineWorkOrders } from '@viewmodels/maintenance/MachineMaintenanceViewModel';
 
 interface Row {
   id: string;
@@ -40,11 +49,15 @@ interface TabContent {
   count: string | null;
   /** Overrides the tab's usual empty state. */
   empty?: Partial<EmptyStateProps>;
+  /** Shown between the chips and the list. */
+  header?: ReactNode;
 }
 
 const TAB_ICONS: Record<MachineTab, IconName> = {
   tickets: glyphs.ticket,
+  maintenance: MAINTENANCE_ICONS.workOrder,
   manuals: glyphs.manual,
+  parts: ORDER_ICON,
   history: glyphs.history,
 };
 
@@ -72,6 +85,16 @@ function contentOf<T extends Stored>(
   };
 }
 
+const lockContent = (
+  content: TabContent,
+  title: string,
+  message: string,
+): TabContent => ({
+  ...content,
+  count: null,
+  empty: { icon: glyphs.locked, title, message },
+});
+
 function useTicketsTab(machine: Machine): TabContent {
   const { t } = useTranslation('machines');
   const { list, count, open } = useMachineTickets(machine);
@@ -85,6 +108,19 @@ function useTicketsTab(machine: Machine): TabContent {
   };
 }
 
+function useMaintenanceTab(machine: Machine): TabContent {
+  const { t, i18n } = useTranslation('maintenance');
+  const { barrier, list } = useMachineWorkOrders(machine);
+  const content = contentOf(list, null, workOrder => (
+    <WorkOrderCard workOrder={workOrder} />
+  ));
+  if (barrier) {
+    const message = refusalText(i18n, { code: barrier, values: {} });
+    return lockContent(content, t('locked'), message);
+  }
+  return { ...content, header: <MachineMaintenanceHeader machine={machine} /> };
+}
+
 function useManualsTab(machine: Machine): TabContent {
   const { t } = useTranslation(['machines', 'documents']);
   const { upload } = useTabLinks(machine);
@@ -93,12 +129,7 @@ function useManualsTab(machine: Machine): TabContent {
     <ManualRow manual={manual} />
   ));
   if (barrier) {
-    const title = t('detail.manualsLocked');
-    return {
-      ...content,
-      count: null,
-      empty: { icon: glyphs.locked, title, message: barrier },
-    };
+    return lockContent(content, t('detail.manualsLocked'), barrier);
   }
   const empty = upload && {
     message: t('detail.uploadHint'),
@@ -109,6 +140,17 @@ function useManualsTab(machine: Machine): TabContent {
     },
   };
   return { ...content, empty: empty ?? undefined };
+}
+
+function usePartsTab(machine: Machine): TabContent {
+  const { t, i18n } = useTranslation('catalogues');
+  const { barrier, list } = useMachineOrders(machine);
+  const content = contentOf(list, null, order => <OrderCard order={order} />);
+  if (barrier) {
+    const message = refusalText(i18n, { code: barrier, values: {} });
+    return lockContent(content, t('locked'), message);
+  }
+  return { ...content, header: <MachinePartsHeader machine={machine} /> };
 }
 
 function useHistoryTab({ id }: Machine): TabContent {
@@ -126,13 +168,15 @@ export default function MachineTabs({
   children: ReactNode;
 }): ReactElement {
   const { t } = useTranslation('machines');
-  const { tabs, tab, setTab } = useMachineTabs(machine);
+  const { tabs, tab, setTab } = useMachineTabs();
   const contents: Record<MachineTab, TabContent> = {
     tickets: useTicketsTab(machine),
+    maintenance: useMaintenanceTab(machine),
     manuals: useManualsTab(machine),
+    parts: usePartsTab(machine),
     history: useHistoryTab(machine),
   };
-  const { list, empty } = contents[tab];
+  const { list, empty, header } = contents[tab];
   const chips = tabs.map(value => ({
     value,
     label: t(`detail.tab.${value}`),
@@ -160,6 +204,7 @@ export default function MachineTabs({
             onChange={setTab}
           />
           <TabLinks machine={machine} tab={tab} />
+          {header}
         </>
       }
     />

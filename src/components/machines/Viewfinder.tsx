@@ -13,6 +13,7 @@ import {
   IconButton,
   layout,
   palette,
+  PinnedArea,
   space,
   Text,
 } from '@ui';
@@ -42,7 +43,7 @@ export default function Viewfinder({
         onState={onCamera}
         onTorchAvailable={setHasTorch}
       />
-      <View style={styles.overlay}>
+      <PinnedArea style={styles.overlay}>
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.band}>
           <View style={[layout.column, layout.stack, styles.top]}>
             <View style={layout.row}>
@@ -103,7 +104,7 @@ export default function Viewfinder({
             </Text>
           </View>
         )}
-      </View>
+      </PinnedArea>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, Modal, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,6 +42,7 @@ function OpenViewer({
   const { t } = useTranslation(['media', 'common']);
   const insets = useSafeAreaInsets();
   const sharing = useAttachmentSharing();
+  const [loadCount, setLoadCount] = useState(0);
   const index = files.indexOf(file);
   const close = (): void => onShow(null);
   const stepTo = (other: Attachment | undefined) => ({
@@ -88,7 +89,11 @@ function OpenViewer({
               <Notice tone="danger" message={sharing.error} />
             </View>
           )}
-          <Content key={file.key} file={file} />
+          <Content
+            key={`${file.key}:${loadCount}`}
+            file={file}
+            onReload={() => setLoadCount(loadCount + 1)}
+          />
           {files.length > 1 && (
             <View style={[layout.row, layout.centered, styles.bar]}>
               <IconButton
@@ -112,15 +117,30 @@ function OpenViewer({
   );
 }
 
-function Content({ file }: { file: Attachment }): ReactElement {
+interface ContentProps {
+  file: Attachment;
+  /** Mounts it again, which also replaces a signed URL that has expired. */
+  onReload(): void;
+}
+
+function Content({ file, onReload }: ContentProps): ReactElement {
   const { t } = useTranslation(['media', 'common']);
-  const { uri, phase, retry } = useAttachmentAddress(file);
+  const address = useAttachmentAddress(file);
+  const [hasFailed, setHasFailed] = useState(false);
+  const uri = hasFailed ? null : address.uri;
+  const phase = hasFailed ? 'error' : address.phase;
   const kind = displayKind(file.contentType);
   if (uri && kind === 'image') {
     return <ZoomablePhoto uri={uri} label={file.name} />;
   }
   if (uri && kind === 'video') {
-    return <VideoPlayer uri={uri} label={file.name} />;
+    return (
+      <VideoPlayer
+        uri={uri}
+        label={file.name}
+        onError={() => setHasFailed(true)}
+      />
+    );
   }
   return (
     <View style={[layout.fill, layout.centered, styles.bar]}>
@@ -132,7 +152,9 @@ function Content({ file }: { file: Attachment }): ReactElement {
         />
       ) : (
         <Text centered color={palette.white}>
-          {t(`notShown.${phase}`)}
+          {address.isStoreDisconnected
+            ? t('refusals.fileStoreNotConfigured')
+            : t(`notShown.${phase}`)}
         </Text>
       )}
       {phase === 'error' && (
@@ -140,7 +162,7 @@ function Content({ file }: { file: Attachment }): ReactElement {
           compact
           icon={glyphs.retry}
           label={t('common:retry')}
-          onPress={retry}
+          onPress={onReload}
         />
       )}
     </View>

@@ -4,3 +4,14 @@ export interface MediaProps {
   /** Names it for screen readers. */
   label: string;
 }
+
+export interface VideoProps extends MediaProps {
+  onError(): void;
+}
+
+/** A streamed video that reports its playback. Positions are whole seconds. */
+export interface ResumableVideoProps extends VideoProps {
+  startPosition: number;
+  onPosition(position: number): void;
+  onEnded(): void;
+}

@@ -69,13 +69,14 @@ export default function Thumbnail({
 }
 
 function Photo({ file }: Pick<Props, 'file'>): ReactElement {
-  const { uri, phase } = useAttachmentAddress(file);
+  const { uri, phase, replaceCopy } = useAttachmentAddress(file);
   if (uri) {
     // Android would otherwise decode the whole photo for each thumbnail.
     return (
       <Image
         source={{ uri }}
         resizeMethod="resize"
+        onError={replaceCopy}
         style={StyleSheet.absoluteFill}
       />
     );

@@ -1,21 +1,36 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { noop } from 'es-toolkit';
 import { WebView } from 'react-native-webview';
 import { palette } from '@ui';
-import type { MediaProps } from './MediaProps';
+import type { VideoProps } from './MediaProps';
+import { ResumableVideo } from './ResumableVideo';
 
-/** Given a video's address, both systems' web views show their own player. */
-export function VideoPlayer({ uri, label }: MediaProps): ReactElement {
-  const isOnDevice = uri.startsWith('file:');
+export function VideoPlayer(props: VideoProps): ReactElement {
+  const { uri, label, onError } = props;
+  if (!uri.startsWith('file:')) {
+    return (
+      <ResumableVideo
+        {...props}
+        startPosition={0}
+        onPosition={noop}
+        onEnded={noop}
+      />
+    );
+  }
+  // A page that is given as a string may not read files, so the web view shows its own player.
   return (
     <WebView
       accessibilityLabel={label}
       source={{ uri }}
-      originWhitelist={isOnDevice ? ['file://*'] : undefined}
-      allowFileAccess={isOnDevice}
+      originWhitelist={['file://*']}
+      allowFileAccess
       allowsInlineMediaPlayback
       allowsFullscreenVideo
       mediaPlaybackRequiresUserAction={false}
+      onError={onError}
+      onContentProcessDidTerminate={onError}
+      onRenderProcessGone={onError}
       style={styles.player}
     />
   );

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import type { MediaProps } from './MediaProps';
+import type { VideoProps } from './MediaProps';
 
 const FILL = { flex: 1, minHeight: 0, width: '100%' };
 
-export function VideoPlayer({ uri, label }: MediaProps): ReactElement {
+export function VideoPlayer({ uri, label, onError }: VideoProps): ReactElement {
   return (
     <video
       controls
@@ -12,6 +12,7 @@ export function VideoPlayer({ uri, label }: MediaProps): ReactElement {
       src={uri}
       aria-label={label}
       style={FILL}
+      onError={onError}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import FormPhone from '@components/calls/FormPhone';
+import FormAssignee from '@components/tickets/FormAssignee';
 import { useFormats } from '@i18n/formats';
 import { RECURRENCES } from '@models/onCall/ShiftSchedule';
 import {
@@ -23,17 +24,16 @@ interface Props {
 
 export default function ShiftFields({ form, isNew }: Props): ReactElement {
   const { t } = useTranslation(['onCall', 'common']);
-  const { control, agentChoices, retryTimeZones } = form;
+  const { control, canChooseAgent, retryTimeZones } = form;
   return (
     <>
       <FormCard icon={glyphs.person} title={t('shift.who')}>
-        {agentChoices && (
-          <FormSelect
+        {canChooseAgent && (
+          <FormAssignee
             required
             control={control}
             name="agentId"
             label={t('shift.agent')}
-            options={agentChoices}
           />
         )}
         <FormPhone control={control} name="phone" label={t('shift.phone')} />

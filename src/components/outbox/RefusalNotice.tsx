@@ -6,7 +6,8 @@ import { Button, ConfirmDialog, layout, Notice, space } from '@ui';
 import { useRefusedEntry } from '@viewmodels/outbox/RefusedEntryViewModel';
 
 export interface RefusalActions {
-  onEdit(): void;
+  /** Omitted for an entry that cannot be edited. */
+  onEdit?(): void;
   onDiscarded?(): void;
 }
 
@@ -18,7 +19,7 @@ export default function RefusalNotice({
   const { t } = useTranslation(['tickets', 'common']);
   const refused = useRefusedEntry(entry, onDiscarded);
   const actions = [
-    { label: t('common:edit'), onPress: onEdit },
+    ...(onEdit ? [{ label: t('common:edit'), onPress: onEdit }] : []),
     { label: t('outbox.sendAgain'), onPress: refused.sendAgain },
     { label: t('common:discard'), onPress: () => refused.ask(true) },
   ];

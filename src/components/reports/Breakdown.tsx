@@ -1,10 +1,11 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type {
-  Report,
-  ReportDimension,
-  ReportGroup,
-  ReportMetrics,
+import {
+  MAX_VISIBLE_GROUPS,
+  type Report,
+  type ReportDimension,
+  type ReportGroup,
+  type ReportMetrics,
 } from '@models/reports/Report';
 import { Card, ChipRow, FactBoxes, SectionHeading, Text } from '@ui';
 import { getGroupLabel } from '@viewmodels/reports/groupLabel';
@@ -15,8 +16,6 @@ interface Props {
   dimensions: ReportDimension[];
   onSelectGroup(dimension: ReportDimension, group: ReportGroup): void;
 }
-
-const MAX_VISIBLE_GROUPS = 25;
 
 function GroupCard({
   label,

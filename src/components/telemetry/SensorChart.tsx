@@ -112,8 +112,8 @@ function ChartDrawing({
   sensor: Sensor;
   data: ChartData;
 }): ReactElement {
-  const { t, i18n } = useTranslation('telemetry');
-  const { time } = useFormats();
+  const { t } = useTranslation('telemetry');
+  const { locale, number, time } = useFormats();
   const { formatValue } = useTelemetryFormats();
   const { from, to, segments } = data;
   const values = segments.flat().map(({ value }) => value);
@@ -135,7 +135,7 @@ function ChartDrawing({
     },
   );
   const formatTick = (at: number): string => {
-    const tick = DateTime.fromMillis(at, { locale: i18n.language });
+    const tick = DateTime.fromMillis(at, { locale });
     return tick.equals(tick.startOf('day'))
       ? tick.toLocaleString({ month: 'short', day: 'numeric' })
       : time(at);
@@ -148,9 +148,7 @@ function ChartDrawing({
       series={[{ label: valueRange, tone: 'info', segments }]}
       referenceLines={limitLines}
       formatTime={formatTick}
-      formatValue={value =>
-        value.toLocaleString(i18n.language, { maximumSignificantDigits: 8 })
-      }
+      formatValue={value => number(value, { maximumSignificantDigits: 8 })}
     />
   );
 }

@@ -5,7 +5,6 @@ export const SENSOR_ICON: IconName = 'chart-line';
 export const ALARM_ICON: IconName = 'alarm-light-outline';
 export const LIMIT_ICON: IconName = 'tune-vertical-variant';
 export const STALE_ICON: IconName = 'access-point-off';
-export const WORK_ORDER_ICON: IconName = 'clipboard-text-outline';
 
 export const ALARM_STYLES: Record<AlarmStatus, { icon: IconName; tone: Tone }> =
   {

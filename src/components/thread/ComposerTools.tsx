@@ -106,7 +106,7 @@ function AudienceTab({
       {audience === 'staff' && (
         <Icon name={glyphs.locked} size={16} color={color} />
       )}
-      <Text variant="label" color={color} maxFontSizeMultiplier={1.3}>
+      <Text variant="label" color={color}>
         {t(`composer.${audience}.tab`)}
       </Text>
       {hidesDraft && <View style={styles.dot} />}

@@ -5,6 +5,7 @@ import {
   OpeningMailRemarks,
 } from '@components/mail/MailRemarks';
 import UnsentRow from '@components/outbox/UnsentRow';
+import MessageTranslation from '@components/remote/MessageTranslation';
 import { STATUS_LOOKS } from '@components/tickets/ticketLooks';
 import type { Audience } from '@models/accounts/Access';
 import { sideOf, type Ticket } from '@models/tickets/Ticket';
@@ -49,6 +50,13 @@ export function OpeningCard({
       {ticket.redactedTexts.includes('description') && (
         <Remark text={t('thread.redactedText')} />
       )}
+      {!!ticket.description && (
+        <MessageTranslation
+          ticketId={ticket.id}
+          messageId={null}
+          authorId={ticket.openedBy}
+        />
+      )}
       <OpeningMailRemarks ticket={ticket} />
     </MessageCard>
   );
@@ -79,9 +87,12 @@ export function UnsentOpeningCard({
 
 export function SentCard({
   message,
+  sourceLanguage,
   onRedact,
 }: {
   message: TicketMessage;
+  /** Translates the message from this language without a tap. */
+  sourceLanguage?: string;
   onRedact?: (message: TicketMessage) => void;
 }): ReactElement {
   const { t } = useTranslation('thread');
@@ -94,6 +105,14 @@ export function SentCard({
       onRedact={onRedact && !isRedacted ? () => onRedact(message) : undefined}
     >
       {isRedacted && <Remark text={t('thread.redactedMessage')} />}
+      {!!message.body && (
+        <MessageTranslation
+          ticketId={message.ticketId}
+          messageId={message.id}
+          authorId={message.authorId}
+          source={sourceLanguage}
+        />
+      )}
       <Citations citations={message.citations} machineId={message.machineId} />
       <MessageMailRemarks message={message} />
     </MessageCard>

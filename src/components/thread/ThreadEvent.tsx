@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import EventCard from '@components/history/EventCard';
 import EventLine from '@components/history/EventLine';
 import { lookOf } from '@components/history/eventLooks';
 import type { HistoryEvent } from '@models/history/HistoryEvent';
@@ -29,14 +30,19 @@ interface Props {
 
 /** A routine event takes one line until it is tapped, so that messages stay in view. */
 export default function ThreadEvent({ event, onRedact }: Props): ReactElement {
-  const { t } = useTranslation('thread');
+  const { t, i18n } = useTranslation('thread');
   const telling = useTelling(event);
-  const summary = summarizeEvent(event, telling);
+  const summary = summarizeEvent(event, telling, i18n.language);
   // An id, because the list recycles this component's state for other events.
   const [expandedId, setExpandedId] = useState<string | null>(null);
   const isExpanded = expandedId === event.id;
   if (summary === null) {
-    return <EventLine event={event} />;
+    // A video call's card opens its summary.
+    return event.facts.sessionId ? (
+      <EventCard event={event} />
+    ) : (
+      <EventLine event={event} />
+    );
   }
   return (
     <View style={styles.row}>

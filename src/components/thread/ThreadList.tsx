@@ -4,9 +4,15 @@ import {
   type RefObject,
   useContext,
   useEffect,
+  useRef,
   useState,
 } from 'react';
-import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import {
@@ -14,6 +20,7 @@ import {
   FrameContext,
   IconButton,
   layout,
+  ListCell,
   LoadingState,
   Notice,
   type PagedListRef,
@@ -25,6 +32,8 @@ import type { Thread } from '@viewmodels/thread/ThreadViewModel';
 
 interface Props {
   thread: Thread;
+  /** Whether the ticket's opening row has text or files, which are then shown like a message. */
+  hasDescription?: boolean;
   header: ReactNode;
   footer: ReactNode;
   /** Covers the top of the list while the header's title is scrolled out of view. */
@@ -44,16 +53,24 @@ const AUTOSCROLL_CONFIG = {
   animateAutoScrollToBottom: false,
 };
 
-const isNearEnd = ({
+/** A scroll event can report a smaller height before `onLayout` does, although the reader has not scrolled back. */
+function isNearEnd(
+  { contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent,
+  lastLayoutHeight: number,
+): boolean {
+  const height = Math.max(layoutMeasurement.height, lastLayoutHeight);
+  return contentSize.height - contentOffset.y - height <= NEAR.end * height;
+}
+
+const isNearStart = ({
   contentOffset,
-  contentSize,
   layoutMeasurement: { height },
-}: NativeScrollEvent): boolean =>
-  contentSize.height - contentOffset.y - height <= NEAR.end * height;
+}: NativeScrollEvent): boolean => contentOffset.y <= NEAR.start * height;
 
 /** Opens at the newest message and follows new ones, unless the reader has scrolled back. */
 export default function ThreadList({
   thread,
+  hasDescription = false,
   header,
   footer,
   pinnedSummary,
@@ -62,6 +79,7 @@ export default function ThreadList({
 }: Props): ReactElement {
   const { rows, phase, newestId, justWrittenId, loadEarlier } = thread;
   const { top } = useContext(FrameContext);
+  const lastLayoutHeight = useRef(0);
   const [isLaidOut, setIsLaidOut] = useState(false);
   const [isAtEnd, setIsAtEnd] = useState(true);
   const [showsSummary, setShowsSummary] = useState(false);
@@ -73,10 +91,10 @@ export default function ThreadList({
   const hasMessages = newestId !== null;
   const isLoading = phase === 'loading';
   useEffect(() => {
-    if (isLaidOut && hasMessages) {
+    if (isLaidOut && (hasMessages || hasDescription)) {
       listRef.current?.scrollToEnd({ animated: false });
     }
-  }, [listRef, isLaidOut, hasMessages, isLoading]);
+  }, [listRef, isLaidOut, hasMessages, hasDescription, isLoading]);
   useEffect(() => {
     if (justWrittenId) {
       listRef.current?.scrollToEnd({ animated: false });
@@ -84,7 +102,8 @@ export default function ThreadList({
   }, [listRef, justWrittenId]);
 
   // The keyboard or a taller composer shrinks the list, which would cover the newest message.
-  function restoreEndPosition(): void {
+  function restoreEndPosition({ nativeEvent }: LayoutChangeEvent): void {
+    lastLayoutHeight.current = nativeEvent.layout.height;
     if (isLaidOut && hasMessages && isAtEnd) {
       listRef.current?.scrollToEnd({ animated: false });
     }
@@ -98,6 +117,7 @@ export default function ThreadList({
         data={rows}
         keyExtractor={row => row.id}
         getItemType={row => row.kind}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => (
           <View style={[layout.column, styles.row]}>{renderRow(item)}</View>
         )}
@@ -115,11 +135,13 @@ export default function ThreadList({
         }
         onLoad={() => setIsLaidOut(true)}
         onScroll={({ nativeEvent }) => {
-          setIsAtEnd(isNearEnd(nativeEvent));
+          setIsAtEnd(isNearEnd(nativeEvent, lastLayoutHeight.current));
           setShowsSummary(nativeEvent.contentOffset.y > SUMMARY_OFFSET);
+          // Not onStartReached: it fires only once while the offset stays within its threshold.
+          if (!isAtEnd && isNearStart(nativeEvent)) {
+            loadEarlier();
+          }
         }}
-        onStartReached={isAtEnd ? undefined : loadEarlier}
-        onStartReachedThreshold={NEAR.start}
         maintainVisibleContentPosition={
           hasMessages ? AUTOSCROLL_CONFIG : undefined
         }

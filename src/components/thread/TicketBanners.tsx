@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import CallRequestBanner from '@components/calls/CallRequestBanner';
 import ConnectionBanner from '@components/common/ConnectionBanner';
 import EscalationBanner from '@components/notifications/EscalationBanner';
+import RejoinBanner from '@components/remote/RejoinBanner';
 import { acknowledgeTicket } from '@models/alerts/EscalationOperations';
 import type { Ticket } from '@models/tickets/Ticket';
 import type { TicketInternals } from '@models/tickets/TicketInternals';
@@ -19,6 +20,7 @@ export default function TicketBanners({
   return (
     <>
       <ConnectionBanner />
+      <RejoinBanner ticketId={ticket.id} />
       {internals?.escalation && (
         <EscalationBanner
           escalation={internals.escalation}

@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import RecipientProperties from '@components/contacts/RecipientProperties';
+import TicketOrders from '@components/orders/TicketOrders';
+import TicketCallButton from '@components/remote/TicketCallButton';
 import { PRIORITY_LOOKS } from '@components/tickets/ticketLooks';
+import TicketWorkOrders from '@components/workOrders/TicketWorkOrders';
 import { type Ticket, ticketLabel } from '@models/tickets/Ticket';
 import type { TicketInternals } from '@models/tickets/TicketInternals';
 import {
@@ -27,6 +30,7 @@ import type { QueuedTicket } from '@viewmodels/tickets/TicketRowsViewModel';
 import { ACTION_ICONS } from './actionLooks';
 import Property from './Property';
 import { GivenRating } from './Rating';
+import RelatedRecords from './RelatedRecords';
 import StatusButton from './StatusButton';
 
 interface Props {
@@ -53,7 +57,11 @@ export default function TicketHeader(props: Props): ReactElement {
       <Divider />
       <Properties {...props} />
       <GivenRating ticket={ticket} />
-      <Shortcuts {...props} />
+      <View style={layout.wrap}>
+        <Shortcuts {...props} />
+        <TicketOrders ticket={ticket} />
+        <TicketCallButton ticket={ticket} />
+      </View>
     </RecordCard>
   );
 }
@@ -118,6 +126,8 @@ function Properties({ ticket, internals, actions }: Props): ReactElement {
           </Property>
         </>
       )}
+      <RelatedRecords ticket={ticket} />
+      <TicketWorkOrders ticket={ticket} />
     </View>
   );
 }
@@ -126,14 +136,14 @@ function ListedName({ id, isFirst }: { id: string; isFirst: boolean }): string {
   return `${isFirst ? '' : ', '}${usePersonName(id)}`;
 }
 
-function Shortcuts({ ticket, actions }: Props): ReactElement | null {
+function Shortcuts({ ticket, actions }: Props): ReactElement {
   const { t } = useTranslation('thread');
   const { openTicket } = useTicketLinks();
   const next = ticket.resolvedAt === null ? 'take' : 'article';
   const startNext =
     next === 'take' && ticket.assigneeId ? undefined : starterOf(actions, next);
-  return !startNext && ticket.links.length === 0 ? null : (
-    <View style={layout.wrap}>
+  return (
+    <>
       {ticket.links.map(link => (
         <Chip
           key={`${link.kind}/${link.ticketId}`}
@@ -150,10 +160,10 @@ function Shortcuts({ ticket, actions }: Props): ReactElement | null {
           label={t(`actions.${next}`)}
           disabled={actions?.busy}
           onPress={startNext}
-          style={styles.next}
+          style={layout.grow}
         />
       )}
-    </View>
+    </>
   );
 }
 
@@ -189,8 +199,6 @@ const styles = StyleSheet.create({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: space.sm,
-    rowGap: space.xxs,
+    gap: space.sm,
   },
-  next: { flexGrow: 1 },
 });

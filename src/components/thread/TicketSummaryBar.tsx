@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import SlaPill from '@components/sla/SlaPill';
 import type { Ticket } from '@models/tickets/Ticket';
-import { layout, palette, sizes, space, Text } from '@ui';
+import { layout, palette, PinnedArea, sizes, space, Text } from '@ui';
 
 /** Keeps the title and the deadline in view once the ticket's header has scrolled away. */
 export default function TicketSummaryBar({
@@ -13,7 +13,7 @@ export default function TicketSummaryBar({
 }): ReactElement {
   const { t } = useTranslation('tickets');
   return (
-    <View testID="ticket-summary" style={styles.bar}>
+    <PinnedArea testID="ticket-summary" style={styles.bar}>
       <View style={[layout.column, layout.row, styles.content]}>
         <Text variant="label" numberOfLines={2} style={layout.fill}>
           {ticket.title || t('card.redactedTitle')}
@@ -22,7 +22,7 @@ export default function TicketSummaryBar({
           <SlaPill clocks={ticket.clocks} />
         </View>
       </View>
-    </View>
+    </PinnedArea>
   );
 }
 

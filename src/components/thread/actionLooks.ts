@@ -1,5 +1,6 @@
 import { CALL_ICONS } from '@components/calls/callIcons';
 import { STATUS_LOOKS } from '@components/tickets/ticketLooks';
+import { MAINTENANCE_ICONS } from '@components/workOrders/workOrderStyles';
 import { type Choice, glyphs, type IconName } from '@ui';
 import type {
   StatusMove,
@@ -13,6 +14,7 @@ export const ACTION_ICONS: Record<TicketAction, IconName> = {
   priority: 'flag-outline',
   rename: 'pencil-outline',
   logCall: CALL_ICONS.log,
+  workOrder: MAINTENANCE_ICONS.workOrder,
   tags: 'tag-outline',
   follow: glyphs.alerts,
   unfollow: 'bell-off-outline',

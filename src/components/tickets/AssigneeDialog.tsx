@@ -9,6 +9,9 @@ import {
 
 interface Props {
   visible: boolean;
+  title?: string;
+  /** Leaves out the choice of no one. */
+  required?: boolean;
   /** The present assignee; leave it out where there are several. */
   value?: string | null;
   onChange(assigneeId: string | null): void;
@@ -16,16 +19,21 @@ interface Props {
 }
 
 export default function AssigneeDialog({
+  title,
+  required,
   value,
   onChange,
   ...dialog
 }: Props): ReactElement {
   const { t } = useTranslation('tickets');
+  const choices = useAssigneeChoices(dialog.visible).filter(
+    choice => !required || choice.value !== NOBODY,
+  );
   return (
     <ChoiceDialog
       {...dialog}
-      title={t('assign.title')}
-      options={useAssigneeChoices().map(choice => ({
+      title={title ?? t('assign.title')}
+      options={choices.map(choice => ({
         ...choice,
         icon: choice.value === NOBODY ? 'account-off-outline' : glyphs.person,
       }))}

@@ -38,7 +38,7 @@ export default function OpenTicketHint({
       <View style={styles.links}>
         {links.map(({ id, label, open }) => (
           <Touchable key={id} onPress={open} style={[layout.row, styles.link]}>
-            <Text variant="label" numberOfLines={1} style={layout.fill}>
+            <Text variant="label" numberOfLines={2} style={layout.fill}>
               {label}
             </Text>
             <Icon name={glyphs.forward} color={palette.actionDark} />

@@ -76,7 +76,7 @@ function OrderLine({ filters, searched, bulk }: TicketDesk): ReactElement {
     : { label: t('assign.select'), onPress: bulk.start };
   return (
     <View style={[layout.row, layout.apart, styles.line]}>
-      <Text variant="caption" style={layout.shrink}>
+      <Text variant="caption" style={[layout.shrink, styles.order]}>
         {t(`list.order.${searched ? 'search' : queueOrder}`)}
       </Text>
       {bulk.isOffered && (
@@ -91,5 +91,6 @@ function OrderLine({ filters, searched, bulk }: TicketDesk): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  order: { paddingVertical: space.sm },
   line: { minHeight: sizes.target, marginVertical: -space.sm },
 });

@@ -9,7 +9,13 @@ export type TicketParams = {
     | undefined;
   /** `ticketId` edits a refused ticket in the outbox. */
   NewTicket:
-    | { machineId?: string; chatTurnId?: string; ticketId?: string }
+    | {
+        machineId?: string;
+        chatTurnId?: string;
+        mapRunId?: string;
+        title?: string;
+        ticketId?: string;
+      }
     | undefined;
 };
 

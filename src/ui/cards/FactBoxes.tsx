@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { layout, longestWordWidth } from '../layout';
+import { useFontScale } from '../fontScale';
+import { layout, longestWordWidth, useIsWide } from '../layout';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import {
@@ -28,9 +29,12 @@ interface Props {
 
 // The gutters, padding and gap that stand beside two facts in a card.
 const MARGINS = 120;
+const MIN_FACT_WIDTH = 148;
 
 export function FactBoxes({ facts, plain }: Props): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const isWide = useIsWide();
   const halfRow = (Math.min(width, sizes.listPane) - MARGINS) / 2;
   const fitsHalfRow = (text: string): boolean =>
     longestWordWidth(text, 14 * fontScale) <= halfRow;
@@ -41,6 +45,7 @@ export function FactBoxes({ facts, plain }: Props): ReactElement {
           key={label}
           style={[
             styles.fact,
+            isWide && { flexBasis: MIN_FACT_WIDTH * fontScale },
             !plain && styles.box,
             (wide || !fitsHalfRow(`${label} ${value}`)) && styles.wide,
           ]}

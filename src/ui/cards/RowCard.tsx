@@ -1,6 +1,12 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import {
+  Children,
+  createContext,
+  useContext,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout } from '../layout';
+import { layout, useLineLimit } from '../layout';
 import { Icon } from '../primitives/Icon';
 import { IconWell } from '../primitives/IconWell';
 import { Text } from '../primitives/Text';
@@ -8,6 +14,7 @@ import {
   corners,
   faces,
   glyphs,
+  lifts,
   palette,
   space,
   type IconName,
@@ -33,6 +40,21 @@ interface Props {
   testID?: string;
 }
 
+const IsGroupedContext = createContext(false);
+
+/** Joins the `RowCard`s inside it into one compact card. */
+export function RowCardGroup({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.group}>
+      <IsGroupedContext value>{children}</IsGroupedContext>
+    </View>
+  );
+}
+
 export function RowCard({
   title,
   subtitle,
@@ -46,11 +68,22 @@ export function RowCard({
   children,
   testID,
 }: Props): ReactElement {
+  const lineLimit = useLineLimit(3);
+  const isGrouped = useContext(IsGroupedContext);
   return (
-    <Card testID={testID} style={styles.card}>
+    <Card
+      testID={testID}
+      style={[styles.card, isGrouped && styles.groupedCard]}
+    >
       <View style={styles.line}>
-        <CardBody onPress={onPress} style={[layout.row, styles.main]}>
-          {leading ?? (icon && <IconWell icon={icon} tone={tone} />)}
+        <CardBody
+          onPress={onPress}
+          style={[layout.row, styles.main, isGrouped && styles.groupedMain]}
+        >
+          {leading ??
+            (icon && (
+              <IconWell icon={icon} tone={tone} size={isGrouped ? 36 : 48} />
+            ))}
           <View style={styles.words}>
             <Text variant="cardTitle">{title}</Text>
             {!!subtitle && (
@@ -59,7 +92,11 @@ export function RowCard({
               </Text>
             )}
             {!!body && (
-              <Text variant="caption" numberOfLines={3} style={styles.body}>
+              <Text
+                variant="caption"
+                numberOfLines={onPress ? lineLimit : undefined}
+                style={styles.body}
+              >
                 {body}
               </Text>
             )}
@@ -81,6 +118,16 @@ export function RowCard({
 }
 
 const styles = StyleSheet.create({
+  // The background shows through the gaps as dividers, so rows that render nothing leave none.
+  group: {
+    gap: 1,
+    overflow: 'hidden',
+    borderRadius: corners.card,
+    backgroundColor: palette.border,
+    boxShadow: lifts.card,
+  },
+  groupedCard: { borderWidth: 0, borderRadius: 0 },
+  groupedMain: { paddingVertical: space.sm },
   card: { padding: 0, gap: 0 },
   line: { flexDirection: 'row' },
   main: { flex: 1, gap: space.md, padding: 14, borderRadius: corners.card },

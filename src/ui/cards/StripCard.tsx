@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout } from '../layout';
+import { layout, useLineLimit } from '../layout';
 import { IdTag } from '../primitives/IdTag';
 import { Text } from '../primitives/Text';
 import { TickBox } from '../primitives/TickBox';
@@ -44,6 +44,7 @@ export function StripCard({
   children,
   ...rest
 }: Props): ReactElement {
+  const lineLimit = useLineLimit(2);
   const selectable = checked !== undefined;
   return (
     <Touchable
@@ -67,11 +68,11 @@ export function StripCard({
           </View>
         )}
         <View style={styles.words}>
-          <Text variant="cardTitle" numberOfLines={2}>
+          <Text variant="cardTitle" numberOfLines={lineLimit}>
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="caption" numberOfLines={2}>
+            <Text variant="caption" numberOfLines={lineLimit}>
               {subtitle}
             </Text>
           )}

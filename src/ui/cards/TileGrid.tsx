@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useFontScale } from '../fontScale';
 import { layout, longestWordWidth } from '../layout';
 import type { Action } from '../primitives/Button';
 import { Gradient } from '../primitives/Gradient';
@@ -35,7 +36,8 @@ const TILE_PADDING = 14;
 
 /** As many columns as leave every word of every label whole. */
 function useColumns(tiles: readonly Tile[]): number {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const room = Math.min(width, sizes.readable) - 2 * (space.gutter - space.xs);
   const labels = tiles.map(tile => tile.label).join(' ');
   const cell =

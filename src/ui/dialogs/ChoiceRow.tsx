@@ -15,11 +15,14 @@ import {
   sizes,
   space,
   tones,
+  type Tone,
 } from '../tokens';
 
 interface Props extends Omit<Choice, 'value' | 'count'> {
   role?: 'button' | 'radio' | 'checkbox';
   selected?: boolean;
+  /** Colours a selected radio row. */
+  selectedTone?: Tone;
   onPress: () => void;
 }
 
@@ -33,16 +36,22 @@ export function ChoiceRow({
   disabled,
   role = 'button',
   selected = false,
+  selectedTone = 'success',
   onPress,
 }: Props): ReactElement {
   const ticked = selected && role === 'radio';
+  const shades = tones[selectedTone];
   return (
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
       onPress={onPress}
-      style={[layout.row, styles.row, ticked && styles.ticked]}
+      style={[
+        layout.row,
+        styles.row,
+        ticked && { borderColor: shades.border, backgroundColor: shades.wash },
+      ]}
     >
       {role === 'checkbox' && <TickBox checked={selected} />}
       {icon && <IconWell icon={icon} tone={tone} size={34} />}
@@ -55,11 +64,7 @@ export function ChoiceRow({
       {role === 'radio' && (
         <View style={styles.checkSlot}>
           {ticked && (
-            <Icon
-              name={glyphs.check}
-              size={CHECK_SIZE}
-              color={palette.success}
-            />
+            <Icon name={glyphs.check} size={CHECK_SIZE} color={shades.text} />
           )}
         </View>
       )}
@@ -76,10 +81,6 @@ const styles = StyleSheet.create({
     borderRadius: corners.control,
     borderWidth: 1,
     borderColor: palette.border,
-  },
-  ticked: {
-    borderColor: tones.success.border,
-    backgroundColor: tones.success.wash,
   },
   // Reserved while unselected too, so that selecting does not rewrap the label.
   checkSlot: { width: CHECK_SIZE },

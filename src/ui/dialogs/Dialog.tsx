@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { PinnedArea } from '../frames/PinnedArea';
 import { layout } from '../layout';
 import { Button, type Action } from '../primitives/Button';
 import { IconButton } from '../primitives/IconButton';
@@ -21,7 +22,11 @@ export interface DialogProps {
   tone?: Tone;
   /** The main button. Without one, the dialog has a close button in its corner. */
   action?: Action;
+  /** The children are a form with their own buttons, so a tap outside does not close the dialog. */
+  hasForm?: boolean;
   destructive?: boolean;
+  /** For a dialog that appears unprompted, possibly over another. */
+  topmost?: boolean;
   /** The quiet button beside the action; null leaves it out. */
   cancelLabel?: string | null;
   error?: string | null;
@@ -64,13 +69,14 @@ export function Dialog(props: DialogProps): ReactElement | null {
     // A stray tap outside must not discard an entry or answer a question.
     <DialogShell
       label={title}
+      topmost={props.topmost}
       onRequestClose={close}
-      onPressOutside={action ? Keyboard.dismiss : close}
+      onPressOutside={action || props.hasForm ? Keyboard.dismiss : close}
     >
       {!icon && (
-        <View style={[styles.inset, !action && styles.besideClose]}>
+        <PinnedArea style={[styles.inset, !action && styles.besideClose]}>
           {heading}
-        </View>
+        </PinnedArea>
       )}
       {!action && (
         <IconButton
@@ -80,7 +86,7 @@ export function Dialog(props: DialogProps): ReactElement | null {
           style={styles.close}
         />
       )}
-      {!!header && <View style={styles.inset}>{header}</View>}
+      {!!header && <PinnedArea style={styles.inset}>{header}</PinnedArea>}
       <DialogScroller>
         {icon && (
           <View style={layout.centered}>
@@ -92,11 +98,11 @@ export function Dialog(props: DialogProps): ReactElement | null {
         {children}
       </DialogScroller>
       {!!(error || footer || action) && (
-        <View style={styles.inset}>
+        <PinnedArea style={styles.inset}>
           {!!error && <Notice tone="danger" message={error} />}
           {footer}
           {action && <Buttons {...props} action={action} />}
-        </View>
+        </PinnedArea>
       )}
     </DialogShell>
   );

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { space } from '../tokens';
+import { StyleSheet } from 'react-native';
+import { FormScrollView } from '../frames/FormScrollView';
+import { palette, space } from '../tokens';
 
 /** A keyboard stop only while there is something to scroll, so that focus starts on a control. */
 export function DialogScroller({
@@ -10,23 +11,27 @@ export function DialogScroller({
 }): ReactElement {
   const [height, setHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = contentHeight > height + 1;
   return (
-    <ScrollView
-      tabIndex={contentHeight > height + 1 ? 0 : undefined}
+    <FormScrollView
+      tabIndex={isScrollable ? 0 : undefined}
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
       onContentSizeChange={(_width, measured) => setContentHeight(measured)}
       alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
+      style={[styles.scroller, isScrollable && styles.scrollable]}
       contentContainerStyle={styles.content}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0 },
+  // Shows where the content is cut off. A border would change the measured height.
+  scrollable: {
+    boxShadow: `0 -1px 0 ${palette.border}, 0 1px 0 ${palette.border}`,
+  },
   content: {
     gap: space.md,
     paddingHorizontal: space.gutter,

@@ -1,17 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Animated, {
   useReducedMotion,
   type CSSAnimationProperties,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_FONT_SCALE, MaxFontScaleContext } from '../FontScaling';
 import { layout } from '../layout';
 import { corners, lifts, palette, sizes, space } from '../tokens';
+import { DialogHost } from './DialogHost';
 
 interface Props {
   label: string;
   onRequestClose: () => void;
   onPressOutside?: () => void;
+  topmost?: boolean;
   children: ReactNode;
 }
 
@@ -26,12 +29,14 @@ export function DialogShell({
   label,
   onRequestClose,
   onPressOutside,
+  topmost,
   children,
 }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const moves = !useReducedMotion();
   return (
-    <Modal
+    <DialogHost
+      topmost={topmost}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -57,11 +62,13 @@ export function DialogShell({
               { marginTop: top + space.lg, marginBottom: bottom + space.lg },
             ]}
           >
-            {children}
+            <MaxFontScaleContext value={MAX_FONT_SCALE}>
+              {children}
+            </MaxFontScaleContext>
           </View>
         </KeyboardAvoidingView>
       </Animated.View>
-    </Modal>
+    </DialogHost>
   );
 }
 

@@ -10,7 +10,7 @@ type MessageProps = Pick<
 
 export interface ConfirmProps
   extends MessageProps,
-    Pick<DialogProps, 'icon' | 'destructive' | 'error'> {
+    Pick<DialogProps, 'icon' | 'destructive' | 'error' | 'topmost'> {
   confirmLabel: string;
   cancelLabel?: string;
   onConfirm: () => void;

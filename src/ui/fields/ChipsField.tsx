@@ -24,7 +24,24 @@ export function MultiChipsField<Value extends string>(
 ): ReactElement {
   const { value, onChange } = props;
   const toggle = (picked: Value): void => onChange(toggled(value, picked));
-  return <Chips {...props} role="checkbox" chosen={value} onPick={toggle} />;
+  // The boxes show that several can be chosen.
+  const options = props.options.map(
+    (option): Choice<Value> => ({
+      ...option,
+      icon: value.includes(option.value)
+        ? 'checkbox-marked'
+        : 'checkbox-blank-outline',
+    }),
+  );
+  return (
+    <Chips
+      {...props}
+      options={options}
+      role="checkbox"
+      chosen={value}
+      onPick={toggle}
+    />
+  );
 }
 
 interface Props<Value extends string> extends ChipsProps<Value> {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../layout';
-import { Icon } from '../primitives/Icon';
+import { FirstLineIcon } from '../primitives/FirstLineIcon';
 import { Text } from '../primitives/Text';
 import { useAnnouncement } from '../primitives/useAnnouncement';
 import { faces, glyphs, palette, space } from '../tokens';
@@ -53,7 +53,12 @@ export function FieldError({ error }: Pick<FieldProps, 'error'>): ReactNode {
   return (
     !!error && (
       <View role="alert" aria-live="polite" style={styles.error}>
-        <Icon name={glyphs.error} size={18} color={palette.danger} />
+        <FirstLineIcon
+          textVariant="caption"
+          name={glyphs.error}
+          size={18}
+          color={palette.danger}
+        />
         <Text variant="caption" color={palette.danger} style={layout.shrink}>
           {error}
         </Text>

@@ -1,12 +1,13 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../fontScale';
 import { space } from '../tokens';
 
 const NARROWEST_FIELD = 140;
 
 /** Sets short fields abreast, and stacks them where they would not fit. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
-  const flexBasis = NARROWEST_FIELD * useWindowDimensions().fontScale;
+  const flexBasis = NARROWEST_FIELD * useFontScale();
   return (
     <View style={styles.row}>
       {Children.map(

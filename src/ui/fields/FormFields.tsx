@@ -8,7 +8,7 @@ import {
 import { ChipsField, MultiChipsField, type ChipsProps } from './ChipsField';
 import { DateField, TimeField } from './MomentFields';
 import type { MomentProps } from './MomentInputProps';
-import { MultiSelectField, SelectField, type SelectProps } from './SelectField';
+import { SelectField, type SelectProps } from './SelectField';
 import { TextField, type TextFieldProps } from './TextField';
 import { Checkbox, SwitchRow, type ToggleProps } from './Toggles';
 
@@ -47,7 +47,7 @@ interface Controlled<Value> {
 }
 
 /** Ties a field to react-hook-form. `blank` stands in while the form has no value. */
-function bound<Props, Value>(
+export function bound<Props, Value>(
   Input: ComponentType<Props & Controlled<Value>>,
   blank: Value,
 ) {
@@ -75,10 +75,6 @@ type Single = string | null;
 type Several = readonly string[];
 
 export const FormSelect = bound<SelectProps, Single>(SelectField, null);
-export const FormMultiSelect = bound<SelectProps, Several>(
-  MultiSelectField,
-  [],
-);
 export const FormChips = bound<ChipsProps, Single>(ChipsField, null);
 export const FormMultiChips = bound<ChipsProps, Several>(MultiChipsField, []);
 export const FormDate = bound<MomentProps, Single>(DateField, null);

@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { clamp } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import DateTimePicker from 'react-native-modal-datetime-picker';
 import { DateTime } from 'luxon';
+import { useFormats } from '@i18n/formats';
 import { layout } from '../layout';
 import { IconButton } from '../primitives/IconButton';
 import { glyphs } from '../tokens';
@@ -25,12 +27,25 @@ export function MomentInput({
   max,
   ...field
 }: MomentInputProps): ReactElement {
-  const { t, i18n } = useTranslation(['ui', 'common']);
+  const { t } = useTranslation(['ui', 'common']);
+  const { locale } = useFormats();
   const [picking, setPicking] = useState(false);
+  // In state, because Android's open picker resets whenever this changes.
+  const [initialDate, setInitialDate] = useState(() => new Date());
   const { stored, shown } = FORMATS[mode];
   const text =
-    value &&
-    DateTime.fromISO(value).toLocaleString(shown, { locale: i18n.language });
+    value && DateTime.fromISO(value).toLocaleString(shown, { locale });
+  const [minimumDate, maximumDate] = [toDate(min), toDate(max)];
+  const openPicker = (): void => {
+    // iOS shows a date within the limits, but confirms the given one unless the wheel is turned.
+    const instant = clamp(
+      toDate(value)?.getTime() ?? Date.now(),
+      minimumDate?.getTime() ?? -Infinity,
+      maximumDate?.getTime() ?? Infinity,
+    );
+    setInitialDate(new Date(instant));
+    setPicking(true);
+  };
   const confirm = (picked: Date): void => {
     setPicking(false);
     onChange(DateTime.fromJSDate(picked).toFormat(stored));
@@ -38,7 +53,7 @@ export function MomentInput({
   return (
     <View style={layout.row}>
       <View style={layout.fill}>
-        <PickerButton {...field} text={text} onPress={() => setPicking(true)} />
+        <PickerButton {...field} text={text} onPress={openPicker} />
       </View>
       {!!value && !field.required && !field.disabled && (
         <IconButton
@@ -50,9 +65,10 @@ export function MomentInput({
       <DateTimePicker
         isVisible={picking}
         mode={mode}
-        date={toDate(value) ?? new Date()}
-        minimumDate={toDate(min)}
-        maximumDate={toDate(max)}
+        date={initialDate}
+        minimumDate={minimumDate}
+        maximumDate={maximumDate}
+        locale={locale}
         is24Hour
         isDarkModeEnabled={false}
         confirmTextIOS={t('done')}

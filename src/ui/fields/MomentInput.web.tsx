@@ -1,5 +1,7 @@
 import { useState, type CSSProperties, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useFontScale } from '../fontScale';
+import { MAX_FONT_SCALE } from '../FontScaling';
 import { inputType, sizes } from '../tokens';
 import { inputBox } from './inputBox';
 import type { MomentInputProps } from './MomentInputProps';
@@ -29,6 +31,8 @@ export function MomentInput({
   disabled,
 }: MomentInputProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  const fontSize =
+    inputType.fontSize * Math.min(useFontScale(), MAX_FONT_SCALE);
   return (
     <View style={inputBox({ focused, invalid: !!error, disabled })}>
       <input
@@ -42,7 +46,7 @@ export function MomentInput({
         onChange={event => onChange(event.target.value || null)}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={bare}
+        style={{ ...bare, fontSize }}
       />
     </View>
   );

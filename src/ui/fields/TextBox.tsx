@@ -1,4 +1,10 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useState,
+} from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -7,6 +13,8 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
+import { useFontScale, useScaledTextStyle } from '../fontScale';
+import { MaxFontScaleContext } from '../FontScaling';
 import { Icon } from '../primitives/Icon';
 import { inputType, palette, space, type IconName } from '../tokens';
 import { inputBox } from './inputBox';
@@ -24,7 +32,7 @@ export interface TextBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-const heightOf = (lines: number): number => lines * 22 + 2 * space.md;
+const LINE_HEIGHT = 22;
 
 /** An input without a visible label, so give it an `aria-label`. */
 export function TextBox({
@@ -41,12 +49,20 @@ export function TextBox({
   ...input
 }: TextBoxProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  const defaultMaxScale = useContext(MaxFontScaleContext);
+  const maxFontSizeMultiplier = input.maxFontSizeMultiplier ?? defaultMaxScale;
+  const fontScale = Math.min(useFontScale(), maxFontSizeMultiplier);
+  const getHeight = (lineCount: number): number =>
+    lineCount * LINE_HEIGHT * fontScale + 2 * space.md;
   const height = input.multiline
     ? [
         styles.multiline,
-        { minHeight: heightOf(minLines), maxHeight: heightOf(maxLines) },
+        { minHeight: getHeight(minLines), maxHeight: getHeight(maxLines) },
       ]
-    : { minHeight: heightOf(1) };
+    : { minHeight: getHeight(1) };
+  const scaledStyle = useScaledTextStyle([styles.input, height, style], {
+    maxFontSizeMultiplier,
+  });
   return (
     <View style={[inputBox({ focused, invalid, disabled }), boxStyle]}>
       {icon && (
@@ -56,7 +72,7 @@ export function TextBox({
         aria-invalid={invalid}
         readOnly={disabled}
         placeholderTextColor={palette.muted}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         {...input}
         onFocus={event => {
           setFocused(true);
@@ -66,7 +82,7 @@ export function TextBox({
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, height, style]}
+        style={scaledStyle}
       />
       {trailing}
     </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { layout } from '../layout';
+import { layout, useIsWide } from '../layout';
 import { Button, type Action } from '../primitives/Button';
 import { Notice } from '../primitives/Notice';
 import { Pill, type PillProps } from '../primitives/Pill';
@@ -27,6 +27,7 @@ export function FormFrame({
   ...frame
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const pills = context.length > 0 && (
     <View style={layout.wrap}>
       {context.map((pill, index) => (
@@ -38,15 +39,22 @@ export function FormFrame({
     <DetailFrame {...frame} onBack={onBack} summary={pills}>
       {children}
       {!!error && <Notice tone="danger" message={error} />}
-      <Button {...submit} />
-      {onCancel && (
-        <Button
-          variant="quiet"
-          label={t('cancel')}
-          disabled={submit.busy}
-          onPress={onCancel}
-        />
-      )}
+      <View style={[layout.stack, isWide && styles.buttonRow]}>
+        <Button {...submit} style={isWide && styles.submit} />
+        {onCancel && (
+          <Button
+            variant="quiet"
+            label={t('cancel')}
+            disabled={submit.busy}
+            onPress={onCancel}
+          />
+        )}
+      </View>
     </DetailFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  buttonRow: { flexDirection: 'row' },
+  submit: { minWidth: 220 },
+});

@@ -1,11 +1,17 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type ScrollView,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout } from '../layout';
+import { layout, useIsWide } from '../layout';
 import { Gradient } from '../primitives/Gradient';
 import { corners, palette, space, type Blend } from '../tokens';
 import { FrameContext } from './FrameContext';
 import { Page } from './Page';
+import { PinnedArea } from './PinnedArea';
 import { ScrollBody } from './ScrollBody';
 import { TopBar, type TopBarProps } from './TopBar';
 
@@ -16,11 +22,15 @@ export interface FrameProps extends TopBarProps {
   banner?: ReactNode;
   /** Stays in view above the keyboard and the home bar. */
   footer?: ReactNode;
+  /** A column at the right. Pass it only while `useIsDesktop()` is true. */
+  sidePanel?: ReactNode;
   /**
    * `scroll` stacks the children in a scrolling column, `list` leaves the
    * scrolling to a `PagedList` child, and `fixed` hands over the bare space.
    */
   body?: 'scroll' | 'list' | 'fixed';
+  /** Aligns the title with a body that is wider than the page's column. */
+  fullWidth?: boolean;
   scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
@@ -30,34 +40,44 @@ interface Look {
   flat?: boolean;
 }
 
+/** A wide header meets the sidebar or another pane, where a rounded corner would leave a gap. */
+function useCornerStyle(): ViewStyle | null {
+  return useIsWide() ? null : styles.rounded;
+}
+
 function Frame({
   blend,
   flat,
   summary,
   banner,
   footer,
+  sidePanel,
   body = 'scroll',
+  fullWidth,
   scrollRef,
   children,
   ...bar
 }: FrameProps & Look): ReactElement {
   const insets = useSafeAreaInsets();
+  const cornerStyle = useCornerStyle();
   const apron = !!summary && <Apron blend={blend}>{summary}</Apron>;
   const edges = {
     top: body !== 'fixed' && apron,
     bottomInset: footer ? 0 : insets.bottom,
   };
   return (
-    <Page>
+    <Page sidePanel={sidePanel}>
       <Gradient
         blend={blend}
         towards="right"
-        style={[{ paddingTop: insets.top }, !flat && !apron && styles.rounded]}
+        style={[{ paddingTop: insets.top }, !flat && !apron && cornerStyle]}
       >
-        <View style={[layout.column, styles.band]}>
+        <PinnedArea
+          style={[layout.column, styles.band, fullWidth && styles.fullWidth]}
+        >
           <TopBar {...bar} dark={blend === 'listHeader'} />
           {banner}
-        </View>
+        </PinnedArea>
       </Gradient>
       {body === 'fixed' && apron}
       <View style={layout.fill}>
@@ -71,7 +91,7 @@ function Frame({
       </View>
       {!!footer && (
         <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
-          <View style={[layout.column, styles.band]}>{footer}</View>
+          <PinnedArea style={[layout.column, styles.band]}>{footer}</PinnedArea>
         </View>
       )}
     </Page>
@@ -91,7 +111,7 @@ function Apron({
       <Gradient
         blend={blend}
         towards="right"
-        style={[styles.apronGround, styles.rounded]}
+        style={[styles.apronGround, useCornerStyle()]}
       />
       <View style={[layout.column, layout.stack, styles.apron]}>
         {children}
@@ -116,6 +136,7 @@ export function BarFrame(props: Omit<FrameProps, 'summary'>): ReactElement {
 
 const styles = StyleSheet.create({
   band: { gap: space.sm, paddingVertical: space.md },
+  fullWidth: { maxWidth: '100%' },
   rounded: {
     borderBottomLeftRadius: corners.header,
     borderBottomRightRadius: corners.header,

@@ -1,7 +1,8 @@
 import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 import { layout } from '../layout';
 import { space } from '../tokens';
+import { FormScrollView } from './FormScrollView';
 import { FrameContext } from './FrameContext';
 
 interface Props {
@@ -12,17 +13,16 @@ interface Props {
 export function ScrollBody({ children, ref }: Props): ReactElement {
   const { top, bottomInset } = useContext(FrameContext);
   return (
-    <ScrollView
+    <FormScrollView
       ref={ref}
       tabIndex={0}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: bottomInset + space.xl }}
     >
       {top}
       <View style={[layout.column, layout.stack, styles.content]}>
         {children}
       </View>
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

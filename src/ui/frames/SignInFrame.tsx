@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '../cards/Card';
@@ -9,8 +9,10 @@ import { Gradient } from '../primitives/Gradient';
 import { Text } from '../primitives/Text';
 import { corners, lifts, palette, sizes, space } from '../tokens';
 import { BackButton } from './BackButton';
+import { FormScrollView } from './FormScrollView';
 import type { FrameProps } from './Frame';
 import { Page } from './Page';
+import { StatusBarBackground } from './StatusBarBackground';
 
 interface Props
   extends Pick<
@@ -33,10 +35,9 @@ export function SignInFrame({
   const insets = useSafeAreaInsets();
   return (
     <Page>
-      <View style={[styles.statusBar, { height: insets.top }]} />
-      <ScrollView
+      <StatusBarBackground />
+      <FormScrollView
         bounces={false}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: insets.bottom + space.xl }}
       >
         <Gradient blend="detailHeader" towards="bottom" style={styles.header}>
@@ -68,13 +69,12 @@ export function SignInFrame({
           </Card>
           {footer}
         </View>
-      </ScrollView>
+      </FormScrollView>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  statusBar: { backgroundColor: palette.action },
   header: {
     alignItems: 'center',
     paddingHorizontal: space.gutter,

@@ -12,7 +12,7 @@ interface Props {
 export function SplitView({ list, detail }: Props): ReactElement {
   const wide = useIsWide();
   return (
-    <View style={styles.panes}>
+    <View style={layout.panes}>
       <View style={wide ? styles.listPane : layout.fill}>{list}</View>
       {wide && <View style={layout.fill}>{detail}</View>}
     </View>
@@ -20,7 +20,6 @@ export function SplitView({ list, detail }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row', backgroundColor: palette.page },
   listPane: {
     width: sizes.listPane,
     borderRightWidth: 1,

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../fontScale';
 import { CardBody } from '../cards/Card';
 import { longestWordWidth } from '../layout';
 import { Text } from '../primitives/Text';
@@ -20,7 +21,7 @@ interface Props {
 }
 
 export function SummaryCard({ figures, children }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const roomFor = (label: string, value: Figure['value']): number =>
     2 * space.md +
     fontScale *

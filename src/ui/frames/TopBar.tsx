@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout } from '../layout';
+import { layout, useIsDesktop } from '../layout';
 import { BrandMark } from '../primitives/BrandMark';
 import { Text } from '../primitives/Text';
 import { palette, sizes, space } from '../tokens';
@@ -14,9 +14,6 @@ export interface TopBarProps {
   actions?: ReactNode;
 }
 
-// The bar never scrolls, so its text must leave room for the content.
-const LARGEST_TEXT_SCALE = 1.3;
-
 export function TopBar({
   title,
   subtitle,
@@ -24,17 +21,18 @@ export function TopBar({
   actions,
   dark,
 }: TopBarProps & { dark: boolean }): ReactElement {
+  // On a desktop, the sidebar shows the mark.
+  const hasMark = !useIsDesktop() && !onBack && dark;
   return (
     <View style={[layout.row, styles.bar]}>
       {onBack && <BackButton onPress={onBack} />}
-      {!onBack && dark && <BrandMark size={sizes.target} />}
+      {hasMark && <BrandMark size={sizes.target} />}
       <View style={layout.fill}>
         <Text
           role="heading"
           variant="bar"
           color={palette.white}
           numberOfLines={2}
-          maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
         >
           {title}
         </Text>
@@ -43,7 +41,6 @@ export function TopBar({
             variant="caption"
             color={dark ? palette.onNavy : palette.onBlue}
             numberOfLines={1}
-            maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
           >
             {subtitle}
           </Text>

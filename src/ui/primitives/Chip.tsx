@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.target,
     maxWidth: '100%',
     gap: space.xs,
-    paddingHorizontal: 14,
+    paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: corners.header,
     borderWidth: 1.5,

@@ -46,7 +46,7 @@ export function ChipRow<Value extends string>({
       ref={row}
       role="tablist"
       aria-label={label}
-      style={wraps ? layout.wrap : layout.row}
+      style={wraps ? [layout.wrap, styles.wrapped] : layout.row}
     >
       {options.map(option => (
         <View
@@ -88,6 +88,7 @@ export function ChipRow<Value extends string>({
 }
 
 const styles = StyleSheet.create({
+  wrapped: { gap: space.xs },
   tab: { maxWidth: '100%' },
   scroller: {
     flexGrow: 0,

@@ -11,7 +11,7 @@ import {
   type Tone,
 } from '../tokens';
 import { Button, type Action } from './Button';
-import { Icon } from './Icon';
+import { FirstLineIcon } from './FirstLineIcon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -50,7 +50,7 @@ export function Notice({
       style={[styles.box, { backgroundColor: wash }]}
     >
       <View style={[styles.bar, { backgroundColor: solid }]} />
-      <Icon name={icon} color={text} />
+      <FirstLineIcon textVariant="label" name={icon} color={text} />
       <View style={[layout.fill, styles.words]}>
         {!!title && (
           <Text variant="label" color={text} style={styles.title}>

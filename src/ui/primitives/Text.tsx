@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { useScaledTextStyle } from '../fontScale';
+import { MaxFontScaleContext } from '../FontScaling';
 import { typeScale, type TextVariant } from '../tokens';
 
 interface Props extends TextProps {
@@ -15,18 +17,18 @@ export function Text({
   style,
   ...rest
 }: Props): ReactElement {
-  return (
-    <NativeText
-      maxFontSizeMultiplier={2}
-      {...rest}
-      style={[
-        typeScale[variant],
-        color !== undefined && { color },
-        centered && styles.centered,
-        style,
-      ]}
-    />
+  const maxFontSizeMultiplier = useContext(MaxFontScaleContext);
+  const props = { maxFontSizeMultiplier, ...rest };
+  const scaledStyle = useScaledTextStyle(
+    [
+      typeScale[variant],
+      color !== undefined && { color },
+      centered && styles.centered,
+      style,
+    ],
+    props,
   );
+  return <NativeText {...props} style={scaledStyle} />;
 }
 
 const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

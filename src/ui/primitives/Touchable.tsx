@@ -20,9 +20,9 @@ interface KeyEvent {
   preventDefault: () => void;
 }
 
-// react-native-web answers the space bar only on buttons, but people also
-// press it on checkboxes, radios and tabs.
-function spaceBarProps({
+// react-native-web handles Space only on buttons, and leaves Enter on a link to
+// the browser, which ignores a link without an href.
+function getKeyboardProps({
   role = 'button',
   disabled,
   onPress,
@@ -32,7 +32,7 @@ function spaceBarProps({
   }
   return {
     onKeyDown: (event: KeyEvent) => {
-      if (event.key === ' ') {
+      if (event.key === (role === 'link' ? 'Enter' : ' ')) {
         event.preventDefault();
         onPress?.();
       }
@@ -46,7 +46,7 @@ export function Touchable({ style, ...rest }: TouchableProps): ReactElement {
     <Pressable
       role="button"
       {...rest}
-      {...spaceBarProps(rest)}
+      {...getKeyboardProps(rest)}
       onPress={() => rest.onPress?.()}
       style={({ pressed }) => [
         style,

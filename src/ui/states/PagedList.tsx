@@ -8,6 +8,7 @@ import { Button } from '../primitives/Button';
 import { Notice } from '../primitives/Notice';
 import { Text } from '../primitives/Text';
 import { space } from '../tokens';
+import { ListCell } from './ListCell';
 import {
   EmptyState,
   ErrorState,
@@ -37,12 +38,9 @@ interface Props<Item> {
   empty: EmptyStateProps | null;
   header?: ReactNode;
   footer?: ReactNode;
-  /** For conversations: new rows scroll into view while the reader is at the end. */
-  followsEnd?: boolean;
   ref?: Ref<PagedListRef<Item>>;
 }
 
-const FOLLOW_END = { autoscrollToBottomThreshold: 0.2 };
 // Holding the first row in place would hide a new row that sorts above it.
 const KEEP_OFFSET = { disabled: true };
 
@@ -54,7 +52,6 @@ export function PagedList<Item>({
   empty,
   header,
   footer,
-  followsEnd,
   ref,
 }: Props<Item>): ReactElement {
   const { top, bottomInset } = useContext(FrameContext);
@@ -65,6 +62,7 @@ export function PagedList<Item>({
       data={list.items}
       keyExtractor={keyOf}
       getItemType={kindOf}
+      CellRendererComponent={ListCell}
       renderItem={({ item, index }) => (
         <View style={[layout.column, styles.row]}>
           {renderItem(item, index)}
@@ -98,7 +96,7 @@ export function PagedList<Item>({
       }
       onEndReached={canLoadMore ? list.loadMore : undefined}
       onEndReachedThreshold={0.5}
-      maintainVisibleContentPosition={followsEnd ? FOLLOW_END : KEEP_OFFSET}
+      maintainVisibleContentPosition={KEEP_OFFSET}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
     />

@@ -1,5 +1,9 @@
 import { useState } from 'react';
-import { type Alert, alertsNewestFirst } from '@models/alerts/Alert';
+import {
+  type Alert,
+  alertsNewestFirst,
+  getAlertScope,
+} from '@models/alerts/Alert';
 import { markAllAlertsRead } from '@models/alerts/AlertOperations';
 import { useNavigator } from '@navigation/hooks';
 import { useCount } from '@viewmodels/common/CountViewModel';
@@ -22,18 +26,18 @@ interface AlertInbox {
 }
 
 export function useUnreadAlertCount(): number {
-  const { orgId, id: userId } = useMember();
-  const unread = alertsNewestFirst({ orgId, userId, read: false });
+  const scope = getAlertScope(useMember());
+  const unread = alertsNewestFirst({ ...scope, read: false });
   // Counts have no listener: listening to the newest alert triggers a recount when one arrives.
   useList({ ...unread, pageSize: 1 });
   return useCount('alerts/unread', unread) ?? 0;
 }
 
 export function useAlertInbox(): AlertInbox {
-  const { orgId, id: userId } = useMember();
+  const scope = getAlertScope(useMember());
   const [tab, setTab] = useState<AlertTab>('all');
   const read = tab === 'unread' ? false : undefined;
-  const alerts = useList(alertsNewestFirst({ orgId, userId, read }));
+  const alerts = useList(alertsNewestFirst({ ...scope, read }));
   const unreadCount = useUnreadAlertCount();
   const marking = useOperation(markAllAlertsRead);
   const [newest] = alerts.items;

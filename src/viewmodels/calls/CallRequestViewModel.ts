@@ -11,6 +11,7 @@ import {
 import type { Ticket } from '@models/tickets/Ticket';
 import { isFinished } from '@models/tickets/TicketStatus';
 import { useNavigator } from '@navigation/hooks';
+import { useOwnUser } from '@viewmodels/accounts/OwnUserViewModel';
 import { useSchemaForm } from '@viewmodels/common/FormViewModel';
 import { useOfflineCopy } from '@viewmodels/common/KeptViewModel';
 import {
@@ -39,9 +40,13 @@ export function useCallRequestForm(
   ticket: Ticket,
   onRequested: () => void,
 ): CallRequestForm {
+  const user = useOwnUser().record;
+  const ownPhone = user?.phoneDialable ? user.phone : null;
   const [lastPhone, setLastPhone] = useOfflineCopy<string>('calls/ownPhone');
   const { control, handleSubmit } = useSchemaForm(phoneFieldsSchema, {
-    phone: formatPhoneNumber(ticket.callRequest?.phone ?? lastPhone ?? ''),
+    phone: formatPhoneNumber(
+      ticket.callRequest?.phone ?? lastPhone ?? ownPhone ?? '',
+    ),
   });
   const { run, busy, error } = useTicketCommand(
     requestCall,

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { scopeOf } from '@models/accounts/Access';
 import { type ChatTurn, turnsInOrder } from '@models/manuals/Chat';
 import { askManuals, type ChatPlace } from '@models/manuals/ChatOperations';
 import { useNavigator, useParams } from '@navigation/hooks';
@@ -31,12 +32,15 @@ interface Sent {
 /** With no `place`, the conversation can only be read. */
 export function useAsking(place: ChatPlace | null): Asking {
   const navigator = useNavigator();
-  const { id: userId, orgId } = useMember();
+  const member = useMember();
   const [freshId, setFreshId] = useState(newId);
   const { conversationId = freshId } = useParams<'ManualChat'>();
-  const saved = useList(turnsInOrder({ orgId, userId, conversationId }));
-  const [draft, keepDraft] = useDraft<string>(
-    `question/${place?.machineId ?? place?.modelId}`,
+  const saved = useList(
+    turnsInOrder({ ...scopeOf(member), userId: member.id, conversationId }),
+  );
+  const [draft, keepDraft] = useDraft(
+    'question',
+    place?.machineId ?? place?.modelId ?? undefined,
   );
   const asking = useOperation(askManuals);
   const [unanswered, setUnanswered] = useState<Sent | null>(null);
@@ -56,7 +60,7 @@ export function useAsking(place: ChatPlace | null): Asking {
     const outcome = await asking.run({
       ...place,
       ...sent,
-      orgId,
+      orgId: member.orgId,
       conversationId,
     });
     if (outcome.ok) {

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { scopeOf } from '@models/accounts/Access';
 import {
   type Conversation,
   conversationsNewestFirst,
@@ -32,12 +33,18 @@ const paramsOf = ({
 /** The member's conversations about one place, or about all. */
 export function useConversations(place: ChatPlace | undefined): Conversations {
   const navigator = useNavigator();
-  const { id: userId, orgId } = useMember();
+  const member = useMember();
   const [doomed, setDoomed] = useState<Conversation | null>(null);
   const { run, busy, error, clearError } = useOperation(deleteConversation);
   const here = place && { machineId: null, ...paramsOf(place) };
   return {
-    list: useList(conversationsNewestFirst({ orgId, userId, ...here })),
+    list: useList(
+      conversationsNewestFirst({
+        ...scopeOf(member),
+        userId: member.id,
+        ...here,
+      }),
+    ),
     open: conversation =>
       navigator.push('ManualChat', {
         ...paramsOf(conversation),

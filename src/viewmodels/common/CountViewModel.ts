@@ -1,9 +1,10 @@
 import { useEffect, useRef } from 'react';
 import { useIsFocused } from '@react-navigation/native';
-import { useServices } from '@context/ServicesContext';
+import { clamp, delay, noop } from 'es-toolkit';
+import { useServices, useUserSession } from '@context/ServicesContext';
 import { COUNT_LIMIT, type Query } from '@models/common/Query';
 import { MINUTE, SECOND } from '@models/common/Time';
-import { useStoreSelector } from '@store/hooks';
+import { useStoreSelector, useWholeStore } from '@store/hooks';
 import { selectIsOnline, selectTable } from '@store/selectors';
 import { useOfflineCopy } from './KeptViewModel';
 import { useStableQuery } from './LiveViewModel';
@@ -16,6 +17,8 @@ import { useNow } from './SessionViewModel';
  */
 export function useCount(name: string, wanted: Query | null): number | null {
   const { database } = useServices();
+  const { live } = useUserSession();
+  const store = useWholeStore();
   const query = useStableQuery(wanted);
   const [count, keep] = useOfflineCopy<number>(`count/${name}`);
   const table = useStoreSelector(
@@ -31,23 +34,27 @@ export function useCount(name: string, wanted: Query | null): number | null {
       return undefined;
     }
     let isCurrent = true;
-    const recount = (): void => {
-      countedAt.current = Date.now();
-      // On failure the last count stands until the next is taken.
-      database.count(query).then(
-        counted => isCurrent && keep(counted),
-        () => undefined,
-      );
+    const recount = async (): Promise<void> => {
+      await delay(clamp(countedAt.current + SECOND - Date.now(), 0, SECOND));
+      // A list's first answer changes `table`, so an earlier count would only be repeated.
+      await live.waitForAnswers(query.collection);
+      if (
+        isCurrent &&
+        table === selectTable(store.getState(), query.collection)
+      ) {
+        countedAt.current = Date.now();
+        const counted = await database.count(query);
+        if (isCurrent) {
+          keep(counted);
+        }
+      }
     };
-    const timer = setTimeout(
-      recount,
-      Math.max(0, Math.min(SECOND, countedAt.current + SECOND - Date.now())),
-    );
+    // On failure the last count stands until the next is taken.
+    recount().catch(noop);
     return () => {
       isCurrent = false;
-      clearTimeout(timer);
     };
-  }, [database, query, keep, table, isOnline, isShown, minute]);
+  }, [database, live, store, query, keep, table, isOnline, isShown, minute]);
 
   return query ? count : null;
 }

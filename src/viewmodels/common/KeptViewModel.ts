@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { type Draft, type DraftKind, getDraftKey } from '@models/common/Drafts';
 import { useStoreSelector, useWholeStore } from '@store/hooks';
 import { type Shelf, valueKept } from '@store/keptSlice';
 
@@ -34,7 +35,10 @@ function useKept<T>(shelf: Shelf, key: string): Kept<T> {
 }
 
 /** What the user is writing. It outlasts leaving the screen, a restart and a sign-out. */
-export const useDraft = <T>(key: string): Kept<T> => useKept('drafts', key);
+export const useDraft = <Kind extends DraftKind>(
+  kind: Kind,
+  id?: string,
+): Kept<Draft<Kind>> => useKept('drafts', getDraftKey(kind, id));
 
 /** Something from the server, kept for offline use until sign-out. */
 export const useOfflineCopy = <T>(key: string): Kept<T> =>

@@ -1,4 +1,5 @@
 import { useEffect, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useUserSession } from '@context/ServicesContext';
 import type { Collection, Stored } from '@models/common/Collection';
 import type { Query } from '@models/common/Query';
@@ -7,6 +8,7 @@ import { listKey, recordKey } from '@services/live/liveData';
 import type { WatchState } from '@services/live/watch';
 import { useStoreSelector } from '@store/hooks';
 import { selectIsOnline, selectRecord, selectTable } from '@store/selectors';
+import type { State } from '@store/store';
 
 export type LoadPhase = 'loading' | 'ready' | 'offline' | 'error';
 
@@ -26,7 +28,7 @@ export interface LiveRecord<T> {
   retry(): void;
 }
 
-function unansweredPhase(
+export function unansweredPhase(
   watch: WatchState | undefined,
   isOnline: boolean,
 ): LoadPhase {
@@ -81,6 +83,58 @@ export function useList<T extends Stored>(
   );
 }
 
+/** Loads every page of `list`, and returns it. */
+export function useWholeList<T>(list: LiveList<T>): LiveList<T> {
+  useEffect(() => {
+    if (list.hasMore) {
+      list.loadMore();
+    }
+  }, [list]);
+  return list;
+}
+
+/** Follows a query's first record. Use it where the rules deny a listener on a missing document. */
+export function useFirstRecord<T extends Stored>(
+  query: Query<T> | null,
+): LiveRecord<T> {
+  const { items, phase, retry } = useList(query);
+  const record = items[0] ?? null;
+  return {
+    record,
+    phase: phase === 'ready' && !record ? 'missing' : phase,
+    retry,
+  };
+}
+
+/** `second` follows once every page of `first` is loaded. */
+export const concatLists = <T>(
+  first: LiveList<T>,
+  second: LiveList<T>,
+): LiveList<T> =>
+  first.hasMore
+    ? first
+    : {
+        ...(first.phase === 'ready' ? second : first),
+        items: [...first.items, ...second.items],
+      };
+
+function selectRecordPhase(
+  state: State,
+  collection: Collection,
+  id: string | null | undefined,
+): LoadPhase | 'missing' {
+  if (selectRecord(state, collection, id)) {
+    return 'ready';
+  }
+  const watch = id
+    ? state.records.watches[recordKey(collection.name, id)]
+    : undefined;
+  const isAnswered = watch && watch.answer !== 'failed';
+  return !id || isAnswered
+    ? 'missing'
+    : unansweredPhase(watch, selectIsOnline(state));
+}
+
 /** Follows one record. With no id it is `missing`. */
 export function useRecord<T extends Stored>(
   collection: Collection<T>,
@@ -93,17 +147,37 @@ export function useRecord<T extends Stored>(
   );
 
   const record = useStoreSelector(state => selectRecord(state, collection, id));
-  const phase = useStoreSelector((state): LiveRecord<T>['phase'] => {
-    if (selectRecord(state, collection, id)) {
-      return 'ready';
-    }
-    const watch = id
-      ? state.records.watches[recordKey(collection.name, id)]
-      : undefined;
-    const isAnswered = watch && watch.answer !== 'failed';
-    return !id || isAnswered
-      ? 'missing'
-      : unansweredPhase(watch, selectIsOnline(state));
-  });
+  const phase = useStoreSelector(state =>
+    selectRecordPhase(state, collection, id),
+  );
   return { record, phase, retry: reconnect };
+}
+
+/** Follows several records. `items` leaves out those that are missing or not yet loaded. */
+export function useRecords<T extends Stored>(
+  collection: Collection<T>,
+  ids: readonly string[],
+): Pick<LiveList<T>, 'items' | 'phase'> {
+  const { live } = useUserSession();
+  const joinedIds = ids.join(' ');
+  useEffect(() => {
+    const stops = joinedIds
+      .split(' ')
+      .filter(Boolean)
+      .map(id => live.followRecord(collection.name, id));
+    return () => stops.forEach(stop => stop());
+  }, [live, collection, joinedIds]);
+
+  const items = useStoreSelector(
+    state => ids.flatMap(id => selectRecord(state, collection, id) ?? []),
+    shallowEqual,
+  );
+  const phase = useStoreSelector(state =>
+    ids
+      .map(id => selectRecordPhase(state, collection, id))
+      .find(
+        recordPhase => recordPhase !== 'ready' && recordPhase !== 'missing',
+      ),
+  );
+  return { items, phase: phase ?? 'ready' };
 }

@@ -23,19 +23,19 @@ export const useOrganization = (): Organization | null =>
 
 export const useIsOnline = (): boolean => useStoreSelector(selectIsOnline);
 
-/** The server's time, read again at this interval. */
+/** The server's time, read again at this interval and on return from the background. */
 export function useNow(everyMs: number): number {
-  const { clock } = useServices();
+  const { clock, onForeground } = useServices();
   const [now, setNow] = useState(() => clock.now());
   useEffect(() => {
     const tick = (): void => setNow(clock.now());
     const timer = setInterval(tick, everyMs);
-    const stop = clock.onCorrected(tick);
+    const stops = [clock.onCorrected(tick), onForeground(tick)];
     return () => {
       clearInterval(timer);
-      stop();
+      stops.forEach(stop => stop());
     };
-  }, [clock, everyMs]);
+  }, [clock, onForeground, everyMs]);
   return now;
 }
 

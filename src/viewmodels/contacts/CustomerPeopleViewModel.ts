@@ -10,6 +10,8 @@ export interface PersonOption {
   detail: string;
 }
 
+const MAX_CONTACT_OPTIONS = 200;
+
 /** For staff: the customer's active users and contacts, sorted by name. */
 export function useCustomerPeople(customerId: string | null): PersonOption[] {
   const { t } = useTranslation('contacts');
@@ -18,7 +20,12 @@ export function useCustomerPeople(customerId: string | null): PersonOption[] {
     customerId ? profilesByName({ orgId, customerId, active: true }) : null,
   );
   const contactList = useList(
-    customerId ? contactsByName({ orgId, customerId }) : null,
+    customerId
+      ? {
+          ...contactsByName({ orgId, customerId }),
+          pageSize: MAX_CONTACT_OPTIONS,
+        }
+      : null,
   );
   return [
     ...userList.items.map(({ id, displayName }) => ({

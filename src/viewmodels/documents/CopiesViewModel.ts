@@ -1,5 +1,5 @@
 import { useEffect, useMemo } from 'react';
-import { useServices } from '@context/ServicesContext';
+import { useServices, useUserSession } from '@context/ServicesContext';
 import type { Edition } from '@models/manuals/Document';
 import {
   type DocumentCopy,
@@ -27,13 +27,14 @@ export function useCopyOf(documentId: string): DocumentCopy | null {
 }
 
 export function useCopyKeeper(): CopyKeeper {
-  const services = useServices();
+  const { api, media } = useServices();
+  const { files } = useUserSession();
   const userId = useMember().id;
   const [, setCopies] = useOfflineCopy<DocumentCopy[]>(KEPT_AS);
 
   return useMemo(() => {
     const fileOf = (key: string): ManualFile =>
-      new ManualFile(services, userId, key);
+      new ManualFile({ api, files, media }, userId, key);
 
     /** Deletes each file that is not listed afterwards, such as one that arrived after signing out. */
     async function relist(
@@ -58,7 +59,7 @@ export function useCopyKeeper(): CopyKeeper {
       },
       review: revisions => relist(copies => reviewed(revisions, copies)),
     };
-  }, [services, userId, setCopies]);
+  }, [api, files, media, userId, setCopies]);
 }
 
 /** On connecting and on coming to the front, drops the manuals that access was lost to and marks superseded ones. */

@@ -22,7 +22,11 @@ import {
 } from '@viewmodels/common/FormViewModel';
 import { type LiveRecord, useRecord } from '@viewmodels/common/LiveViewModel';
 import { useOperation } from '@viewmodels/common/OperationViewModel';
-import { type PdfUpload, usePdfUpload } from './PdfUploadViewModel';
+import {
+  type FileUpload,
+  pickPdf,
+  useFileUpload,
+} from '@viewmodels/media/FileUploadViewModel';
 
 export interface DocumentForm {
   /** Null for a new document. */
@@ -34,7 +38,7 @@ export interface DocumentForm {
   >;
   audience: DocumentAudience;
   modelIds: string[];
-  upload: PdfUpload;
+  upload: FileUpload;
   pickFile(): void;
   fileError: string | undefined;
   save(): void;
@@ -49,7 +53,7 @@ export function useDocumentForm(): DocumentForm {
   const navigator = useNavigator();
   const { documentId, modelId } = useParams<'DocumentForm'>();
   const edited = useRecord(documents, documentId);
-  const upload = usePdfUpload();
+  const upload = useFileUpload(pickPdf);
   const adding = useOperation(addDocument);
   const editing = useOperation(editDocument);
 

@@ -12,7 +12,11 @@ import { useNavigator, useParams } from '@navigation/hooks';
 import { type LiveRecord, useRecord } from '@viewmodels/common/LiveViewModel';
 import { useOperation } from '@viewmodels/common/OperationViewModel';
 import { useMember } from '@viewmodels/common/SessionViewModel';
-import { type PdfUpload, usePdfUpload } from './PdfUploadViewModel';
+import {
+  type FileUpload,
+  pickPdf,
+  useFileUpload,
+} from '@viewmodels/media/FileUploadViewModel';
 
 interface Step {
   onPress(): void;
@@ -31,7 +35,7 @@ export interface DocumentUpkeep {
   edit(): void;
   retry: Step;
   keepPublished: Step;
-  upload: PdfUpload;
+  upload: FileUpload;
   replacing: Question;
   askToDelete(): void;
   deleting: Question;
@@ -45,7 +49,7 @@ export interface DocumentDetail extends LiveRecord<ManualDocument> {
   goBack(): void;
 }
 
-function useReplacing(documentId: string, upload: PdfUpload): Question {
+function useReplacing(documentId: string, upload: FileUpload): Question {
   const replacing = useOperation(replaceDocument);
   return {
     visible: upload.file !== null,
@@ -66,7 +70,7 @@ function useReplacing(documentId: string, upload: PdfUpload): Question {
 
 function useUpkeep(documentId: string): DocumentUpkeep {
   const navigator = useNavigator();
-  const upload = usePdfUpload();
+  const upload = useFileUpload(pickPdf);
   const retrying = useOperation(retryIndexing);
   const dropping = useOperation(dropReplacement);
   const deleting = useOperation(deleteDocument);

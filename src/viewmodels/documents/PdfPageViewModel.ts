@@ -1,4 +1,5 @@
 import { type RefObject, useEffect, useMemo, useRef, useState } from 'react';
+import { noop } from 'es-toolkit';
 import { isWorthRetrying, reasonOf } from '@models/common/Refusal';
 import { SECOND } from '@models/common/Time';
 import type { Edition } from '@models/manuals/Document';
@@ -9,6 +10,7 @@ import type {
   ViewerCommand,
   ViewerReport,
 } from '@models/manuals/DocumentViewerMessages';
+import type { ManualFile } from '@services/documents/manualFile';
 import { loadPdfPage } from '@services/documents/pdfPage';
 import { useIsOnline } from '@viewmodels/common/SessionViewModel';
 import { useCopyKeeper } from './CopiesViewModel';
@@ -17,7 +19,7 @@ import { useCopyKeeper } from './CopiesViewModel';
 const SMALL_FILE_BYTES = 4 * 2 ** 20;
 const RETRY_AFTER = 3 * SECOND;
 
-export interface PdfPage {
+export interface PdfBridge {
   html: string | null;
   handle: RefObject<{ post(text: string): void } | null>;
   hear(text: string): void;
@@ -25,9 +27,14 @@ export interface PdfPage {
   fail(): void;
   phase: 'loading' | 'drawn' | 'failed';
   page: number;
+  /** Zero until the file has been opened. */
+  pageCount: number;
   matches: Matches | null;
   /** Bytes that the page needs are not arriving. */
   isInterrupted: boolean;
+}
+
+export interface PdfPage extends PdfBridge {
   couldNotKeep: boolean;
 }
 
@@ -49,24 +56,19 @@ function useKeeping(opened: Edition, mayStart: boolean): boolean {
 }
 
 /** The app's side of the PDF page, for one file. `onWithdrawn` hears that the server no longer gives it. */
-export function usePdfPage(
-  edition: Edition,
+export function usePdfBridge(
+  file: ManualFile,
+  size: number,
   spot: Spot,
   onWithdrawn: () => void,
-): PdfPage {
-  const { key, size } = edition.file;
-  const { fileOf } = useCopyKeeper();
-  const file = useMemo(() => fileOf(key), [fileOf, key]);
-  const handle: PdfPage['handle'] = useRef(null);
+): PdfBridge {
+  const handle: PdfBridge['handle'] = useRef(null);
   const [html, setHtml] = useState<string | null>(null);
-  const [phase, setPhase] = useState<PdfPage['phase']>('loading');
+  const [phase, setPhase] = useState<PdfBridge['phase']>('loading');
   const [page, setPage] = useState(spot.page);
+  const [pageCount, setPageCount] = useState(0);
   const [matches, setMatches] = useState<Matches | null>(null);
   const [isInterrupted, setInterrupted] = useState(false);
-  const couldNotKeep = useKeeping(
-    edition,
-    size <= SMALL_FILE_BYTES || phase === 'drawn',
-  );
 
   useEffect(() => {
     loadPdfPage().then(setHtml, () => setPhase('failed'));
@@ -99,6 +101,7 @@ export function usePdfPage(
       case 'needs':
         return supply(report.ranges);
       case 'at':
+        setPageCount(report.pageCount);
         return setPage(report.page);
       case 'found':
         return setMatches(report.matches);
@@ -116,8 +119,32 @@ export function usePdfPage(
     fail,
     phase,
     page,
+    pageCount,
     matches,
     isInterrupted,
-    couldNotKeep,
   };
+}
+
+/** Shows a manual, and saves it for offline use. */
+export function usePdfPage(
+  edition: Edition,
+  spot: Spot,
+  onWithdrawn: () => void,
+): PdfPage {
+  const { key, size } = edition.file;
+  const { fileOf } = useCopyKeeper();
+  const file = useMemo(() => fileOf(key), [fileOf, key]);
+  const bridge = usePdfBridge(file, size, spot, onWithdrawn);
+  const couldNotKeep = useKeeping(
+    edition,
+    size <= SMALL_FILE_BYTES || bridge.phase === 'drawn',
+  );
+  // The copy may be damaged. Without it, a retry reads from the server.
+  const shouldRemoveCopy = useIsOnline() && bridge.phase === 'failed';
+  useEffect(() => {
+    if (shouldRemoveCopy) {
+      file.remove().catch(noop);
+    }
+  }, [file, shouldRemoveCopy]);
+  return { ...bridge, couldNotKeep };
 }

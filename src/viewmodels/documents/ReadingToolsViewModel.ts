@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pageIn } from '@models/manuals/DocumentPlace';
 import type { FindMove } from '@models/manuals/DocumentViewerMessages';
-import type { PdfPage } from './PdfPageViewModel';
+import type { PdfBridge } from './PdfPageViewModel';
 
 export interface ManualSearch {
   /** Null while the search is closed. */
@@ -13,7 +13,7 @@ export interface ManualSearch {
   hasMatches: boolean;
 }
 
-export function useManualSearch({ tell, matches }: PdfPage): ManualSearch {
+export function useManualSearch({ tell, matches }: PdfBridge): ManualSearch {
   const { t } = useTranslation('documents');
   const [text, setText] = useState<string | null>(null);
   const { current = 0, total = 0, searching = true } = matches ?? {};
@@ -40,7 +40,7 @@ export interface PageJump {
   cancel(): void;
 }
 
-export function usePageJump({ tell }: PdfPage, pages: number): PageJump {
+export function usePageJump({ tell }: PdfBridge, pages: number): PageJump {
   const { t } = useTranslation('documents');
   const [state, setState] = useState<'closed' | 'asking' | 'refused'>('closed');
   return {

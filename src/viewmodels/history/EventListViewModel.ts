@@ -30,9 +30,3 @@ export function useMachineEventCount(machineId: string): number | null {
   const query = eventsNewestFirst({ ...scopeOf(useMember()), machineId });
   return useCount(`history/${machineId}`, query);
 }
-
-/** Newest first, from every machine that the ticket has been on. */
-export function useTicketEvents(refId: string | null): LiveList<HistoryEvent> {
-  const scope = scopeOf(useMember());
-  return useList(refId ? eventsNewestFirst({ ...scope, refId }) : null);
-}

@@ -10,11 +10,9 @@ import {
   type ExportFileType,
   exportHistory,
 } from '@models/history/HistoryOperations';
-import type { StoredFile } from '@models/media/StoredFile';
-import { shareStoredFile } from '@services/device/shareStoredFile';
-import { cacheFolder } from '@services/offline/userFolders';
 import { useTask } from '@viewmodels/common/OperationViewModel';
 import { useMember } from '@viewmodels/common/SessionViewModel';
+import { useServerFileSharing } from '@viewmodels/media/ServerFileViewModel';
 
 type ExportResult = ResultOf<typeof exportHistory>;
 
@@ -36,24 +34,11 @@ export function useHistoryExport(
   machineId: string,
   range: DateRange,
 ): HistoryExporter {
-  const { api, media, files } = useServices();
+  const { api } = useServices();
   const { i18n } = useTranslation();
   const member = useMember();
-  const exportDirectory = `${cacheFolder(member.id)}/historyExport`;
+  const shareServerFile = useServerFileSharing('historyExport');
   const [result, setResult] = useState<ExportResult | null>(null);
-
-  /** Moves the file from the server to this device, replacing the previous export. Returns its storage path. */
-  async function downloadFile({ key }: StoredFile): Promise<string> {
-    const path = `${exportDirectory}/${key}`;
-    await files.remove(exportDirectory);
-    try {
-      await files.download(await media.getUrl(key), path);
-    } finally {
-      // If this fails, the sweep deletes the upload later.
-      media.remove(key).catch(() => undefined);
-    }
-    return path;
-  }
 
   const { run, busy, error } = useTask(async (options: ExportOptions) => {
     setResult(null);
@@ -64,8 +49,7 @@ export function useHistoryExport(
       language: supportedLanguage(i18n.language),
       timeZone: DateTime.local().zoneName,
     });
-    const path = await downloadFile(exported.file);
-    await shareStoredFile(files, path, exported.file);
+    await shareServerFile(exported.file);
     setResult(exported);
   });
 

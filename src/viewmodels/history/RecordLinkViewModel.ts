@@ -1,6 +1,10 @@
 import { CommonActions, useRoute } from '@react-navigation/native';
 import { ticketIdOf } from '@models/history/EventWording';
-import { type EventTopic, topicOf } from '@models/history/HistoryEvent';
+import {
+  type EventKind,
+  type EventTopic,
+  topicOf,
+} from '@models/history/HistoryEvent';
 import type { Happening } from '@models/history/Voice';
 import { chatTurns } from '@models/manuals/Chat';
 import { viewerParamsOf } from '@models/manuals/DocumentPlace';
@@ -9,6 +13,7 @@ import { useNavigator } from '@navigation/hooks';
 import type { RouteParams } from '@navigation/routes';
 import { useRecord } from '@viewmodels/common/LiveViewModel';
 import { useMember } from '@viewmodels/common/SessionViewModel';
+import { useIsRemoteSupportEnabled } from '@viewmodels/remote/SpokenLanguageViewModel';
 
 type RecordLink = {
   [Name in keyof RouteParams]: { name: Name; params: RouteParams[Name] };
@@ -37,11 +42,27 @@ const getCitedSourceLink: LinkBuilder = ({ machineId, facts }) => {
 /** For events that belong to no ticket. A topic without an entry opens the machine. */
 const LINKS_BY_TOPIC: Partial<Record<EventTopic, LinkBuilder>> = {
   triage: ({ refId }) => ({ name: 'TriageItem', params: { itemId: refId } }),
+  privacy: ({ refId }) => ({ name: 'Erasure', params: { personId: refId } }),
   manual: getCitedSourceLink,
+  mapRun: ({ refId }) => ({ name: 'MapRun', params: { runId: refId } }),
   alarm: ({ refId }) => ({ name: 'Alarm', params: { alarmId: refId } }),
+  order: ({ refId }) => ({ name: 'Order', params: { orderId: refId } }),
+  maintenance: ({ kind, refId }) =>
+    kind === 'maintenance.planDeleted'
+      ? null
+      : { name: 'MaintenancePlan', params: { planId: refId } },
+  planner: () => ({ name: 'Planner', params: undefined }),
   workOrder: ({ refId }) => ({
     name: 'WorkOrder',
     params: { workOrderId: refId },
+  }),
+};
+
+/** These take precedence over their topic's link. */
+const LINKS_BY_KIND: Partial<Record<EventKind, LinkBuilder>> = {
+  'privacy.accountRecovered': ({ refId }) => ({
+    name: 'Person',
+    params: { userId: refId },
   }),
 };
 
@@ -50,7 +71,11 @@ function getRecordLink(event: Happening): RecordLink | null {
   if (ticketId) {
     return { name: 'Ticket', params: { ticketId } };
   }
-  return (LINKS_BY_TOPIC[topicOf(event.kind)] ?? getMachineLink)(event);
+  const buildLink =
+    LINKS_BY_KIND[event.kind] ??
+    LINKS_BY_TOPIC[topicOf(event.kind)] ??
+    getMachineLink;
+  return buildLink(event);
 }
 
 /** Only the user who asked a question may read its conversation. */
@@ -67,11 +92,22 @@ function useConversationLink(event: Happening): RecordLink | null {
   );
 }
 
+/** Null while remote support is off, so that the event opens its ticket. */
+function useVideoCallLink({
+  refId,
+  facts: { sessionId },
+}: Happening): RecordLink | null {
+  return useIsRemoteSupportEnabled() && typeof sessionId === 'string'
+    ? { name: 'RemoteCall', params: { ticketId: refId, sessionId } }
+    : null;
+}
+
 /** Opens the event's record. Undefined if the member has no route to it, or is already on that screen. */
 export function useRecordOpener(event: Happening): (() => void) | undefined {
   const navigator = useNavigator();
   const currentRoute = useRoute();
-  const link = useConversationLink(event) ?? getRecordLink(event);
+  const callLink = useVideoCallLink(event);
+  const link = useConversationLink(event) ?? callLink ?? getRecordLink(event);
   const isReachable =
     link !== null &&
     link.name !== currentRoute.name &&

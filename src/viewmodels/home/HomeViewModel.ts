@@ -17,7 +17,6 @@ import {
   type MachineGroup,
   useMachineCount,
 } from '@viewmodels/machines/MachinesViewModel';
-import { useMachinePrefetch } from '@viewmodels/outbox/MachinePrefetchViewModel';
 import {
   type TicketRow,
   useQueueCount,
@@ -40,7 +39,13 @@ export interface Home {
   machines: LiveList<Machine>;
   claimsToConfirm: number;
   open(
-    screen: 'Scanner' | 'Alerts' | 'Account' | 'OnCall' | 'Notifications',
+    screen:
+      | 'Scanner'
+      | 'Alerts'
+      | 'Privacy'
+      | 'Settings'
+      | 'OnCall'
+      | 'Notifications',
   ): void;
   openQueue(queue: Queue): void;
   openTicket(row: TicketRow): void;
@@ -66,14 +71,13 @@ function useQueueFigure(queue: SummedQueue, isShown = true): QueueFigure[] {
 export function useHome(): Home {
   const navigator = useNavigator();
   const member = useMember();
-  const claims = useMachineCount('claims') ?? 0;
+  const claims = useMachineCount(mayRun(member, decideClaim) ? 'claims' : null);
   const tickets = useTicketRows({ pageSize: TICKETS_SHOWN });
   const unsent = tickets.items.filter(row => row.queued).length;
   const machines = useList({
     ...machinesBySerial({ ...scopeOf(member), state: IN_SERVICE }),
     pageSize: MACHINES_SHOWN,
   });
-  useMachinePrefetch();
   return {
     organizationName: useOrganization()?.name ?? '',
     userName: useStoreSelector(state => selectUser(state)?.displayName ?? ''),
@@ -85,7 +89,7 @@ export function useHome(): Home {
     ],
     tickets: firstOf(tickets, unsent + TICKETS_SHOWN),
     machines: firstOf(machines, MACHINES_SHOWN),
-    claimsToConfirm: mayRun(member, decideClaim) ? claims : 0,
+    claimsToConfirm: claims ?? 0,
     open: screen => navigator.navigate(screen),
     openQueue: queue => navigator.navigate('Tickets', { queue }),
     openTicket: ({ id }) => navigator.navigate('Ticket', { ticketId: id }),

@@ -10,9 +10,10 @@ import {
   addMachine,
   claimMachine,
   editMachine,
-  type MachineFields,
-  machineFieldsSchema,
+  type MachineFormFields,
+  machineFormSchema,
 } from '@models/machines/MachineOperations';
+import { getPosition } from '@models/machines/Position';
 import { useNavigator, useParams } from '@navigation/hooks';
 import {
   type LeaveGuard,
@@ -34,7 +35,11 @@ export interface MachineForm {
   /** False where a link led to a form that this role may not use. */
   isAllowed: boolean;
   edited: LiveRecord<Machine>;
-  control: Control<z.input<typeof machineFieldsSchema>, unknown, MachineFields>;
+  control: Control<
+    z.input<typeof machineFormSchema>,
+    unknown,
+    MachineFormFields
+  >;
   save(): void;
   busy: boolean;
   error: string | undefined;
@@ -53,13 +58,14 @@ export function useMachineForm(): MachineForm {
   const saving = useOperation(OPERATIONS[mode]);
 
   const { control, formState, handleSubmit, reset, setError } = useSchemaForm(
-    machineFieldsSchema,
+    machineFormSchema,
     {
       serial,
       modelId: '',
       customerId: null,
       installDate: null,
       site: '',
+      position: null,
     },
   );
   const guard = useLeaveGuard(Object.keys(formState.dirtyFields).length > 0);
@@ -67,7 +73,10 @@ export function useMachineForm(): MachineForm {
   // Fields that this user has not touched follow what others save meanwhile.
   useEffect(() => {
     if (edited.record) {
-      reset(edited.record, { keepDirtyValues: true });
+      reset(
+        { ...edited.record, position: getPosition(edited.record) },
+        { keepDirtyValues: true },
+      );
     }
   }, [edited.record, reset]);
 
@@ -76,7 +85,7 @@ export function useMachineForm(): MachineForm {
     setError('serial', { message }, { shouldFocus: true });
   }
 
-  async function save(fields: MachineFields): Promise<void> {
+  async function save(fields: MachineFormFields): Promise<void> {
     const outcome = await saving.run(
       machineId ? { ...fields, machineId } : fields,
     );

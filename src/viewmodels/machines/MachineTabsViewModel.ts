@@ -3,8 +3,11 @@ import { mayRun } from '@models/common/Operation';
 import type { Machine } from '@models/machines/Machine';
 import { addDocument } from '@models/manuals/DocumentOperations';
 import { useNavigator, useParams } from '@navigation/hooks';
-import type { LiveList } from '@viewmodels/common/LiveViewModel';
-import { useMember } from '@viewmodels/common/SessionViewModel';
+import { concatLists, type LiveList } from '@viewmodels/common/LiveViewModel';
+import {
+  useMember,
+  useOrganization,
+} from '@viewmodels/common/SessionViewModel';
 import {
   type TicketRow,
   useQueueCount,
@@ -12,18 +15,21 @@ import {
 } from '@viewmodels/tickets/TicketRowsViewModel';
 import { useModuleBarrier } from './MachineViewModel';
 
-const TABS = ['tickets', 'manuals', 'history'] as const;
+const TABS = ['tickets', 'maintenance', 'manuals', 'parts', 'history'] as const;
 export type MachineTab = (typeof TABS)[number];
 
-export function useMachineTabs(machine: Machine): {
+export function useMachineTabs(): {
   tabs: MachineTab[];
   tab: MachineTab;
   setTab(tab: MachineTab): void;
 } {
   const navigator = useNavigator();
   const params = useParams<'Machine'>();
-  const hasManuals = useModuleBarrier(machine, 'manuals') !== 'moduleOff';
-  const tabs = TABS.filter(tab => tab !== 'manuals' || hasManuals);
+  const enabledModules = useOrganization()?.enabledModules ?? [];
+  const tabs = TABS.filter(
+    tab =>
+      tab === 'tickets' || tab === 'history' || enabledModules.includes(tab),
+  );
   return {
     tabs,
     tab: tabs.find(tab => tab === params.tab) ?? 'tickets',
@@ -44,12 +50,7 @@ export function useMachineTickets({ id: machineId }: Machine): {
   const unfinishedCount = useQueueCount('open', filters);
   const finishedCount = useQueueCount('finished', filters);
   return {
-    list: unfinished.hasMore
-      ? unfinished
-      : {
-          ...(unfinished.phase === 'ready' ? finished : unfinished),
-          items: [...unfinished.items, ...finished.items],
-        },
+    list: concatLists(unfinished, finished),
     count:
       unfinishedCount === null || finishedCount === null
         ? null

@@ -1,9 +1,11 @@
+import { isStaff } from '@models/accounts/Access';
 import { createInvite } from '@models/accounts/AccountOperations';
 import type { Module } from '@models/accounts/Organization';
 import { mayRun } from '@models/common/Operation';
 import type { RefusalCode } from '@models/common/Refusal';
 import { IN_SERVICE, type Machine, machines } from '@models/machines/Machine';
 import { editMachine } from '@models/machines/MachineOperations';
+import { transferMachine } from '@models/machines/TransferOperations';
 import { moduleBarrier } from '@models/plans/Entitlement';
 import { useNavigator, useParams } from '@navigation/hooks';
 import { type LiveRecord, useRecord } from '@viewmodels/common/LiveViewModel';
@@ -29,7 +31,13 @@ export function useModuleBarrier(
     : 'moduleOff';
 }
 
-type ActionName = 'ask' | 'newTicket' | 'edit' | 'invite';
+type ActionName =
+  | 'ask'
+  | 'newTicket'
+  | 'edit'
+  | 'label'
+  | 'invite'
+  | 'transfer';
 
 /** Each is null where it is not open to this member, for this machine. */
 export function useMachineActions(
@@ -48,10 +56,15 @@ export function useMachineActions(
     edit: offer(mayRun(member, editMachine), () =>
       navigate('MachineForm', { machineId }),
     ),
+    label: offer(isStaff(member), () => navigate('Labels', { machineId })),
     invite: customerId
       ? offer(mayRun(member, createInvite) && state === 'active', () =>
           navigate('Invites', { customerId }),
         )
       : null,
+    transfer: offer(
+      mayRun(member, transferMachine) && state === 'active' && !!customerId,
+      () => navigate('MachineTransfer', { machineId }),
+    ),
   };
 }

@@ -27,16 +27,13 @@ const STATES: Record<MachineGroup, readonly MachineState[]> = {
 };
 
 export function useMachineCount(
-  group: MachineGroup,
+  group: MachineGroup | null,
   filter: MachineFilter = {},
 ): number | null {
+  const scope = scopeOf(useMember());
   return useCount(
     ['machines', group, filter.customerId, filter.modelId].join('/'),
-    machinesBySerial({
-      ...filter,
-      ...scopeOf(useMember()),
-      state: STATES[group],
-    }),
+    group && machinesBySerial({ ...filter, ...scope, state: STATES[group] }),
   );
 }
 
@@ -58,7 +55,11 @@ export function useMachines(): Machines {
   const params = useParams<'Machines'>();
   const group =
     MACHINE_GROUPS.find(known => known === params.group) ?? 'inService';
-  const [filter, setFilter] = useState<MachineFilter | null>(null);
+  const { customerId, modelId } = params;
+  const mayFilter = isStaff(useMember());
+  const [filter, setFilter] = useState<MachineFilter | null>(
+    mayFilter && (customerId || modelId) ? { customerId, modelId } : null,
+  );
   const applied = filter ?? {};
 
   return {
@@ -69,7 +70,7 @@ export function useMachines(): Machines {
       inService: useMachineCount('inService', applied),
       claims: useMachineCount('claims', applied),
     },
-    mayFilter: isStaff(useMember()),
+    mayFilter,
     filter,
     setFilter,
     open: ({ id }) => navigator.navigate('Machine', { machineId: id }),

@@ -1,7 +1,5 @@
-import { useEffect, useState } from 'react';
-import { shallowEqual } from 'react-redux';
+import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
-import { useUserSession } from '@context/ServicesContext';
 import { type Scoped, scopeOf } from '@models/accounts/Access';
 import type { Collection, Stored } from '@models/common/Collection';
 import { mayRun } from '@models/common/Operation';
@@ -27,9 +25,11 @@ import {
   modelsByName,
 } from '@models/machines/MachineQueries';
 import { nameKeyOf } from '@models/machines/Named';
-import { useStoreSelector } from '@store/hooks';
-import { selectRecord } from '@store/selectors';
-import { type LiveList, useList } from '@viewmodels/common/LiveViewModel';
+import {
+  type LiveList,
+  useList,
+  useRecords,
+} from '@viewmodels/common/LiveViewModel';
 import { useOperation } from '@viewmodels/common/OperationViewModel';
 import { useMember } from '@viewmodels/common/SessionViewModel';
 
@@ -79,7 +79,7 @@ export interface DirectorySearch<T> {
   matches: LiveList<T>;
 }
 
-const TYPING_PAUSE_MS = 200;
+export const TYPING_PAUSE_MS = 200;
 
 /**
  * The server finds labels that start with the text. Where the whole directory is on the device,
@@ -110,21 +110,7 @@ export function useLabels<T extends Stored>(
   { collection, labelOf }: Directory<T>,
   ids: readonly string[],
 ): string[] {
-  const { live } = useUserSession();
-  const joined = ids.join(' ');
-  useEffect(() => {
-    const stops = joined
-      .split(' ')
-      .filter(Boolean)
-      .map(id => live.followRecord(collection.name, id));
-    return () => stops.forEach(stop => stop());
-  }, [live, collection, joined]);
-
-  return useStoreSelector(
-    state =>
-      ids.flatMap(id => selectRecord(state, collection, id) ?? []).map(labelOf),
-    shallowEqual,
-  );
+  return useRecords(collection, ids).items.map(labelOf);
 }
 
 export interface NameAdder {

@@ -5,7 +5,8 @@ import { mayRegisterMachine } from '@models/machines/MachineOperations';
 import { useNavigator } from '@navigation/hooks';
 import { systemSettings } from '@services/device/systemSettings';
 import { useMember } from '@viewmodels/common/SessionViewModel';
-import { type SerialLookup, useSerialLookup } from './SerialLookupViewModel';
+import { useMachineLookup } from './MachineLookupViewModel';
+import type { SerialLookup } from './SerialLookupViewModel';
 
 export interface Scanner {
   isShown: boolean;
@@ -28,7 +29,7 @@ export function useScanner(): Scanner {
   const navigator = useNavigator();
   const [typed, setTyped] = useState('');
   const [sought, setSought] = useState<string | null>(null);
-  const lookup = useSerialLookup(sought);
+  const lookup = useMachineLookup(sought);
   // A plate often carries several codes, and the camera reports each many times a second.
   const triedCodes = useRef(new Set<string>());
 

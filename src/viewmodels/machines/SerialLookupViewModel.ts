@@ -14,6 +14,7 @@ export type LookupPhase =
   | 'loading'
   | 'found'
   | 'unknown'
+  | 'unknownLabel'
   | 'offline'
   | 'error';
 

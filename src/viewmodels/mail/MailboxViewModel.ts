@@ -10,21 +10,15 @@ import {
   type Confirmation,
   useConfirmation,
 } from '@viewmodels/common/ConfirmationViewModel';
-import { type LiveRecord, useList } from '@viewmodels/common/LiveViewModel';
+import {
+  type LiveRecord,
+  useFirstRecord,
+} from '@viewmodels/common/LiveViewModel';
 import { useMember } from '@viewmodels/common/SessionViewModel';
 
-/** A query, because the rules deny a document listener while no mailbox exists. */
 function useMailboxRecord(isEnabled: boolean): LiveRecord<Mailbox> {
   const { orgId } = useMember();
-  const { items, phase, retry } = useList(
-    isEnabled ? mailboxByOrganization({ orgId }) : null,
-  );
-  const record = items[0] ?? null;
-  return {
-    record,
-    phase: phase === 'ready' && !record ? 'missing' : phase,
-    retry,
-  };
+  return useFirstRecord(isEnabled ? mailboxByOrganization({ orgId }) : null);
 }
 
 export function useMailbox(): LiveRecord<Mailbox> & { goBack(): void } {

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useReducer, useState } from 'react';
 import { useServices, useUserSession } from '@context/ServicesContext';
 import type { QueuedFile } from '@models/common/OutboxEntry';
+import { reasonOf, type RefusalCode } from '@models/common/Refusal';
 import { displayKind, type StoredFile } from '@models/media/StoredFile';
 import { fileSharing } from '@services/device/fileSharing';
 import type { LoadPhase } from '@viewmodels/common/LiveViewModel';
@@ -13,7 +14,11 @@ export type Attachment = StoredFile & Partial<Pick<QueuedFile, 'path'>>;
 export interface AttachmentAddress {
   uri: string | null;
   phase: LoadPhase;
+  /** The host has removed the settings of the file's store. */
+  isStoreDisconnected: boolean;
   retry(): void;
+  /** For an image's `onError`: downloads the file again, once. */
+  replaceCopy(): void;
 }
 
 function useLocator(): (file: Attachment, streams: boolean) => Promise<string> {
@@ -26,22 +31,27 @@ function useLocator(): (file: Attachment, streams: boolean) => Promise<string> {
 
 /** Where a file can be shown from. Photos are kept on the device; video streams. Key the caller by the file. */
 export function useAttachmentAddress(file: Attachment): AttachmentAddress {
+  const { attachments } = useUserSession();
   const locator = useLocator();
   const locate = useEffectEvent(() =>
     locator(file, displayKind(file.contentType) === 'video'),
   );
   const isOnline = useIsOnline();
   const [attempt, retry] = useReducer((count: number) => count + 1, 0);
-  const [failedAttempt, setFailedAttempt] = useState<number | null>(null);
+  const [failure, setFailure] = useState<{
+    attempt: number;
+    code: RefusalCode;
+  } | null>(null);
   const [uri, setUri] = useState<string | null>(null);
 
   useEffect(() => {
     let isCurrent = true;
     if (!uri) {
-      setFailedAttempt(null);
+      setFailure(null);
       locate().then(
         found => isCurrent && setUri(found),
-        () => isCurrent && setFailedAttempt(attempt),
+        error =>
+          isCurrent && setFailure({ attempt, code: reasonOf(error).code }),
       );
     }
     return () => {
@@ -49,9 +59,19 @@ export function useAttachmentAddress(file: Attachment): AttachmentAddress {
     };
   }, [uri, isOnline, attempt]);
 
-  const failure = isOnline ? 'error' : 'offline';
-  const unanswered = failedAttempt === attempt ? failure : 'loading';
-  return { uri, phase: uri ? 'ready' : unanswered, retry };
+  const failedPhase = isOnline ? 'error' : 'offline';
+  const unanswered = failure?.attempt === attempt ? failedPhase : 'loading';
+  return {
+    uri,
+    phase: uri ? 'ready' : unanswered,
+    isStoreDisconnected: failure?.code === 'fileStoreNotConfigured',
+    retry,
+    replaceCopy() {
+      if (attachments.markDamaged(file)) {
+        setUri(null);
+      }
+    },
+  };
 }
 
 /** Opens the share sheet on a phone, and downloads the file in a browser. */

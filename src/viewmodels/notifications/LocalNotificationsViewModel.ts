@@ -6,7 +6,11 @@ import {
 } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@context/ServicesContext';
-import { type Alert, alertsNewestFirst } from '@models/alerts/Alert';
+import {
+  type Alert,
+  alertsNewestFirst,
+  getAlertScope,
+} from '@models/alerts/Alert';
 import {
   isChannelEnabled,
   preferencesOfUser,
@@ -23,14 +27,14 @@ const MAX_BURST_SIZE = 5;
 /** Shows a system notification for each alert raised while the app runs, and opens its record when pressed. */
 export function useLocalNotifications(): void {
   const { t, i18n } = useTranslation(['notifications', 'alerts']);
-  const { orgId, id: userId } = useMember();
+  const member = useMember();
   const { clock } = useServices();
   const navigation = useContext(NavigationContainerRefContext);
   const [mountedAt] = useState(() => clock.now());
   const [handledIds] = useState(() => new Set<string>());
-  const preferences = useList(preferencesOfUser({ userId }));
+  const preferences = useList(preferencesOfUser({ userId: member.id }));
   const { items: newAlerts } = useList({
-    ...alertsNewestFirst({ orgId, userId }, { from: mountedAt }),
+    ...alertsNewestFirst(getAlertScope(member), { from: mountedAt }),
     pageSize: MAX_BURST_SIZE,
   });
 

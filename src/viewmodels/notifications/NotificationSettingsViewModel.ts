@@ -13,6 +13,7 @@ import {
 import { smsNumberOfUser } from '@models/sms/SmsNumber';
 import { getSmsAvailability } from '@models/sms/SmsOperations';
 import { useNavigator } from '@navigation/hooks';
+import { useOwnUser } from '@viewmodels/accounts/OwnUserViewModel';
 import { type LoadPhase, useList } from '@viewmodels/common/LiveViewModel';
 import { useOwnWrite } from '@viewmodels/common/OwnWriteViewModel';
 import { useRequest } from '@viewmodels/common/RequestViewModel';
@@ -20,7 +21,7 @@ import { useMember } from '@viewmodels/common/SessionViewModel';
 
 export interface NotificationSettings {
   phase: LoadPhase;
-  /** The channels on offer. SMS is among them only with a gateway and a verified number. */
+  /** The channels on offer. Mail requires an address; SMS a gateway and a verified number. */
   channels: AlertChannel[];
   rows: { category: AlertCategory; enabledChannels: AlertChannel[] }[];
   isSmsAvailable: boolean;
@@ -40,12 +41,16 @@ export function useNotificationSettings(): NotificationSettings {
     useList(smsNumberOfUser({ userId: id })).items[0]?.phone ?? null;
   const availability = useRequest(getSmsAvailability, {});
   const write = useOwnWrite();
+  const hasEmail = !!useOwnUser().record?.email;
 
   const settings = savedSettings ?? DEFAULT_CHANNEL_SETTINGS;
   const isSmsAvailable = availability.result?.available ?? !!verifiedPhone;
-  const channels = ALERT_CHANNELS.filter(
-    channel => channel !== 'sms' || (isSmsAvailable && verifiedPhone),
-  );
+  const isOffered: Record<AlertChannel, boolean> = {
+    device: true,
+    email: hasEmail,
+    sms: isSmsAvailable && !!verifiedPhone,
+  };
+  const channels = ALERT_CHANNELS.filter(channel => isOffered[channel]);
   const categories = ALERT_CATEGORIES.filter(
     category => isStaff(member) || !STAFF_ONLY_CATEGORIES.includes(category),
   );

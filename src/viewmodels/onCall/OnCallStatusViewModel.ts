@@ -17,7 +17,7 @@ import {
 } from '@viewmodels/common/OperationViewModel';
 import { useIsOnline, useNow } from '@viewmodels/common/SessionViewModel';
 
-const CLOCK_INTERVAL_MS = 15 * SECOND;
+export const CLOCK_INTERVAL_MS = 15 * SECOND;
 const REFRESH_INTERVAL_MS = 10 * MINUTE;
 
 export interface OnCallStatus {

@@ -1,8 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { uniq } from 'es-toolkit';
 import { DateTime } from 'luxon';
-import { profilesByName } from '@models/accounts/AccountQueries';
-import { STAFF_ROLES } from '@models/accounts/User';
-import { DAY, MINUTE } from '@models/common/Time';
+import { isStaff } from '@models/accounts/Access';
+import { profiles } from '@models/accounts/User';
+import { DAY } from '@models/common/Time';
 import {
   buildRotaQuery,
   mayManageShifts,
@@ -11,8 +12,14 @@ import {
 } from '@models/onCall/OnCallShift';
 import { buildRota, getRotaPeriod, type Rota } from '@models/onCall/Rota';
 import { useNavigator } from '@navigation/hooks';
-import { type LoadPhase, useList } from '@viewmodels/common/LiveViewModel';
+import {
+  type LoadPhase,
+  useList,
+  useRecords,
+  useWholeList,
+} from '@viewmodels/common/LiveViewModel';
 import { useMember, useNow } from '@viewmodels/common/SessionViewModel';
+import { CLOCK_INTERVAL_MS } from './OnCallStatusViewModel';
 
 export interface RotaWeek extends Rota {
   /** Gaps are reliable only when `ready`, because the cache may lack shifts. */
@@ -32,27 +39,27 @@ export function useRotaWeek(): RotaWeek {
   const navigator = useNavigator();
   const member = useMember();
   const { orgId } = member;
-  const now = useNow(MINUTE);
+  const now = useNow(CLOCK_INTERVAL_MS);
   const [weekOffset, setWeekOffset] = useState(0);
   const firstDay = DateTime.fromMillis(now).plus({ weeks: weekOffset });
   const period = getRotaPeriod(firstDay);
 
-  const shifts = useList(buildRotaQuery(orgId, period));
-  const staff = useList(
-    profilesByName({ orgId, role: STAFF_ROLES, active: true }),
+  const shifts = useWholeList(useList(buildRotaQuery(orgId, period)));
+  const agents = useRecords(
+    profiles,
+    uniq(shifts.items.map(({ agentId }) => agentId)),
   );
-  useEffect(() => {
-    [shifts, staff].forEach(list => list.hasMore && list.loadMore());
-  }, [shifts, staff]);
 
   return {
     ...buildRota({
       shifts: shifts.items,
-      activeAgentIds: staff.items.map(({ id }) => id),
+      activeAgentIds: agents.items
+        .filter(({ active, role }) => active && isStaff({ role }))
+        .map(({ id }) => id),
       firstDay,
       now,
     }),
-    phase: shifts.phase === 'ready' ? staff.phase : shifts.phase,
+    phase: shifts.phase === 'ready' ? agents.phase : shifts.phase,
     period,
     timeZone: firstDay.zone.name,
     weekOffset,

@@ -33,10 +33,6 @@ import {
 import { useRequest } from '@viewmodels/common/RequestViewModel';
 import { useMember } from '@viewmodels/common/SessionViewModel';
 import { including } from '@viewmodels/plans/CalendarListsViewModel';
-import {
-  NOBODY,
-  useAssigneeChoices,
-} from '@viewmodels/tickets/PeopleViewModel';
 
 type ShiftInput = z.input<typeof shiftScheduleSchema>;
 
@@ -47,8 +43,8 @@ interface TaskState {
 
 export interface ShiftForm {
   control: Control<ShiftInput, unknown, ShiftSchedule>;
-  /** Null for an agent, who enters only their own shifts. */
-  agentChoices: Choices | null;
+  /** An agent enters only their own shifts. */
+  canChooseAgent: boolean;
   timeZoneChoices: Choices;
   /** Set if loading `timeZoneChoices` failed. */
   retryTimeZones: (() => void) | null;
@@ -125,7 +121,6 @@ export function useShiftForm(shift: OnCallShift | null): ShiftForm {
 
   const language = supportedLanguage(useTranslation().i18n.language);
   const timeZones = useRequest(listTimeZones, { language });
-  const staffChoices = useAssigneeChoices();
   const addTask = useOperation(addShifts);
   const updateTask = useOperation(updateShift);
   const deleteTask = useOperation(deleteShift);
@@ -147,9 +142,7 @@ export function useShiftForm(shift: OnCallShift | null): ShiftForm {
 
   return {
     control,
-    agentChoices: isAdmin
-      ? staffChoices.filter(({ value }) => value !== NOBODY)
-      : null,
+    canChooseAgent: isAdmin,
     timeZoneChoices: including(values.timeZone, timeZones.result ?? []),
     retryTimeZones: timeZones.phase === 'error' ? timeZones.retry : null,
     isRepeating: values.recurrence !== 'none',

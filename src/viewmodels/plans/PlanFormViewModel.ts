@@ -1,19 +1,9 @@
 import { type Control, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { supportedLanguage } from '@models/common/Language';
+import { type Module, toggleModule } from '@models/accounts/Organization';
 import type { InputOf, PayloadOf } from '@models/common/Operation';
-import {
-  type Choices,
-  listCurrencies,
-  savePlan,
-} from '@models/plans/PlanOperations';
+import { savePlan } from '@models/plans/PlanOperations';
 import { plansByName } from '@models/plans/PlanQueries';
-import {
-  type PlanModule,
-  planModulesIn,
-  type Subscription,
-  subscriptions,
-} from '@models/plans/Subscription';
+import { type Subscription, subscriptions } from '@models/plans/Subscription';
 import { useNavigator, useParams } from '@navigation/hooks';
 import {
   type LeaveGuard,
@@ -25,17 +15,19 @@ import {
   useList,
   useRecord,
 } from '@viewmodels/common/LiveViewModel';
-import { useRequest } from '@viewmodels/common/RequestViewModel';
+import {
+  type CurrencyChoices,
+  DEFAULT_CURRENCY,
+  useCurrencyChoices,
+  useEditableAmount,
+} from '@viewmodels/common/MoneyViewModel';
 import {
   useMember,
   useOrganization,
 } from '@viewmodels/common/SessionViewModel';
-import { including } from './CalendarListsViewModel';
 import { type RivalEdit, useRevisedSave } from './RevisionViewModel';
 
 type Values = InputOf<typeof savePlan>;
-
-const FIRST_CURRENCY = 'EUR';
 
 interface PlanFormPage {
   isNew: boolean;
@@ -53,16 +45,14 @@ export function usePlanFormPage(): PlanFormPage {
 }
 
 export interface ModuleOffer {
-  module: PlanModule;
+  module: Module;
   isFree: boolean;
   covered: { value: boolean; onChange(value: boolean): void };
   withdrawn: ModuleOffer['covered'];
 }
 
-interface PlanForm {
+interface PlanForm extends CurrencyChoices {
   control: Control<Values, unknown, PayloadOf<typeof savePlan>>;
-  currencies: Choices;
-  retryCurrencies: (() => void) | undefined;
   offers: ModuleOffer[];
   terms: 'standard' | 'starting' | 'own' | 'ending';
   rival: RivalEdit | null;
@@ -73,24 +63,20 @@ interface PlanForm {
 }
 
 function useStartingValues(plan: Subscription | null): Values {
-  const { i18n } = useTranslation();
   const [sibling] = useList(plansByName({ orgId: useMember().orgId })).items;
-  const decimalMark = (0.5).toLocaleString(i18n.language).charAt(1);
   return {
     name: plan?.name ?? '',
-    coveredModules: planModulesIn(plan?.coveredModules ?? []),
+    coveredModules: plan?.coveredModules ?? [],
     withdrawn: [],
     ownPolicy: !!plan?.slaPolicyId,
-    monthlyFee: plan?.monthlyFee.replace('.', decimalMark) ?? '',
-    currency: (plan ?? sibling)?.currency ?? FIRST_CURRENCY,
+    monthlyFee: useEditableAmount(plan?.monthlyFee),
+    currency: (plan ?? sibling)?.currency ?? DEFAULT_CURRENCY,
   };
 }
 
 export function usePlanForm(plan: Subscription | null): PlanForm {
   const navigator = useNavigator();
   const organization = useOrganization();
-  const language = supportedLanguage(useTranslation().i18n.language);
-  const currencies = useRequest(listCurrencies, { language });
   const starting = useStartingValues(plan);
   const { control, formState, handleSubmit, reset, setValue } = useSchemaForm(
     savePlan.payload,
@@ -105,13 +91,13 @@ export function usePlanForm(plan: Subscription | null): PlanForm {
 
   const tickOf = (
     field: 'coveredModules' | 'withdrawn',
-    module: PlanModule,
+    module: Module,
   ): ModuleOffer['covered'] => {
-    const others = (values[field] ?? []).filter(other => other !== module);
+    const chosen = values[field] ?? [];
     return {
-      value: !!values[field]?.includes(module),
+      value: chosen.includes(module),
       onChange: on =>
-        setValue(field, planModulesIn(on ? [...others, module] : others), {
+        setValue(field, toggleModule(chosen, module, on), {
           shouldDirty: true,
         }),
     };
@@ -132,10 +118,8 @@ export function usePlanForm(plan: Subscription | null): PlanForm {
   return {
     ...saving,
     control,
-    currencies: including(values.currency, currencies.result ?? []),
-    retryCurrencies:
-      currencies.phase === 'error' ? currencies.retry : undefined,
-    offers: planModulesIn(organization?.enabledModules ?? []).map(module => ({
+    ...useCurrencyChoices(values.currency),
+    offers: (organization?.enabledModules ?? []).map(module => ({
       module,
       isFree: !!organization?.freeModules.includes(module),
       covered: tickOf('coveredModules', module),

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { planModulesIn, type Subscription } from '@models/plans/Subscription';
+import { useFormats } from '@i18n/formats';
+import type { Subscription } from '@models/plans/Subscription';
 
 interface PlanWords {
   fee(plan: Subscription): string;
@@ -8,19 +9,17 @@ interface PlanWords {
 }
 
 export function usePlanWords(): PlanWords {
-  const { t, i18n } = useTranslation('sla');
+  const { t } = useTranslation('sla');
+  const { money } = useFormats();
   return {
     fee: ({ monthlyFee, currency }) =>
       t('plan.perMonth', {
-        fee: Number(monthlyFee).toLocaleString(i18n.language, {
-          style: 'currency',
-          currency,
-        }),
+        fee: money(monthlyFee, currency),
       }),
     contents: ({ slaPolicyId, coveredModules }) =>
       [
         t(slaPolicyId ? 'plan.ownTerms' : 'standardTerms'),
-        ...planModulesIn(coveredModules).map(module => t(`module.${module}`)),
+        ...coveredModules.map(module => t(`module.${module}`)),
       ].join(' · '),
   };
 }

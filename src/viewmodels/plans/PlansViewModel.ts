@@ -1,11 +1,8 @@
 import { useState } from 'react';
+import type { Module } from '@models/accounts/Organization';
 import { setModuleFree } from '@models/plans/PlanOperations';
 import { plansByName } from '@models/plans/PlanQueries';
-import {
-  type PlanModule,
-  planModulesIn,
-  type Subscription,
-} from '@models/plans/Subscription';
+import type { Subscription } from '@models/plans/Subscription';
 import { useNavigator } from '@navigation/hooks';
 import { type LiveList, useList } from '@viewmodels/common/LiveViewModel';
 import { useOperation } from '@viewmodels/common/OperationViewModel';
@@ -34,11 +31,11 @@ export function usePlans(): Plans {
 }
 
 interface FreeSet {
-  modules: { module: PlanModule; state: 'yes' | 'sold' | 'unsold' }[];
-  setFree(module: PlanModule, free: boolean): void;
+  modules: { module: Module; state: 'yes' | 'sold' | 'unsold' }[];
+  setFree(module: Module, free: boolean): void;
   /** Customers lose a module at once, so that is asked about first. */
-  withdrawing: PlanModule | null;
-  withdraw(module: PlanModule): void;
+  withdrawing: Module | null;
+  withdraw(module: Module): void;
   cancel(): void;
   busy: boolean;
   error: string | undefined;
@@ -47,13 +44,13 @@ interface FreeSet {
 export function useFreeSet(): FreeSet {
   const organization = useOrganization();
   const { run, busy, error, clearError } = useOperation(setModuleFree);
-  const [withdrawing, setWithdrawing] = useState<PlanModule | null>(null);
+  const [withdrawing, setWithdrawing] = useState<Module | null>(null);
   const cancel = (): void => {
     setWithdrawing(null);
     clearError();
   };
   return {
-    modules: planModulesIn(organization?.enabledModules ?? []).map(module => {
+    modules: (organization?.enabledModules ?? []).map(module => {
       const paid = organization?.plansByModule[module] ? 'sold' : 'unsold';
       return {
         module,

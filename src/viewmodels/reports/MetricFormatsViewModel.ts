@@ -13,18 +13,17 @@ interface MetricFormats {
 }
 
 export function useMetricFormats(): MetricFormats {
-  const { t, i18n } = useTranslation(['reports', 'common']);
+  const { t } = useTranslation(['reports', 'common']);
   const formats = useFormats();
-  const locale = i18n.language;
   return {
-    formatCount: count => count.toLocaleString(locale),
+    formatCount: count => formats.number(count),
     formatRatio(ratio) {
       if (ratio.total === 0) {
         return t('noValue');
       }
       // Rounded down, so that 100% always means that no target was missed.
       const share = Math.floor((100 * ratio.count) / ratio.total) / 100;
-      const percent = share.toLocaleString(locale, { style: 'percent' });
+      const percent = formats.number(share, { style: 'percent' });
       return t('ratio', { percent, part: ratio.count, total: ratio.total });
     },
     formatDuration(durationMs) {
@@ -40,10 +39,10 @@ export function useMetricFormats(): MetricFormats {
       score === null
         ? t('noValue')
         : t('outOfFive', {
-            score: score.toLocaleString(locale, { maximumFractionDigits: 1 }),
+            score: formats.number(score, { maximumFractionDigits: 1 }),
           }),
     formatIntervalStart: (firstDay, unit) =>
-      DateTime.fromISO(firstDay, { locale }).toLocaleString(
+      DateTime.fromISO(firstDay, { locale: formats.locale }).toLocaleString(
         unit === 'month'
           ? { month: 'short', year: 'numeric' }
           : { day: 'numeric', month: 'short' },

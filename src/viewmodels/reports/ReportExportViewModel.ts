@@ -1,7 +1,8 @@
 import { fromByteArray } from 'base64-js';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '@context/ServicesContext';
-import type { Report } from '@models/reports/Report';
+import { useServices, useUserSession } from '@context/ServicesContext';
+import { MAX_VISIBLE_GROUPS, type Report } from '@models/reports/Report';
+import { getReport } from '@models/reports/ReportOperations';
 import { shareStoredFile } from '@services/device/shareStoredFile';
 import { cacheFolder } from '@services/offline/userFolders';
 import { type Task, useTask } from '@viewmodels/common/OperationViewModel';
@@ -13,8 +14,10 @@ import type { ReportState } from './ReportViewModel';
 export function useReportExport({
   period: { from, to },
   filters,
+  parameters,
 }: ReportState): Task<[Report], void> {
-  const { files } = useServices();
+  const { api } = useServices();
+  const { files } = useUserSession();
   const { i18n } = useTranslation();
   const path = `${cacheFolder(useMember().id)}/report.csv`;
   const scopeLabel = [
@@ -22,7 +25,13 @@ export function useReportExport({
     ...filters.map(({ label }) => label),
   ].join(', ');
 
-  return useTask(async (report: Report) => {
+  return useTask(async (shownReport: Report) => {
+    const hasAllNames = Object.values(shownReport.groups).every(
+      groups => groups.length <= MAX_VISIBLE_GROUPS,
+    );
+    const report = hasAllNames
+      ? shownReport
+      : await api.call(getReport, parameters);
     const bytes = new TextEncoder().encode(
       formatReportCsv(i18n, report, scopeLabel),
     );

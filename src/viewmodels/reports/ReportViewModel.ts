@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { DateTime } from 'luxon';
 import { useTranslation } from 'react-i18next';
 import { isStaff } from '@models/accounts/Access';
+import type { InputOf } from '@models/common/Operation';
 import { MINUTE } from '@models/common/Time';
 import type { DateRange } from '@models/history/DateRange';
 import {
+  MAX_VISIBLE_GROUPS,
   type Report,
   REPORT_DIMENSIONS,
   type ReportDimension,
@@ -36,6 +38,7 @@ export interface ReportPeriod {
 
 export interface ReportState {
   request: Requested<Report>;
+  parameters: InputOf<typeof getReport>;
   period: ReportPeriod;
   /** Null for a period that matches no preset. */
   presetDayCount: number | null;
@@ -66,12 +69,16 @@ export function useReport(): ReportState {
   const to =
     range.to ?? (range.from && range.from > today ? range.from : today);
   const period = { from: range.from ?? getFirstDay(to, DEFAULT_DAY_COUNT), to };
-  const request = useRequest(getReport, {
+  const parameters = {
     ...period,
     timeZone: now.zoneName,
     filters: Object.fromEntries(
       filters.map(({ dimension, key }) => [dimension, key]),
     ),
+  };
+  const request = useRequest(getReport, {
+    ...parameters,
+    namedGroupCount: MAX_VISIBLE_GROUPS,
   });
   const fixedDimensions = [
     ...filters.map(({ dimension }) => dimension),
@@ -80,6 +87,7 @@ export function useReport(): ReportState {
 
   return {
     request,
+    parameters,
     period,
     presetDayCount:
       PRESET_DAY_COUNTS.find(

@@ -10,7 +10,9 @@ export function getGroupLabel(
   if (key === null) {
     return t(`reports:withoutValue.${dimension}`);
   }
-  return dimension === 'channel'
-    ? t(`channel.${key as Channel}`)
-    : name ?? t('notFound');
+  if (dimension === 'channel') {
+    return t(`channel.${key as Channel}`);
+  }
+  // An erased assignee's name is empty.
+  return name === '' ? t('someone') : name ?? t('notFound');
 }

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { supportedLanguage } from '@models/common/Language';
+import { useFormats } from '@i18n/formats';
 import type { InputOf, PayloadOf } from '@models/common/Operation';
 import {
   createLimitFormSchema,
@@ -64,7 +63,7 @@ export function useLimitFormPage(): {
 
 export function useLimitForm(limit: AppliedLimit | null): LimitForm {
   const navigator = useNavigator();
-  const language = supportedLanguage(useTranslation().i18n.language);
+  const { locale } = useFormats();
   const {
     sensor = '',
     modelId = '',
@@ -75,8 +74,8 @@ export function useLimitForm(limit: AppliedLimit | null): LimitForm {
     targetId: limit?.targetId ?? modelId,
   };
   const { control, formState, handleSubmit, setValue } = useSchemaForm(
-    createLimitFormSchema(language),
-    toLimitFormValues({ ...target, sensor }, limit, language),
+    createLimitFormSchema(locale),
+    toLimitFormValues({ ...target, sensor }, limit, locale),
   );
   const guard = useLeaveGuard(formState.isDirty);
   const { run, busy, error } = useOperation(saveLimit);

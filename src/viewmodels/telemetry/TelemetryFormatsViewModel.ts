@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-import { supportedLanguage } from '@models/common/Language';
+import { useFormats } from '@i18n/formats';
 import type { Alarm } from '@models/telemetry/Alarm';
 import { formatAlarmTitle } from '@models/telemetry/AlarmText';
 import { formatMeasurement } from '@models/telemetry/Sensor';
@@ -10,9 +9,9 @@ interface TelemetryFormats {
 }
 
 export function useTelemetryFormats(): TelemetryFormats {
-  const language = supportedLanguage(useTranslation().i18n.language);
+  const { locale } = useFormats();
   return {
-    formatValue: (value, unit) => formatMeasurement(value, unit, language),
-    formatTitle: alarm => formatAlarmTitle(alarm, language),
+    formatValue: (value, unit) => formatMeasurement(value, unit, locale),
+    formatTitle: alarm => formatAlarmTitle(alarm, locale),
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { useServices } from '@context/ServicesContext';
@@ -59,8 +59,12 @@ export function useReadMark(
     useIsInSight() &&
     phase !== 'loading' &&
     (readThrough ?? 0) > (record?.readThrough ?? 0);
+  // A write that is rejected, or that the listener misses, makes the mark due again at once.
+  const lastAttemptKey = useRef<string>(undefined);
   useEffect(() => {
-    if (isDue) {
+    const attemptKey = `${ticketId}/${readThrough}`;
+    if (isDue && attemptKey !== lastAttemptKey.current) {
+      lastAttemptKey.current = attemptKey;
       writeMark(database, readMarks.name, member, ticketId, { readThrough });
     }
   }, [isDue, database, member, ticketId, readThrough]);

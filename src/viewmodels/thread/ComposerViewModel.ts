@@ -95,8 +95,8 @@ export function useComposer(
 ): Composing {
   const side = sideOf(useMember());
   const drafts = {
-    everyone: useDraft<MessageDraft>(`reply/${ticketId}`),
-    staff: useDraft<MessageDraft>(`note/${ticketId}`),
+    everyone: useDraft('reply', ticketId),
+    staff: useDraft('note', ticketId),
   };
   const hasDraft = (kind: Audience): boolean => drafts[kind][0] !== null;
   const startsWithNote =

@@ -1,9 +1,12 @@
-import { useEffect } from 'react';
 import { fillPlaceholders, type SavedReply } from '@models/tickets/SavedReply';
 import { type Ticket, ticketLabel } from '@models/tickets/Ticket';
 import { savedRepliesByName } from '@models/tickets/TicketQueries';
 import { useNavigator } from '@navigation/hooks';
-import { type LiveList, useList } from '@viewmodels/common/LiveViewModel';
+import {
+  type LiveList,
+  useList,
+  useWholeList,
+} from '@viewmodels/common/LiveViewModel';
 import { useMember, usePersonName } from '@viewmodels/common/SessionViewModel';
 import { useTicketNames } from './TicketNamesViewModel';
 
@@ -26,13 +29,8 @@ export function useSavedReplies(): SavedReplies {
 /** Every saved reply, with its placeholders filled in from this ticket. */
 export function useFilledReplies(ticket: Ticket | null): SavedReplies {
   const saved = useSavedReplies();
-  const { list } = saved;
   // The picker searches on the device, so it needs every page.
-  useEffect(() => {
-    if (list.hasMore) {
-      list.loadMore();
-    }
-  }, [list]);
+  const list = useWholeList(saved.list);
   const values = {
     ...useTicketNames(ticket),
     agent: usePersonName(useMember().id),

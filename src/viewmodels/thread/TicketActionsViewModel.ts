@@ -39,6 +39,7 @@ export type TicketAction =
   | AskingAction
   | 'take'
   | 'logCall'
+  | 'workOrder'
   | 'follow'
   | 'unfollow'
   | 'article';
@@ -74,6 +75,8 @@ export function useTicketActions({
   const navigator = useNavigator();
   const member = useMember();
   const hasKnowledge = useOrganization()?.enabledModules.includes('knowledge');
+  const hasMaintenance =
+    useOrganization()?.enabledModules.includes('maintenance');
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const assigning = useOperation(assignTicket);
   const moving = useOperation(changeStatus);
@@ -94,6 +97,7 @@ export function useTicketActions({
     priority: legal.includes('priority'),
     rename: true,
     logCall: legal.includes('staffReply'),
+    workOrder: Boolean(hasMaintenance),
     tags: true,
     follow: follows === false,
     unfollow: follows === true,
@@ -126,6 +130,8 @@ export function useTicketActions({
           return moving.run({ ...reference, move: action });
         case 'logCall':
           return navigator.navigate('LogCall', { ticketId: ticket.id });
+        case 'workOrder':
+          return navigator.navigate('WorkOrderForm', reference);
         case 'article':
           return navigator.navigate('ArticleEditor', { ticketId: ticket.id });
         default:

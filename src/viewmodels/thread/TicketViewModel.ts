@@ -11,6 +11,7 @@ import { openTicket } from '@models/tickets/TicketOperations';
 import { type LiveRecord, useRecord } from '@viewmodels/common/LiveViewModel';
 import { useMember, useNow } from '@viewmodels/common/SessionViewModel';
 import { useQueued } from '@viewmodels/outbox/QueuedViewModel';
+import { useCoverageRefresh } from '@viewmodels/remote/SpokenLanguageViewModel';
 import type { QueuedTicket } from '@viewmodels/tickets/TicketRowsViewModel';
 import { useReadMark } from './AttentionViewModel';
 import { type Thread, useThread } from './ThreadViewModel';
@@ -38,6 +39,7 @@ export function useTicket(ticketId: string): TicketDetail {
     isStaff(member) ? storedId : null,
   ).record;
   const thread = useThread(ticketId);
+  useCoverageRefresh();
   useReadMark(
     ticketId,
     record && thread.phase === 'ready'

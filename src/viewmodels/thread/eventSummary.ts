@@ -1,3 +1,4 @@
+import { appendColon } from '@models/common/Language';
 import type { Telling } from '@models/history/EventWording';
 import type { HistoryEvent } from '@models/history/HistoryEvent';
 
@@ -17,6 +18,10 @@ const ROUTINE_KINDS = [
   'ticket.linked',
   'ticket.unlinked',
   'ticket.redacted',
+  'ticket.videoCallStarted',
+  'ticket.videoCallMissed',
+  'ticket.videoCallDeclined',
+  'ticket.videoCallRecordingAllowed',
   'sla.amber',
   'sla.breach',
 ];
@@ -29,17 +34,18 @@ export function summarizeEvent(
     who,
     details: [firstDetail],
   }: Pick<Telling, 'title' | 'who' | 'details'>,
+  language: string,
 ): string | null {
   if (!ROUTINE_KINDS.includes(kind)) {
     return null;
   }
   if (FOLLOWER_KINDS.includes(kind)) {
-    return `${title}: ${who}`;
+    return `${appendColon(title, language)} ${who}`;
   }
   if (firstDetail && KINDS_SUMMARIZED_BY_DETAIL.includes(kind)) {
-    return `${firstDetail.label}: ${firstDetail.value}`;
+    return `${appendColon(firstDetail.label, language)} ${firstDetail.value}`;
   }
   return firstDetail && topic === 'sla'
-    ? `${title}: ${firstDetail.value}`
+    ? `${appendColon(title, language)} ${firstDetail.value}`
     : title;
 }

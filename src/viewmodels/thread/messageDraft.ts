@@ -1,16 +1,11 @@
 import type { Audience } from '@models/accounts/Access';
+import type { Draft } from '@models/common/Drafts';
 import type { InputOf } from '@models/common/Operation';
-import type { QueuedFile } from '@models/common/OutboxEntry';
 import type { MessageCitation } from '@models/tickets/TicketMessage';
 import type { sendMessage } from '@models/tickets/TicketOperations';
 import type { ReplyStatus } from '@models/tickets/TicketStatus';
 
-export interface MessageDraft {
-  body: string;
-  files: QueuedFile[];
-  citations: MessageCitation[];
-  status: ReplyStatus | null;
-}
+export type MessageDraft = Draft<'reply'>;
 
 export const BLANK_DRAFT: MessageDraft = {
   body: '',

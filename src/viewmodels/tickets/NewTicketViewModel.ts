@@ -19,6 +19,7 @@ import {
 import { useRecord } from '@viewmodels/common/LiveViewModel';
 import { useTask } from '@viewmodels/common/OperationViewModel';
 import { useIsOnline, useMember } from '@viewmodels/common/SessionViewModel';
+import { useRunTicketFields } from '@viewmodels/decisionMaps/MapRunViewModel';
 import type { AttachmentPicker } from '@viewmodels/media/AttachmentPickerViewModel';
 import { useQueued } from '@viewmodels/outbox/QueuedViewModel';
 import { type TicketInput, useTicketDraft } from './TicketDraftViewModel';
@@ -70,13 +71,16 @@ export function useNewTicket(): NewTicket {
   const [ticketId] = useState(() => refused?.id ?? newId());
 
   const draft = useTicketDraft(
-    params.chatTurnId ?? params.machineId ?? 'any',
+    params.chatTurnId ?? params.mapRunId ?? params.machineId ?? 'any',
     refused,
   );
   const [isRestored, setIsRestored] = useState(draft.hasContent);
   const guard = useLeaveGuard(draft.isAtRisk);
   const chatPrefill = useCarriedQuestion(params.chatTurnId);
-  const blank = { ...blankFields(params.machineId), ...chatPrefill };
+  const titlePrefill = params.title ? { title: params.title } : null;
+  const prefill =
+    useRunTicketFields(params.mapRunId) ?? chatPrefill ?? titlePrefill;
+  const blank = { ...blankFields(params.machineId), ...prefill };
   const { control, handleSubmit, reset, setValue, subscribe } = useSchemaForm(
     ticketFieldsSchema,
     { ...blank, ...refused?.payload, ...(draft.hasContent && draft.fields) },
@@ -90,16 +94,14 @@ export function useNewTicket(): NewTicket {
       }),
     [subscribe],
   );
-  // The chat turn may load after the form has mounted.
-  const applyChatPrefill = useEffectEvent(
-    () => draft.hasContent || reset(blank),
-  );
-  const hasChatPrefill = chatPrefill !== null;
+  // The chat turn or map run may load after the form has mounted.
+  const applyPrefill = useEffectEvent(() => draft.hasContent || reset(blank));
+  const hasPrefill = prefill !== null;
   useEffect(() => {
-    if (hasChatPrefill) {
-      applyChatPrefill();
+    if (hasPrefill) {
+      applyPrefill();
     }
-  }, [hasChatPrefill]);
+  }, [hasPrefill]);
   const machine = useRecord(machines, useWatch({ control, name: 'machineId' }));
 
   const sending = useTask(async (fields: TicketFields) => {
@@ -110,6 +112,7 @@ export function useNewTicket(): NewTicket {
       attachmentKeys: files.map(({ key }) => key),
       writtenAt: refused?.payload.writtenAt ?? Math.round(clock.now()),
       chatTurnId: refused?.payload.chatTurnId ?? params.chatTurnId ?? null,
+      mapRunId: refused?.payload.mapRunId ?? params.mapRunId,
     };
     await outbox.add(openTicket, {
       id: ticketId,

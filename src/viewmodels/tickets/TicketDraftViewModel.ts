@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { z } from 'zod';
 import { useUserSession } from '@context/ServicesContext';
+import type { Draft } from '@models/common/Drafts';
 import type { QueuedFile } from '@models/common/OutboxEntry';
 import type { ticketFieldsSchema } from '@models/tickets/TicketOperations';
 import { useDraft } from '@viewmodels/common/KeptViewModel';
@@ -11,11 +12,6 @@ import {
 import type { QueuedTicket } from './TicketRowsViewModel';
 
 export type TicketInput = z.input<typeof ticketFieldsSchema>;
-
-interface StoredDraft {
-  fields?: TicketInput;
-  files?: QueuedFile[];
-}
 
 export interface TicketDraft {
   fields: TicketInput | undefined;
@@ -36,8 +32,8 @@ export function useTicketDraft(
   refused: QueuedTicket | undefined,
 ): TicketDraft {
   const { unsent } = useUserSession();
-  const lasting = useDraft<StoredDraft>(`newTicket/${key}`);
-  const passing = useState<StoredDraft | null>(null);
+  const lasting = useDraft('newTicket', key);
+  const passing = useState<Draft<'newTicket'> | null>(null);
   const [draft, keep] = refused ? passing : lasting;
   const borrowed = refused?.files ?? [];
   const files = draft?.files ?? borrowed;

@@ -1,6 +1,5 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
-import { useUserSession } from '@context/ServicesContext';
 import type { Collection, Stored } from '@models/common/Collection';
 import { type Ticket, tickets } from '@models/tickets/Ticket';
 import { ticketInternals } from '@models/tickets/TicketInternals';
@@ -8,7 +7,7 @@ import { ticketMessages } from '@models/tickets/TicketMessage';
 import { searchTickets } from '@models/tickets/TicketOperations';
 import { useStoreSelector } from '@store/hooks';
 import { selectTable } from '@store/selectors';
-import type { LiveList } from '@viewmodels/common/LiveViewModel';
+import { type LiveList, useRecords } from '@viewmodels/common/LiveViewModel';
 import { useRequest } from '@viewmodels/common/RequestViewModel';
 import { useIsOnline } from '@viewmodels/common/SessionViewModel';
 import { searchAtHand } from './cachedSearch';
@@ -38,7 +37,6 @@ const firstPage = (text: string): Paging => ({
 });
 
 function useServerSearch(text: string): LiveList<Ticket> {
-  const { live } = useUserSession();
   const [paging, setPaging] = useState(firstPage(text));
   if (paging.text !== text) {
     setPaging(firstPage(text));
@@ -56,10 +54,10 @@ function useServerSearch(text: string): LiveList<Ticket> {
   }, [earlier, result]);
 
   // An answer is a snapshot; following its tickets keeps them current while they are worked on.
-  useEffect(() => {
-    const stops = found.map(({ id }) => live.followRecord(tickets.name, id));
-    return () => stops.forEach(stop => stop());
-  }, [live, found]);
+  useRecords(
+    tickets,
+    found.map(({ id }) => id),
+  );
   const current = useTable(tickets);
 
   return {

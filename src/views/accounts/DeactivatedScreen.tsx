@@ -5,13 +5,12 @@ import { SignInFrame } from '@ui';
 import { useOwnUser } from '@viewmodels/accounts/OwnUserViewModel';
 
 export default function DeactivatedScreen(): ReactElement {
-  const { t } = useTranslation('accounts');
-  const email = useOwnUser().record?.email;
+  const { t } = useTranslation(['accounts', 'privacy']);
+  const reason = useOwnUser().record?.erasedAt
+    ? 'privacy:deleted'
+    : 'deactivated';
   return (
-    <SignInFrame
-      title={t('deactivated.title')}
-      subtitle={t('deactivated.message', { email })}
-    >
+    <SignInFrame title={t(`${reason}.title`)} subtitle={t(`${reason}.message`)}>
       <SignOutButton variant="outline" />
     </SignInFrame>
   );

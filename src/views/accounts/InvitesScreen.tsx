@@ -33,7 +33,7 @@ export default function InvitesScreen(): ReactElement {
           <InviteCard
             invite={invite}
             onPress={() => show(invite)}
-            onRevoke={() => revoking.ask(invite.id)}
+            onRevoke={() => revoking.request({ code: invite.id })}
           />
         )}
         empty={{
@@ -43,19 +43,15 @@ export default function InvitesScreen(): ReactElement {
         }}
       />
       {shown && <InviteDialog invite={shown} onClose={() => show(null)} />}
-      {!!revoking.code && (
+      {revoking.pending && (
         <ConfirmDialog
-          visible
+          {...revoking.dialog}
           destructive
           title={t('invites.revokeTitle')}
           message={t('invites.revokeMessage', {
-            code: formatInviteCode(revoking.code),
+            code: formatInviteCode(revoking.pending.code),
           })}
           confirmLabel={t('invites.revoke')}
-          busy={revoking.busy}
-          error={revoking.error}
-          onConfirm={revoking.confirm}
-          onClose={() => revoking.ask(null)}
         />
       )}
     </BarFrame>

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import SignOutButton from '@components/accounts/SignOutButton';
 import ConnectionBanner from '@components/common/ConnectionBanner';
+import DeleteAccountButton from '@components/privacy/DeleteAccountButton';
+import { getUserAddress } from '@models/accounts/User';
 import {
   Button,
   ChoiceRow,
@@ -20,11 +22,12 @@ import { useWelcome } from '@viewmodels/accounts/WelcomeViewModel';
 const WAYS = [
   { way: 'join', icon: 'key-outline' },
   { way: 'create', icon: glyphs.company },
+  { way: 'recover', icon: 'lock-reset' },
 ] as const;
 
 export default function WelcomeScreen(): ReactElement {
-  const { t } = useTranslation('accounts');
-  const email = useOwnUser().record?.email;
+  const { t } = useTranslation(['accounts', 'signIn']);
+  const address = getUserAddress(useOwnUser().record ?? {});
   const welcome = useWelcome();
   const { join, create } = welcome;
   const { error, submit } = welcome[welcome.way];
@@ -39,16 +42,28 @@ export default function WelcomeScreen(): ReactElement {
     onSubmitEditing: welcome.busy ? undefined : submit,
   } as const;
 
+  const codeField = {
+    ...lastField,
+    name: 'code',
+    placeholder: 'XXXX-XXXX-XXXX',
+    autoCapitalize: 'characters',
+    autoComplete: 'off',
+    autoCorrect: false,
+  } as const;
+
   return (
     <SignInFrame
       title={t('welcome.title')}
       banner={<ConnectionBanner />}
       footer={
         <View style={layout.centered}>
-          <Text centered variant="caption" style={styles.address}>
-            {t('signedInAs', { email })}
-          </Text>
+          {!!address && (
+            <Text centered variant="caption" style={styles.address}>
+              {t('signedInAs', { email: address })}
+            </Text>
+          )}
           <SignOutButton variant="link" />
+          <DeleteAccountButton />
         </View>
       }
     >
@@ -74,14 +89,9 @@ export default function WelcomeScreen(): ReactElement {
         <>
           <FormText {...ownName} control={join.control} />
           <FormText
+            {...codeField}
             control={join.control}
-            name="code"
             label={t('inviteCode')}
-            placeholder="XXXX-XXXX-XXXX"
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-            {...lastField}
           />
         </>
       )}
@@ -96,6 +106,13 @@ export default function WelcomeScreen(): ReactElement {
             {...lastField}
           />
         </>
+      )}
+      {welcome.way === 'recover' && (
+        <FormText
+          {...codeField}
+          control={welcome.recover.control}
+          label={t('signIn:recovery.code')}
+        />
       )}
       {!!error && <Notice tone="danger" message={error} />}
       <Button

@@ -2,10 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import ConnectionBanner from '@components/common/ConnectionBanner';
 import HomeSection from '@components/home/HomeSection';
-import ShortcutTiles from '@components/home/ShortcutTiles';
+import HomeShortcuts from '@components/home/HomeShortcuts';
+import SetupSection from '@components/home/SetupSection';
 import MachineCard from '@components/machines/MachineCard';
 import { STATE_LOOKS } from '@components/machines/MachineStatePill';
+import DueWorkHomeSection from '@components/maintenance/DueWorkHomeSection';
 import OnCallHomeSection from '@components/onCall/OnCallHomeSection';
+import DeletionRequestsRow from '@components/privacy/DeletionRequestsRow';
+import OrganizationDeletionNotice from '@components/privacy/OrganizationDeletionNotice';
 import TicketRowCard from '@components/tickets/TicketRowCard';
 import TriageRow from '@components/triage/TriageRow';
 import {
@@ -15,10 +19,10 @@ import {
   IconButton,
   ListFrame,
   RowCard,
-  SectionHeading,
   SummaryCard,
   Text,
   type Tone,
+  useIsDesktop,
 } from '@ui';
 import { countLabel } from '@viewmodels/common/CountViewModel';
 import {
@@ -36,8 +40,10 @@ const FIGURE_TONES: Record<QueueFigure['queue'], Tone> = {
 };
 
 export default function HomeScreen(): ReactElement {
-  const { t } = useTranslation(['home', 'machines']);
+  const { t } = useTranslation(['home', 'machines', 'settings']);
   const home = useHome();
+  // The sidebar has the same links and buttons.
+  const hasLinks = !useIsDesktop();
   const figures = home.figures.map(
     ({ queue, count }): Figure => ({
       label: t(`figure.${queue}`),
@@ -53,30 +59,35 @@ export default function HomeScreen(): ReactElement {
       banner={<ConnectionBanner />}
       summary={<SummaryCard figures={figures} />}
       actions={
-        <>
-          <IconButton
-            variant="onHeader"
-            icon={glyphs.alerts}
-            label={t('alerts')}
-            count={home.unreadAlerts}
-            onPress={() => home.open('Alerts')}
-          />
-          <IconButton
-            variant="onHeader"
-            icon={glyphs.person}
-            label={t('account')}
-            onPress={() => home.open('Account')}
-          />
-        </>
+        hasLinks && (
+          <>
+            <IconButton
+              variant="onHeader"
+              icon={glyphs.alerts}
+              label={t('alerts')}
+              count={home.unreadAlerts}
+              onPress={() => home.open('Alerts')}
+            />
+            <IconButton
+              variant="onHeader"
+              icon={glyphs.settings}
+              label={t('settings:title')}
+              onPress={() => home.open('Settings')}
+            />
+          </>
+        )
       }
       footer={
-        <Button
-          icon={glyphs.scan}
-          label={t('machines:scanner.title')}
-          onPress={() => home.open('Scanner')}
-        />
+        hasLinks && (
+          <Button
+            icon={glyphs.scan}
+            label={t('machines:scanner.title')}
+            onPress={() => home.open('Scanner')}
+          />
+        )
       }
     >
+      <OrganizationDeletionNotice onOpenPrivacy={() => home.open('Privacy')} />
       {home.claimsToConfirm > 0 && (
         <RowCard
           {...STATE_LOOKS.claimed}
@@ -84,15 +95,17 @@ export default function HomeScreen(): ReactElement {
           onPress={() => home.openMachines('claims')}
         />
       )}
+      <DeletionRequestsRow />
       <TriageRow />
       <TicketSection {...home} />
+      <SetupSection />
+      <DueWorkHomeSection />
       <OnCallHomeSection
         onOpenRota={() => home.open('OnCall')}
         onOpenNotifications={() => home.open('Notifications')}
       />
       <MachineSection {...home} />
-      <SectionHeading title={t('shortcuts')} />
-      <ShortcutTiles />
+      {hasLinks && <HomeShortcuts />}
     </ListFrame>
   );
 }

@@ -1,15 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import MachineCoursesRow from '@components/academy/MachineCoursesRow';
 import AbsentRecord from '@components/common/AbsentRecord';
 import ConnectionBanner from '@components/common/ConnectionBanner';
+import MachineMapsRow from '@components/decisionMaps/MachineMapsRow';
 import ActionPair from '@components/machines/ActionPair';
+import MachineMenu from '@components/machines/MachineMenu';
 import MachinePlate from '@components/machines/MachinePlate';
 import MachineStanding from '@components/machines/MachineStanding';
 import MachineTabs from '@components/machines/MachineTabs';
 import MachinePlanRow from '@components/plans/MachinePlanRow';
 import MachineTelemetryRow from '@components/telemetry/MachineTelemetryRow';
 import type { Machine } from '@models/machines/Machine';
-import { DetailFrame, type FrameProps, glyphs, IconButton } from '@ui';
+import {
+  DetailFrame,
+  type FrameProps,
+  glyphs,
+  IconButton,
+  RowCardGroup,
+} from '@ui';
 import {
   useMachine,
   useMachineActions,
@@ -37,7 +46,7 @@ function MachinePage({
   ...frame
 }: FrameProps & { machine: Machine }): ReactElement {
   const { t } = useTranslation('machines');
-  const { ask, newTicket, edit, invite } = useMachineActions(machine);
+  const { ask, newTicket, edit } = useMachineActions(machine);
   return (
     <DetailFrame
       {...frame}
@@ -45,14 +54,6 @@ function MachinePage({
       summary={<MachinePlate machine={machine} />}
       actions={
         <>
-          {invite && (
-            <IconButton
-              variant="onHeader"
-              icon="account-plus-outline"
-              label={t('detail.invite')}
-              onPress={invite}
-            />
-          )}
           {edit && (
             <IconButton
               variant="onHeader"
@@ -61,6 +62,7 @@ function MachinePage({
               onPress={edit}
             />
           )}
+          <MachineMenu machine={machine} />
         </>
       }
       footer={
@@ -80,8 +82,12 @@ function MachinePage({
     >
       <MachineTabs machine={machine}>
         <MachineStanding machine={machine} />
-        <MachineTelemetryRow machine={machine} />
-        {machine.state === 'active' && <MachinePlanRow machine={machine} />}
+        <RowCardGroup>
+          <MachineTelemetryRow machine={machine} />
+          <MachineMapsRow machine={machine} />
+          <MachineCoursesRow machine={machine} />
+          {machine.state === 'active' && <MachinePlanRow machine={machine} />}
+        </RowCardGroup>
       </MachineTabs>
     </DetailFrame>
   );

@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 import ConnectionBanner from '@components/common/ConnectionBanner';
 import CustomerSelect from '@components/machines/CustomerSelect';
 import MachineCard from '@components/machines/MachineCard';
+import MachineListMenu from '@components/machines/MachineListMenu';
 import ModelSelect from '@components/machines/ModelSelect';
 import { SERIAL_LENGTH } from '@models/machines/Machine';
 import {
+  Button,
   ChipRow,
   type EmptyStateProps,
+  FieldRow,
   glyphs,
   IconButton,
   ListFrame,
@@ -50,11 +53,10 @@ export default function MachinesScreen(): ReactElement {
               onPress={() => setFilter(filter ? null : {})}
             />
           )}
-          {register && (
-            <IconButton {...register} variant="onHeader" icon={glyphs.add} />
-          )}
+          <MachineListMenu filter={filter} />
         </>
       }
+      footer={register && <Button {...register} icon={glyphs.add} />}
       summary={
         <SearchField
           label={t('picker.machine.search')}
@@ -109,20 +111,20 @@ function Filters({ filter, setFilter }: Machines): ReactElement {
     onClear: () => setFilter({ ...filter, [field]: undefined }),
   });
   return (
-    <>
+    <FieldRow>
       <CustomerSelect {...filterBy('customerId')} />
       <ModelSelect {...filterBy('modelId')} />
-    </>
+    </FieldRow>
   );
 }
 
 function useWhyEmpty({ text, group, filter }: Machines): EmptyStateProps {
   const { t } = useTranslation('machines');
-  const offer = useRegistrationOffer();
+  const { title, message } = useRegistrationOffer();
   const isNarrowed = text.trim() || filter?.customerId || filter?.modelId;
   const reason = isNarrowed ? 'noMatch' : group;
   return reason === 'inService'
-    ? { ...offer, icon: glyphs.machine }
+    ? { title, message, icon: glyphs.machine }
     : {
         icon: isNarrowed ? glyphs.search : glyphs.empty,
         title: t(`list.${reason}.title`),

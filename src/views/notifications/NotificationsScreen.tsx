@@ -14,6 +14,8 @@ export default function NotificationsScreen(): ReactElement {
   const { t } = useTranslation('notifications');
   const settings = useNotificationSettings();
   const { phase, retry, isSmsAvailable, saveError } = settings;
+  const hasEmail = settings.channels.includes('email');
+  const introKey = isSmsAvailable ? 'intro' : 'introWithoutSms';
   return (
     <DetailFrame
       title={t('title')}
@@ -23,7 +25,7 @@ export default function NotificationsScreen(): ReactElement {
     >
       {phase === 'ready' ? (
         <>
-          <Text>{t(isSmsAvailable ? 'intro' : 'introWithoutSms')}</Text>
+          <Text>{t(hasEmail ? introKey : 'introWithoutEmail')}</Text>
           <PermissionNotice />
           {isSmsAvailable && <SmsNumberCard phone={settings.verifiedPhone} />}
           <ChannelsCard {...settings} />

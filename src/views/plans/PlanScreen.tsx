@@ -6,7 +6,7 @@ import ConnectionBanner from '@components/common/ConnectionBanner';
 import MachineCard from '@components/machines/MachineCard';
 import MachineSelect from '@components/machines/MachineSelect';
 import { PLAN_ICON, TERMS_ICON } from '@components/plans/planIcons';
-import { planModulesIn, type Subscription } from '@models/plans/Subscription';
+import type { Subscription } from '@models/plans/Subscription';
 import {
   ConfirmDialog,
   DetailFrame,
@@ -39,9 +39,7 @@ export default function PlanScreen(): ReactElement {
       </DetailFrame>
     );
   }
-  const modules = planModulesIn(plan.coveredModules).map(module =>
-    t(`module.${module}`),
-  );
+  const modules = plan.coveredModules.map(module => t(`module.${module}`));
   return (
     <DetailFrame
       {...frame}
@@ -51,15 +49,15 @@ export default function PlanScreen(): ReactElement {
         <>
           <IconButton
             variant="onHeader"
-            icon={glyphs.remove}
-            label={t('plan.delete')}
-            onPress={page.deletion.ask}
-          />
-          <IconButton
-            variant="onHeader"
             icon={glyphs.edit}
             label={t('plan.edit')}
             onPress={page.edit}
+          />
+          <IconButton
+            variant="onHeader"
+            icon={glyphs.remove}
+            label={t('plan.delete')}
+            onPress={page.deletion.ask}
           />
         </>
       }

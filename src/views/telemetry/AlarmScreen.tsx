@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import AbsentRecord from '@components/common/AbsentRecord';
 import ConnectionBanner from '@components/common/ConnectionBanner';
+import MachineLinkRow from '@components/machines/MachineLinkRow';
 import AlarmTicketButton from '@components/telemetry/AlarmTicketButton';
 import AlarmTicketDialog from '@components/telemetry/AlarmTicketDialog';
 import SensorChart from '@components/telemetry/SensorChart';
 import {
   ALARM_STYLES,
   SENSOR_ICON,
-  WORK_ORDER_ICON,
 } from '@components/telemetry/telemetryIcons';
+import { MAINTENANCE_ICONS } from '@components/workOrders/workOrderStyles';
 import { useFormats } from '@i18n/formats';
 import { MINUTE } from '@models/common/Time';
 import type { Alarm } from '@models/telemetry/Alarm';
@@ -79,7 +80,7 @@ export default function AlarmScreen(): ReactElement {
       )}
       {workOrderId && openWorkOrder && (
         <RowCard
-          icon={WORK_ORDER_ICON}
+          icon={MAINTENANCE_ICONS.workOrder}
           title={t('workOrders:title')}
           onPress={() => openWorkOrder(workOrderId)}
         />
@@ -89,6 +90,7 @@ export default function AlarmScreen(): ReactElement {
         title={t('alarm.allSensors')}
         onPress={() => actions.openPanel(machineId)}
       />
+      <MachineLinkRow machineId={machineId} />
       <AlarmTicketDialog actions={actions} />
     </DetailFrame>
   );

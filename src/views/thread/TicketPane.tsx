@@ -43,6 +43,8 @@ interface Props {
   ticketId: string;
   /** Left out beside the list. */
   onBack?: () => void;
+  /** Shows the header and clocks beside the conversation, not above it. */
+  hasSidePanel?: boolean;
 }
 
 /** Keyed, so that no dialog or choice of note carries over to the next ticket. */
@@ -50,7 +52,7 @@ export default function TicketPane(props: Props): ReactElement {
   return <OneTicket key={props.ticketId} {...props} />;
 }
 
-function OneTicket({ ticketId, onBack }: Props): ReactElement {
+function OneTicket({ ticketId, onBack, hasSidePanel }: Props): ReactElement {
   const { t } = useTranslation(['thread', 'common']);
   const detail = useTicket(ticketId);
   const { ticket, queued, internals, thread } = detail;
@@ -108,19 +110,30 @@ function OneTicket({ ticketId, onBack }: Props): ReactElement {
     title: t('numbered', { number: ticketLabel(ticket) }),
     subtitle: `${t(`common:status.${ticket.status}`)} · ${ticket.serial}`,
     banner: <TicketBanners ticket={ticket} internals={internals} />,
-    summary: (
-      <TicketHeader ticket={ticket} internals={internals} actions={actions} />
-    ),
   };
+  const header = ticket ? (
+    <TicketHeader ticket={ticket} internals={internals} actions={actions} />
+  ) : (
+    queued && <UnsentTicketHeader entry={queued} />
+  );
+  const clocks = ticket && <SlaClocks ticket={ticket} />;
   return (
     <DetailFrame
       {...frame}
-      summary={queued && <UnsentTicketHeader entry={queued} />}
       {...heading}
+      summary={!hasSidePanel && header}
+      sidePanel={
+        hasSidePanel && (
+          <>
+            {header}
+            {clocks}
+          </>
+        )
+      }
       body="list"
       actions={
         <>
-          {thread.newestId !== null && (
+          {thread.newestId !== null && !hasSidePanel && (
             <IconButton
               variant="onHeader"
               icon={glyphs.info}
@@ -145,8 +158,11 @@ function OneTicket({ ticketId, onBack }: Props): ReactElement {
       <ThreadList
         listRef={list}
         thread={thread}
-        header={ticket && <SlaClocks ticket={ticket} />}
-        pinnedSummary={ticket && <TicketSummaryBar ticket={ticket} />}
+        hasDescription={Boolean(ticket?.description || ticket?.files.length)}
+        header={!hasSidePanel && clocks}
+        pinnedSummary={
+          !hasSidePanel && ticket && <TicketSummaryBar ticket={ticket} />
+        }
         footer={<DivertedReplies ticketId={ticketId} />}
         renderRow={renderRow}
       />

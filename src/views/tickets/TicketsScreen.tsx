@@ -17,6 +17,7 @@ import {
   SearchField,
   sizes,
   SplitView,
+  useIsDesktop,
   useIsWide,
 } from '@ui';
 import type { TicketRow } from '@viewmodels/tickets/TicketRowsViewModel';
@@ -29,12 +30,13 @@ import TicketPane from '@views/thread/TicketPane';
 export default function TicketsScreen(): ReactElement {
   const { t } = useTranslation('tickets');
   const desk = useTickets(useIsWide());
+  const hasSidePanel = useIsDesktop(sizes.listPane);
   return (
     <SplitView
       list={<TicketList desk={desk} />}
       detail={
         desk.currentId ? (
-          <TicketPane ticketId={desk.currentId} />
+          <TicketPane ticketId={desk.currentId} hasSidePanel={hasSidePanel} />
         ) : (
           <EmptyState
             icon={glyphs.ticket}

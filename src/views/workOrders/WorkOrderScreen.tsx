@@ -1,122 +1,133 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import AbsentRecord from '@components/common/AbsentRecord';
 import ConnectionBanner from '@components/common/ConnectionBanner';
-import { ALARM_ICON } from '@components/telemetry/telemetryIcons';
-import { useFormats } from '@i18n/formats';
+import ActionPair from '@components/machines/ActionPair';
+import { UnsentWorkNotice } from '@components/workOrders/UnsentWorkNotice';
+import WorkOrderDetails from '@components/workOrders/WorkOrderDetails';
+import WorkOrderDialogs from '@components/workOrders/WorkOrderDialogs';
+import WorkOrderHeader from '@components/workOrders/WorkOrderHeader';
+import WorkOrderPartOrders from '@components/workOrders/WorkOrderPartOrders';
 import {
-  formatWorkOrderNumber,
-  type WorkOrder,
-  type WorkOrderStatus,
-} from '@models/workOrders/WorkOrder';
+  MAINTENANCE_ICONS,
+  STATUS_STYLES,
+} from '@components/workOrders/workOrderStyles';
+import WorkOrderTiles from '@components/workOrders/WorkOrderTiles';
+import type { Machine } from '@models/machines/Machine';
+import type { WorkOrder } from '@models/workOrders/WorkOrder';
 import {
-  Card,
+  Button,
   DetailFrame,
+  ErrorDialog,
+  FieldRow,
+  type FrameProps,
   glyphs,
-  layout,
-  Pill,
-  type PillProps,
-  RecordCard,
-  RowCard,
-  SectionHeading,
-  Text,
 } from '@ui';
+import { useServiceReportSharing } from '@viewmodels/workOrders/ServiceReportViewModel';
+import { useWorkOrderActions } from '@viewmodels/workOrders/WorkOrderActionsViewModel';
 import { useWorkOrderPage } from '@viewmodels/workOrders/WorkOrderViewModel';
-
-const STATUS_STYLES: Record<WorkOrderStatus, Omit<PillProps, 'label'>> = {
-  planned: { icon: glyphs.date, tone: 'neutral' },
-  in_progress: { icon: 'progress-wrench', tone: 'info' },
-  done: { icon: glyphs.success, tone: 'success' },
-  cancelled: { icon: 'cancel', tone: 'neutral' },
-};
-
-const LINKS = [
-  { name: 'alarm', icon: ALARM_ICON },
-  { name: 'ticket', icon: glyphs.ticket },
-  { name: 'machine', icon: glyphs.machine },
-] as const;
 
 export default function WorkOrderScreen(): ReactElement {
   const { t } = useTranslation('workOrders');
-  const { workOrder, machine, links, goBack } = useWorkOrderPage();
-  const { record } = workOrder;
-  return (
-    <DetailFrame
-      title={t('title')}
-      onBack={goBack}
-      banner={<ConnectionBanner />}
-      summary={
-        record && <Summary workOrder={record} serial={machine?.serial ?? ''} />
-      }
-    >
-      {record ? (
-        <>
-          <SectionHeading title={t('checklist')} />
-          <Checklist items={record.checklist} />
-          <SectionHeading title={t('related')} />
-          {LINKS.map(({ name, icon }) => {
-            const openLink = links[name];
-            return (
-              openLink && (
-                <RowCard
-                  key={name}
-                  icon={icon}
-                  title={t(`link.${name}`)}
-                  onPress={openLink}
-                />
-              )
-            );
-          })}
-        </>
-      ) : (
-        <AbsentRecord {...workOrder} />
-      )}
+  const { workOrder, machine, goBack } = useWorkOrderPage();
+  const frame = {
+    title: t('title'),
+    onBack: goBack,
+    banner: <ConnectionBanner />,
+  };
+  return workOrder.record ? (
+    <WorkOrderPage {...frame} workOrder={workOrder.record} machine={machine} />
+  ) : (
+    <DetailFrame {...frame}>
+      <AbsentRecord {...workOrder} />
     </DetailFrame>
   );
 }
 
-function Summary({
-  workOrder: { number, status, title, type, dueAt, createdAt },
-  serial,
-}: {
+function WorkOrderPage({
+  workOrder,
+  machine,
+  ...frame
+}: FrameProps & {
   workOrder: WorkOrder;
-  serial: string;
+  machine: Machine | null;
 }): ReactElement {
   const { t } = useTranslation('workOrders');
-  const { date } = useFormats();
-  return (
-    <RecordCard
-      id={formatWorkOrderNumber(number)}
-      status={<Pill {...STATUS_STYLES[status]} label={t(`status.${status}`)} />}
-      title={title}
-      facts={[
-        { icon: glyphs.serial, label: t('link.machine'), value: serial },
-        { icon: 'wrench-outline', label: t('kind'), value: t(`type.${type}`) },
-        { icon: glyphs.date, label: t('dueAt'), value: date(dueAt) },
-        { icon: glyphs.time, label: t('createdAt'), value: date(createdAt) },
-      ]}
+  const actions = useWorkOrderActions(workOrder);
+  const { canEdit, openDialog, startTransition } = actions;
+  const startAction = {
+    label: t('transition.start'),
+    icon: STATUS_STYLES.in_progress.icon,
+    onPress: () => startTransition('start'),
+  };
+  const workButtons = canEdit && (
+    <ActionPair
+      second={workOrder.status === 'planned' ? startAction : null}
+      main={{
+        label: t('transition.signOff'),
+        icon: MAINTENANCE_ICONS.signOff,
+        onPress: () => startTransition('signOff'),
+      }}
     />
   );
-}
-
-function Checklist({ items }: { items: string[] }): ReactElement {
-  const { t } = useTranslation('workOrders');
   return (
-    <Card>
-      {items.length === 0 && <Text>{t('noChecklist')}</Text>}
-      {items.map((item, index) => (
-        <View key={index} style={[layout.row, styles.checklistItem]}>
-          <Text variant="label">{index + 1}.</Text>
-          <Text selectable style={layout.shrink}>
-            {item}
-          </Text>
-        </View>
-      ))}
-    </Card>
+    <DetailFrame
+      {...frame}
+      summary={<WorkOrderHeader workOrder={workOrder} actions={actions} />}
+      footer={
+        workOrder.status === 'done' ? (
+          <ReportButton workOrder={workOrder} />
+        ) : (
+          workButtons
+        )
+      }
+    >
+      <UnsentWorkNotice lane={workOrder.id} />
+      <WorkOrderTiles
+        workOrder={workOrder}
+        onOpenTime={() => openDialog('time')}
+      />
+      {canEdit && (
+        <FieldRow>
+          <Button
+            compact
+            variant="outline"
+            icon={glyphs.person}
+            label={t('assign')}
+            onPress={() => openDialog('assign')}
+          />
+          <Button
+            compact
+            variant="outline"
+            icon={glyphs.date}
+            label={t('reschedule.title')}
+            onPress={() => openDialog('reschedule')}
+          />
+        </FieldRow>
+      )}
+      <WorkOrderPartOrders workOrder={workOrder} canOrder={canEdit} />
+      <WorkOrderDetails workOrder={workOrder} />
+      <WorkOrderDialogs
+        workOrder={workOrder}
+        machine={machine}
+        actions={actions}
+      />
+    </DetailFrame>
   );
 }
 
-const styles = StyleSheet.create({
-  checklistItem: { alignItems: 'baseline' },
-});
+function ReportButton({ workOrder }: { workOrder: WorkOrder }): ReactElement {
+  const { t } = useTranslation('workOrders');
+  const { run, busy, error, clearError } = useServiceReportSharing(workOrder);
+  return (
+    <>
+      <Button
+        icon={glyphs.share}
+        label={t('shareReport')}
+        busy={busy}
+        onPress={run}
+      />
+      <ErrorDialog visible={!!error} message={error} onClose={clearError} />
+    </>
+  );
+}
