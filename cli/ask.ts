@@ -1,19 +1,18 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { pathToFileURL } from 'node:url';
 import { answerText } from '@models/manuals/Answer';
 import {
   answerQuestion,
   openSegment,
   type Source,
 } from '@server/manuals/engine';
+import { type BuiltModules, withBuiltModule } from './builtModules';
 import { printProgress, printResult } from './output';
 import {
   type FiledQuestion,
   questionFileSchema,
   readQuestionFiles,
 } from './questionFiles';
-import { withBuilt } from './withBuilt';
 
 interface AskOptions {
   manuals: string;
@@ -21,13 +20,11 @@ interface AskOptions {
   ocr: boolean;
 }
 
-type Indexer = typeof import('./indexPdf');
-
 const msSince = (start: number): number =>
   Math.round((performance.now() - start) * 10) / 10;
 
 async function indexManual(
-  { indexPdf }: Indexer,
+  { indexPdf }: BuiltModules['indexPdf'],
   file: string,
   { manuals, ocr }: AskOptions,
 ): Promise<Source> {
@@ -71,8 +68,7 @@ export async function ask(options: AskOptions): Promise<void> {
     questionFileSchema,
   );
 
-  await withBuilt('cli/indexPdf.ts', async built => {
-    const indexer: Indexer = await import(pathToFileURL(built).href);
+  await withBuiltModule('indexPdf', async indexer => {
     const start = performance.now();
     const indexed: Source[] = [];
     for (const file of new Set(machines.flatMap(machine => machine.files))) {

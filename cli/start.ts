@@ -2,10 +2,14 @@ import path from 'node:path';
 import { z } from 'zod';
 import { SAMPLE_USERS } from '../dev/sample/addSample';
 import { startTrial } from '../dev/trial/startTrial';
+import { IS_CHECKOUT } from '../scripts/installation';
 import { projectPath } from '../scripts/projectPath';
 import { printProgress } from './output';
 
 const NPM_PID = process.ppid;
+const DEFAULT_DATA_DIRECTORY = IS_CHECKOUT
+  ? projectPath('.data')
+  : 'serialwright-data';
 const Port = z.coerce.number().int().min(0).max(65535);
 
 export async function start({
@@ -20,7 +24,7 @@ export async function start({
     throw new Error('PORT must be a whole number up to 65535.');
   }
   const dataFolder = path.resolve(
-    process.env.SERIALWRIGHT_DATA || projectPath('.data'),
+    process.env.SERIALWRIGHT_DATA || DEFAULT_DATA_DIRECTORY,
   );
 
   printProgress('Starting Serialwright…');
@@ -39,6 +43,7 @@ export async function start({
     `Serialwright is ready at ${appUrl}\n` +
       `Sign-in codes and all other mail arrive at ${appUrl}/mailbox\n` +
       `SMS are listed at ${appUrl}/sms\n` +
+      `A trial ERP takes webhooks at ${appUrl}/erp-receiver\n` +
       'This is for trials: the emulators trust unsigned tokens, so only this computer can connect.\n' +
       `Data is kept in ${dataFolder}. Press Ctrl-C to stop.\n`,
   );
@@ -63,6 +68,8 @@ function stopRequest(): Promise<void> {
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
       process.on(signal, () => resolve());
     }
+    // After SIGHUP the terminal is gone, and a failed write must not abort the save.
+    process.stderr.on('error', () => {});
     // An npm that is killed passes nothing on, and would leave us holding the port.
     setInterval(() => process.ppid !== NPM_PID && resolve(), 250).unref();
   });

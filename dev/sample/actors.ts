@@ -7,11 +7,14 @@ import {
 import type { Member, Role } from '@models/accounts/User';
 import type { Language } from '@models/common/Language';
 import type { InputOf, Operation, ResultOf } from '@models/common/Operation';
-import { findOrCreateUser } from '@server/accounts/signIn';
 import { atomically } from '@server/pipeline/atomically';
 import type { Handler } from '@server/pipeline/handler';
 import { perform } from '@server/pipeline/perform';
 import type { Server } from '@server/server';
+import {
+  createAddressProof,
+  findOrCreateUser,
+} from '@server/signIn/identities';
 import { handlerFor } from '@server/subjects';
 
 export interface Person {
@@ -36,9 +39,10 @@ export async function signUp(
   server: Server,
   person: Person,
 ): Promise<Newcomer> {
-  const applicant = { email: person.email, language: person.language ?? 'en' };
+  const { email, language = 'en' } = person;
+  const proof = createAddressProof({ email });
   const userId = await atomically(server.db, work =>
-    findOrCreateUser({ server, work, now: server.now() }, applicant),
+    findOrCreateUser({ server, work, now: server.now() }, proof, language),
   );
   return {
     ...person,

@@ -15,6 +15,8 @@ import { storeSavedReply } from '@models/tickets/TicketOperations';
 import { storeFile } from '@server/media/attachments';
 import { UnitOfWork } from '@server/pipeline/unitOfWork';
 import type { Server } from '@server/server';
+import { publishCadFile } from '../cad/publishCadFile';
+import { writeStep } from '../cad/writeStep';
 import {
   type Actor,
   bringIn,
@@ -23,7 +25,19 @@ import {
   signUp,
 } from './actors';
 import { manualPdf } from './manualPdf';
+import { PRESS_DESIGN } from './pressDesign';
 import { PRESS_MANUAL } from './pressManual';
+import {
+  addSampleCertificate,
+  addSampleMail,
+  addSampleQuestion,
+  addSampleRun,
+} from './sampleActivity';
+import { addSampleCourse } from './sampleCourse';
+import { addSampleImport } from './sampleImport';
+import { addSampleMaintenance } from './sampleMaintenance';
+import { addSampleMap } from './sampleMap';
+import { addSampleParts } from './sampleParts';
 import { addSampleTelemetry } from './sampleTelemetry';
 import { addSampleTickets, type SampleMachine } from './sampleTickets';
 
@@ -175,6 +189,7 @@ export async function addSample(server: Server): Promise<void> {
     currency: 'EUR',
   });
   await admin.run(assignPlan, { machineId: linePress.machineId, planId });
+  await addSampleParts(agent, linePress);
   await agent.run(storeSavedReply, {
     replyId: randomUUID(),
     name: 'Ask for a photo',
@@ -183,8 +198,25 @@ export async function addSample(server: Server): Promise<void> {
   });
   await addSampleTickets(agent, { linePress, toolRoomPress, forgePress });
   await addSampleTelemetry(server, admin, largeModel.id, linePress.machineId);
+  await addSampleMaintenance(
+    admin,
+    agent,
+    largeModel.id,
+    toolRoomPress.machineId,
+  );
   await addDailyShifts(agent);
   const modelIds = [smallModel.id, largeModel.id];
   await addArticle(agent, modelIds);
+  const { mapId } = await addSampleMap(server, admin, largeModel.id);
+  await addSampleRun(linePress, mapId);
+  const course = await addSampleCourse(server, admin, modelIds);
+  await addSampleCertificate(forgeOperator, course);
+  await addSampleQuestion(forgePress);
+  await addSampleMail(server, agent, stampingOperator.customerId as string);
   await addManual(server, admin, modelIds);
+  await publishCadFile(server, admin, largeModel.id, {
+    name: 'HP 400.step',
+    bytes: writeStep(PRESS_DESIGN),
+  });
+  await addSampleImport(server, admin);
 }

@@ -10,6 +10,8 @@ import {
   tagTicket,
 } from '@models/tickets/TicketOperations';
 import type { Actor } from './actors';
+import { addSampleCall } from './sampleCall';
+import { addSampleRepair } from './sampleMaintenance';
 
 export interface SampleMachine {
   operator: Actor;
@@ -74,6 +76,11 @@ async function addClosedTicket(
     body: 'Cold oil trips the filter switch. Let the pump idle for 10 minutes before the first stroke.',
     status: 'resolved',
   });
+  await addSampleRepair(
+    agent,
+    { machineId: machine.machineId, ticketId },
+    backdateBy(11 * DAY),
+  );
   await machine.operator.run(
     changeStatus,
     { ticketId, move: 'close' },
@@ -99,6 +106,12 @@ async function addWaitingTicket(
     assignTicket,
     { ticketId, assigneeId: agent.id },
     backdateBy(25 * HOUR),
+  );
+  await addSampleCall(
+    agent,
+    machine.operator,
+    ticketId,
+    backdateBy(24.5 * HOUR),
   );
   await addMessage(agent, 24 * HOUR, {
     ticketId,

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createWriteStream, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { projectPath } from '../../scripts/projectPath';
 import { PROJECT_ID } from './addresses';
 
 export interface EmulatorOptions {
@@ -36,7 +37,7 @@ export function launchEmulators(options: EmulatorOptions): Emulators {
   const supervisor = spawn(
     process.execPath,
     [
-      path.join(__dirname, 'supervisor.mjs'),
+      projectPath('dev/stack/supervisor.mjs'),
       folder,
       firebaseCli,
       'emulators:start',

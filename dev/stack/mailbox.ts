@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 import type { PartialMailDevConfig } from 'maildev';
+import { projectPath } from '../../scripts/projectPath';
 import { LOOPBACK, loopbackUrl } from './addresses';
 
 export interface Mailbox {
@@ -22,7 +22,7 @@ export async function startMailbox(folder: string): Promise<Mailbox> {
     silent: true,
   };
   // MailDev prints even when silent; a thread has a standard output of its own.
-  const thread = new Worker(path.join(__dirname, 'mailboxThread.mjs'), {
+  const thread = new Worker(projectPath('dev/stack/mailboxThread.mjs'), {
     workerData: config,
     execArgv: [],
     stdout: true,

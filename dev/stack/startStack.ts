@@ -2,7 +2,13 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { openFunctionsBundle } from '../../scripts/functionsBundle';
+import { artifacts, type FunctionsCodeOptions } from '../../scripts/artifacts';
+import { findFirebaseCli } from '../../scripts/firebaseCli';
+import {
+  linkFunctionsDependencies,
+  splitSettings,
+  writeEnvFile,
+} from '../../scripts/functionsDirectory';
 import { projectPath } from '../../scripts/projectPath';
 import {
   LOOPBACK,
@@ -14,18 +20,17 @@ import {
 import { withCleanup, type OnStop, type Stop } from './cleanup';
 import { configureEmulators } from './emulatorConfig';
 import { exportData, launchEmulators, PortTakenError } from './emulators';
-import { layOutFunctions } from './functionsFolder';
+import { startFirestoreProxy } from './firestoreProxy';
 import { isolate } from './isolation';
 import { startMailbox } from './mailbox';
-import { findFirebaseCli, requireJava } from './prerequisites';
+import { startOpenIdProvider } from './openIdProvider';
+import { requireJava } from './prerequisites';
 import { startSmsGateway } from './smsGateway';
 import { listFunctions, requireSecrets, warmUp } from './warmUp';
 
-export interface StackOptions {
+export interface StackOptions extends FunctionsCodeOptions {
   /** Where the links in mails lead. */
   appUrl?: string;
-  /** The module that exports the Functions, in place of functions/src/index.ts. */
-  entry?: string;
   /** Further server settings. */
   settings?: Record<string, string>;
   signingSecret?: string;
@@ -35,8 +40,6 @@ export interface StackOptions {
   logFile?: string;
   /** Take the ports in firebase.json where they are free. */
   preferUsualPorts?: boolean;
-  /** Rebuild the Functions when their sources change. */
-  watch?: boolean;
 }
 
 export interface Stack {
@@ -48,7 +51,7 @@ export interface Stack {
   stop: Stop;
 }
 
-/** Starts Auth, Firestore, Functions, a mailbox and an SMS gateway, all on loopback. */
+/** Starts Auth, Firestore, Functions, a mailbox, an SMS gateway and an OpenID provider, all on loopback. */
 export async function startStack(options: StackOptions = {}): Promise<Stack> {
   requireJava();
   try {
@@ -79,11 +82,17 @@ async function startParts(
     importFrom,
   } = options;
 
-  await bundleFunctions(folder, options, onStop);
+  const functionsDirectory = path.join(folder, 'functions');
+  const codeDirectory = path.join(functionsDirectory, 'lib');
+  onStop(await artifacts.writeFunctionsCode(codeDirectory, options));
+  await linkFunctionsDependencies(functionsDirectory);
+
   const mailbox = await startMailbox(mailFolder);
   onStop(mailbox.stop);
   const smsGateway = await startSmsGateway();
   onStop(smsGateway.stop);
+  const openIdProvider = await startOpenIdProvider(appUrl, preferUsualPorts);
+  onStop(openIdProvider.stop);
   const isolation = await isolate(folder);
   onStop(isolation.stop);
 
@@ -91,11 +100,17 @@ async function startParts(
     ALLOW_LOOPBACK_HOSTS: 'true',
     APP_URL: appUrl,
     MAIL_FROM: 'Serialwright <no-reply@serialwright.example>',
+    SMTP_URL: mailbox.smtpUrl,
+    SIGNING_SECRET: signingSecret,
     SMS_GATEWAY_URL: smsGateway.sendUrl,
+    SMS_SIGN_IN_COUNTRIES: 'AT,CH,DE,ES,FR,GB,IT,US',
+    PASSKEY_PLATFORMS: 'web',
+    ...openIdProvider.settings,
     ...options.settings,
   };
-  const secrets = { SMTP_URL: mailbox.smtpUrl, SIGNING_SECRET: signingSecret };
-  await layOutFunctions(folder, settings, secrets);
+  const { variables, secrets } = splitSettings(settings);
+  await writeEnvFile(path.join(functionsDirectory, '.env.local'), variables);
+  await writeEnvFile(path.join(functionsDirectory, '.secret.local'), secrets);
 
   const ports = await configureEmulators(folder, preferUsualPorts);
   const emulators = launchEmulators({
@@ -107,6 +122,8 @@ async function startParts(
   });
   onStop(emulators.stop);
   await emulators.ready;
+  const proxy = await startFirestoreProxy(ports.firestore, preferUsualPorts);
+  onStop(proxy.stop);
 
   const functions = await listFunctions(loopbackUrl(ports.functions));
   if (functions.length === 0) {
@@ -125,13 +142,14 @@ async function startParts(
       projectId: PROJECT_ID,
       appUrl,
       authUrl: loopbackUrl(ports.auth),
+      hubUrl: loopbackUrl(ports.hub),
       firestore: { host: LOOPBACK, port: ports.firestore },
+      firestoreProxy: { host: LOOPBACK, port: proxy.port },
       functionsUrl,
       mailboxUrl: mailbox.url,
       smsInboxUrl: smsGateway.inboxUrl,
       env: {
         ...settings,
-        ...secrets,
         ...isolation.clientEnv,
         GCLOUD_PROJECT: PROJECT_ID,
         FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${ports.auth}`,
@@ -139,18 +157,4 @@ async function startParts(
       },
     },
   };
-}
-
-async function bundleFunctions(
-  folder: string,
-  { entry, watch }: StackOptions,
-  onStop: OnStop,
-): Promise<void> {
-  const outdir = path.join(folder, 'functions/lib');
-  const bundle = await openFunctionsBundle(outdir, entry);
-  onStop(bundle.dispose);
-  await bundle.rebuild();
-  if (watch) {
-    await bundle.watch();
-  }
 }

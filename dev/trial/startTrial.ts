@@ -2,6 +2,9 @@ import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { openServer } from '@server/openServer';
 import { runSweep } from '@server/sweep/runSweep';
+import { IS_CHECKOUT } from '../../scripts/installation';
+import { debianEngines, hasDebianEngines } from '../remote/debianEngines';
+import { startLanguageServer } from '../remote/languageServer';
 import { addSample } from '../sample/addSample';
 import { withCleanup } from '../stack/cleanup';
 import type { Stack } from '../stack/startStack';
@@ -30,7 +33,12 @@ export function startTrial({
 }: TrialOptions): Promise<Stack> {
   return withCleanup(async onStop => {
     onStop(await claimDataFolder(dataFolder));
+    const languageServer = hasDebianEngines()
+      ? await startLanguageServer(debianEngines)
+      : null;
+    onStop(() => languageServer?.stop());
     const stack = await startStackWithApp(port, {
+      settings: languageServer?.settings,
       watch,
       preferUsualPorts: true,
       importFrom: newestSnapshot(dataFolder),
@@ -43,7 +51,9 @@ export function startTrial({
     const addressFile = path.join(dataFolder, 'stack.json');
     await writeFile(addressFile, JSON.stringify(stack.addresses, null, 2));
     onStop(() => rm(addressFile, { force: true }));
-    await writePhoneSettings(stack.addresses);
+    if (IS_CHECKOUT) {
+      await writePhoneSettings(stack.addresses);
+    }
 
     // Work on emulators that have gone would wait for them in vain.
     const whileRunning = (work: () => Promise<unknown>) => () =>

@@ -13,7 +13,7 @@ export function appSettings(stack: StackAddresses): object {
     // The Auth emulator takes any key.
     firebase: { projectId: stack.projectId, apiKey: 'emulator' },
     functionsUrl: stack.functionsUrl,
-    emulators: { auth: stack.authUrl, firestore: stack.firestore },
+    emulators: { auth: stack.authUrl, firestore: stack.firestoreProxy },
   };
 }
 

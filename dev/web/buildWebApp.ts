@@ -1,10 +1,9 @@
-import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { mkdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import { lock } from 'proper-lockfile';
+import { buildWithVite } from '../../scripts/buildWithVite';
 import { projectPath } from '../../scripts/projectPath';
 import { PHONE_SETTINGS_FILE } from './appSettings';
 
@@ -46,16 +45,7 @@ export async function buildWebApp(): Promise<string> {
 
 async function buildInto(folder: string): Promise<void> {
   const draft = path.join(BUILDS, 'draft');
-  await promisify(execFile)(
-    projectPath('node_modules/.bin/vite'),
-    [
-      'build',
-      `--config=${VITE_CONFIG}`,
-      `--outDir=${draft}`,
-      '--logLevel=error',
-    ],
-    { cwd: projectPath(), env: { ...process.env, NODE_ENV: 'production' } },
-  );
+  await buildWithVite(VITE_CONFIG, draft);
   await rename(draft, folder);
 }
 

@@ -1,11 +1,12 @@
-import { createServer, type Server } from 'node:http';
-import express, { type RequestHandler } from 'express';
-import { withCleanup, type OnStop } from '../stack/cleanup';
+import { createServer } from 'node:http';
+import express from 'express';
+import { createErpReceiver, ERP_RECEIVER_PATH } from '../erp/erpReceiver';
+import { withCleanup } from '../stack/cleanup';
 import { close, listen } from '../stack/listen';
 import { requireJava } from '../stack/prerequisites';
 import { startStack, type Stack, type StackOptions } from '../stack/startStack';
 import { appSettings } from './appSettings';
-import { buildWebApp, VITE_CONFIG } from './buildWebApp';
+import { createPageHandler } from './pageHandler';
 
 /** A stack with the web app in front. `port` answers only once all is ready. */
 export function startStackWithApp(
@@ -21,7 +22,11 @@ export function startStackWithApp(
       ...options,
       appUrl: `http://localhost:${appPort}`,
     });
-    const building = options.watch ? livePages(server, onStop) : builtPages();
+    const building = createPageHandler({
+      watch: options.watch,
+      server,
+      onStop,
+    });
     // Both settle first, so that one's failure cannot leave the other running.
     await Promise.allSettled([starting, building]);
     const stack = await starting;
@@ -34,6 +39,10 @@ export function startStackWithApp(
       )
       .get('/mailbox', (_, response) => response.redirect(addresses.mailboxUrl))
       .get('/sms', (_, response) => response.redirect(addresses.smsInboxUrl))
+      .use(
+        ERP_RECEIVER_PATH,
+        createErpReceiver(`${addresses.functionsUrl}/api/v1`).router,
+      )
       .use(await building);
     await listen(server.on('request', app), appPort);
     onStop(() => close(server));
@@ -46,27 +55,4 @@ async function checkPort(port: number): Promise<number> {
   const freePort = await listen(probe, port);
   close(probe);
   return freePort;
-}
-
-async function builtPages(): Promise<RequestHandler> {
-  const root = await buildWebApp();
-  return express
-    .Router()
-    .use(express.static(root))
-    .use('/assets', (_, response) => response.sendStatus(404))
-    .use((_, response) => response.sendFile('index.html', { root }));
-}
-
-async function livePages(
-  server: Server,
-  onStop: OnStop,
-): Promise<RequestHandler> {
-  const vite = await import('vite');
-  const devServer = await vite.createServer({
-    configFile: VITE_CONFIG,
-    clearScreen: false,
-    server: { middlewareMode: true, hmr: { server } },
-  });
-  onStop(() => devServer.close());
-  return devServer.middlewares;
 }

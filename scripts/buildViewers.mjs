@@ -16,9 +16,6 @@ const filesIn = folder =>
   readdirSync(folder).map(name => path.join(folder, name));
 
 const PDFJS = fromRoot('node_modules/pdfjs-dist');
-const OUTPUT = fromRoot('src/services/documents/generated');
-const PAGE = path.join(OUTPUT, 'pdfPage.json');
-const STAMP = path.join(OUTPUT, 'pdfPage.stamp');
 
 const sha256 = content => createHash('sha256').update(content).digest('base64');
 
@@ -34,10 +31,32 @@ function embeddedFiles() {
     );
 }
 
+/** Each is built from viewers/NAME into NAMEPage.json. */
+const VIEWERS = [
+  {
+    name: 'pdf',
+    outputDirectory: 'src/services/documents/generated',
+    scriptSources: ["'wasm-unsafe-eval'"],
+    getBody: () => [
+      '<div id="pages" tabindex="0"><div class="pdfViewer"></div></div>',
+      ...embeddedFiles(),
+    ],
+  },
+  {
+    name: 'mesh',
+    outputDirectory: 'src/services/catalogues/generated',
+    scriptSources: [],
+    getBody: () => [
+      '<div id="stage"></div>',
+      '<label id="explode" hidden><input type="range" max="100" value="0"></label>',
+    ],
+  },
+];
+
 async function bundle(entry) {
   const { build } = await import('esbuild');
   const { outputFiles } = await build({
-    entryPoints: [fromRoot('viewers/pdf', entry)],
+    entryPoints: [entry],
     bundle: true,
     minify: true,
     write: false,
@@ -50,11 +69,15 @@ async function bundle(entry) {
   return outputFiles[0].text;
 }
 
-async function buildPage() {
-  const [code, style] = await Promise.all(['main.ts', 'page.css'].map(bundle));
+async function buildPage({ name, scriptSources, getBody }) {
+  const [code, style] = await Promise.all(
+    ['main.ts', 'page.css'].map(file =>
+      bundle(fromRoot('viewers', name, file)),
+    ),
+  );
   const policy = [
     "default-src 'none'",
-    `script-src 'sha256-${sha256(code)}' 'wasm-unsafe-eval'`,
+    [`script-src 'sha256-${sha256(code)}'`, ...scriptSources].join(' '),
     `style-src 'sha256-${sha256(style)}'`,
     "base-uri 'none'",
     "form-action 'none'",
@@ -64,26 +87,32 @@ async function buildPage() {
     `<meta http-equiv="Content-Security-Policy" content="${policy}">`,
     '<meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">',
     `<style>${style}</style>`,
-    '<div id="pages" tabindex="0"><div class="pdfViewer"></div></div>',
-    ...embeddedFiles(),
+    ...getBody(),
     `<script type="module">${code}</script>`,
   ].join('\n');
 }
 
-const inputs = [
-  script,
-  fromRoot('package-lock.json'),
-  fromRoot('viewers/hostBridge.ts'),
-  ...filesIn(fromRoot('viewers/pdf')),
-];
-const wanted = sha256(inputs.map(file => readFileSync(file, 'utf8')).join());
+async function buildIfChanged(viewer) {
+  const outputDirectory = fromRoot(viewer.outputDirectory);
+  const pageFile = path.join(outputDirectory, `${viewer.name}Page.json`);
+  const stampFile = path.join(outputDirectory, `${viewer.name}Page.stamp`);
+  const inputs = [
+    script,
+    fromRoot('package-lock.json'),
+    fromRoot('viewers/hostBridge.ts'),
+    ...filesIn(fromRoot('viewers', viewer.name)),
+  ];
+  const stamp = sha256(inputs.map(file => readFileSync(file, 'utf8')).join());
 
-if (
-  ![PAGE, STAMP].every(existsSync) ||
-  readFileSync(STAMP, 'utf8') !== wanted
-) {
-  const html = await buildPage();
-  mkdirSync(OUTPUT, { recursive: true });
-  writeFileSync(PAGE, JSON.stringify({ html }));
-  writeFileSync(STAMP, wanted);
+  if (
+    ![pageFile, stampFile].every(existsSync) ||
+    readFileSync(stampFile, 'utf8') !== stamp
+  ) {
+    const html = await buildPage(viewer);
+    mkdirSync(outputDirectory, { recursive: true });
+    writeFileSync(pageFile, JSON.stringify({ html }));
+    writeFileSync(stampFile, stamp);
+  }
 }
+
+await Promise.all(VIEWERS.map(buildIfChanged));
