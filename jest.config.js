@@ -7,6 +7,7 @@ const NEED_BABEL = [
   '@?firebase',
   '@noble',
   '@reduxjs',
+  '@sentry/react-native',
   '@shopify',
   'd3-[^/]*',
   'immer',
@@ -16,14 +17,35 @@ const NEED_BABEL = [
   'uuid',
 ];
 
+// React Native resolves these to ES modules. Their CommonJS builds need no Babel.
+const SENTRY_MODULES = [
+  'browser',
+  'browser-utils',
+  'core',
+  'core/browser',
+  'feedback',
+  'react',
+  'replay',
+  'replay-canvas',
+].map(name => `@sentry/${name}`);
+
+const PLATFORMS = ['ios', 'android'];
+
 const projectFor = platform => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: { ...preset.haste, defaultPlatform: platform },
   roots: ['<rootDir>/src', '<rootDir>/test/app'],
   testMatch: ['<rootDir>/test/app/**/*.test.{ts,tsx}'],
+  // NAME.ios.test.tsx and NAME.android.test.tsx run for that platform only.
+  testPathIgnorePatterns: PLATFORMS.filter(other => other !== platform).map(
+    other => `\\.${other}\\.test\\.`,
+  ),
   cacheDirectory: '<rootDir>/.cache/jest',
   resolver: 'react-native-reanimated/jest/resolver',
+  moduleNameMapper: Object.fromEntries(
+    SENTRY_MODULES.map(name => [`^${name}$`, require.resolve(name)]),
+  ),
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${NEED_BABEL.join('|')})/)`],
   setupFiles: [
@@ -38,7 +60,7 @@ const projectFor = platform => ({
 });
 
 module.exports = {
-  projects: ['ios', 'android'].map(projectFor),
+  projects: PLATFORMS.map(projectFor),
   // The first render in a fresh clone waits for Babel to compile React Native.
   testTimeout: 120_000,
 };

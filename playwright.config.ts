@@ -1,7 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
 const PHONE = { width: 390, height: 844 };
-const { SCREEN_WIDTH, SCREEN_LANG } = process.env;
 
 export default defineConfig({
   globalSetup: './test/journeys/support/setup.ts',
@@ -16,7 +15,7 @@ export default defineConfig({
     viewport: PHONE,
     hasTouch: true,
     isMobile: true,
-    locale: 'en',
+    locale: process.env.SCREEN_LANG || 'en',
     timezoneId: 'Europe/Berlin',
     actionTimeout: 20_000,
     // page.route() does not see requests that a service worker handles.
@@ -25,14 +24,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: 'test/journeys' },
+    // Its generated organisation would slow down the journeys' emulator.
+    { name: 'reads', testDir: 'test/reads' },
     {
       name: 'screens',
       testDir: 'test/screens',
-      use: {
-        viewport: { ...PHONE, width: Number(SCREEN_WIDTH || PHONE.width) },
-        deviceScaleFactor: 2,
-        locale: SCREEN_LANG || 'en',
-      },
+      // One test pictures and audits many states, each in four variants.
+      timeout: 600_000,
     },
   ],
 });

@@ -48,7 +48,8 @@ async function uploadManual(page: Page) {
 }
 
 async function createInviteCode(page: Page) {
-  await button(page, t('machines:detail.invite')).click();
+  await button(page, t('moreActions')).click();
+  await button(page, t('machines:menu.invite')).click();
   await button(page, t('accounts:invites.create')).click();
   const inviteCode = await page.getByTestId('invite-code').innerText();
   await button(page, t('ui:done')).click();

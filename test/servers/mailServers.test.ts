@@ -25,6 +25,7 @@ import {
 } from '../support/serviceMailbox';
 import { type SmtpListener, startSmtpListener } from '../support/smtpListener';
 import { reply } from '../support/tickets';
+import { breakBucket } from './support/bucketFaults';
 import { type Dovecot, getTlsFiles, startDovecot } from './support/dovecot';
 import { startTruncatingProxy } from './support/truncatingProxy';
 
@@ -177,6 +178,22 @@ test('a mail that can never be fetched is reported and blocks no other', async (
   expect(await workshop.listTitles()).toEqual(['First', 'Third']);
   expect(await listTriageItems(workshop)).toMatchObject([
     { reason: 'unreadable' },
+  ]);
+});
+
+test('a mail with an attachment waits out a failure of the file store', async () => {
+  const workshop = await openImapWorkshop();
+  await workshop.appendMail({ attachments: [LARGE_ATTACHMENT] });
+  const repairBucket = breakBucket(workshop.server);
+  for (let attempt = 0; attempt <= MAX_IMPORT_ATTEMPTS; attempt++) {
+    await workshop.pollNow();
+  }
+  expect(await listTickets(workshop)).toEqual([]);
+
+  repairBucket();
+  await workshop.pollNow();
+  expect(await listTickets(workshop)).toMatchObject([
+    { files: [{ size: LARGE_ATTACHMENT.content.length }] },
   ]);
 });
 

@@ -1,4 +1,4 @@
-import { API_SCOPES } from '@models/api/ApiKey';
+import { API_SCOPES, STAFF_ONLY_SCOPES } from '@models/api/ApiKey';
 import { createApiKey } from '@models/api/ApiKeyOperations';
 import type { InputOf } from '@models/common/Operation';
 import { handleApiRequest } from '@server/api/handleRequest';
@@ -22,7 +22,7 @@ export async function createApiClient(
   const { keyId, token } = await admin.run(createApiKey, {
     name: 'Plant gateway',
     scopes: [...API_SCOPES].filter(
-      scope => !keyFields.customerId || scope !== 'machines.write',
+      scope => !keyFields.customerId || !STAFF_ONLY_SCOPES.includes(scope),
     ),
     ...keyFields,
   });

@@ -27,8 +27,9 @@ export async function ask(
   caller: Actor,
   scope: SourceScope,
   question = TORQUE_QUESTION,
+  server = openServer(),
 ) {
-  const sources = await sourcesFor(contextOf(caller), scope);
+  const sources = await sourcesFor(contextOf(caller, server), scope);
   const answer = answerQuestion({ question, language: 'en', sources });
   return { ...answer, text: answerText(answer) };
 }

@@ -10,6 +10,9 @@ import type { Actor } from '../../dev/sample/actors';
 import type { PagePart } from '../../dev/sample/manualPdf';
 import type { Workshop } from './workshop';
 
+/** Any field of the payload, and the time at which the server gets it. */
+type QuestionOptions = Partial<InputOf<typeof askManuals>> & { at?: number };
+
 /** Returns a function that sends each question with the same `conversationId`. */
 export function startConversation(
   asker: Actor,
@@ -17,18 +20,16 @@ export function startConversation(
 ) {
   const { machineId, modelId } = scope;
   const conversationId = randomUUID();
-  return async (
-    question: string,
-    fields: Partial<InputOf<typeof askManuals>> = {},
-  ) => {
-    const turn = await asker.run(askManuals, {
+  return async (question: string, { at, ...fields }: QuestionOptions = {}) => {
+    const payload = {
       machineId,
       modelId,
       conversationId,
       turnId: randomUUID(),
       question,
       ...fields,
-    });
+    };
+    const turn = await asker.run(askManuals, payload, { at });
     return { ...turn, ...turn.answer, text: answerText(turn.answer) };
   };
 }

@@ -7,6 +7,7 @@ import {
   setLogLevel,
 } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
+import XMLHttpRequest from 'xhr2';
 import { openServer } from '@server/openServer';
 import { functionsMediaStore } from '@services/media/functionsMediaStore';
 import { Api } from '@services/server/api';
@@ -18,7 +19,10 @@ import { selectStage } from '@store/selectors';
 import { SessionKeeper } from '@store/sessionKeeper';
 import { createStore, type State, type Store } from '@store/store';
 import { memoryDisk } from './memoryStorage';
-import { stack } from './stack';
+import { getClientAddresses } from './stack';
+
+// The Firestore SDK's browser build (see vitest.config.mts) sends counts through this global.
+Object.assign(globalThis, { XMLHttpRequest });
 
 export const until = (store: Store, holds: (state: State) => unknown) =>
   new Promise<void>(resolve => {
@@ -35,7 +39,10 @@ export const until = (store: Store, holds: (state: State) => unknown) =>
 /** The app's real services, signed in through the real SDK, on a disk in memory. */
 export async function connectDevice(
   user: { id: string },
-  { addresses = stack(), network = (real: Transport) => real } = {},
+  {
+    addresses = getClientAddresses(),
+    network = (real: Transport) => real,
+  } = {},
 ) {
   setLogLevel('silent');
   const { projectId, authUrl, firestore, functionsUrl } = addresses;
@@ -70,6 +77,7 @@ export async function connectDevice(
       },
     },
     onForeground: () => () => undefined,
+    onBackground: () => () => undefined,
   };
   const signIn = async ({ id }: { id: string }) =>
     identity.signIn(await openServer().auth.createCustomToken(id));

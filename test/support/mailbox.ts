@@ -1,5 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { stack } from './stack';
+import { stack, TRIGGER_TIMEOUT } from './stack';
 
 interface Address {
   address: string;
@@ -37,7 +37,7 @@ export async function mailsTo(address: string): Promise<Mail[]> {
 /** The oldest mail to `address` that no earlier call has returned. */
 export async function waitForMail(
   address: string,
-  { matching = /^/, timeoutMs = 30_000 }: Wanted = {},
+  { matching = /^/, timeoutMs = TRIGGER_TIMEOUT.timeout }: Wanted = {},
 ): Promise<Mail> {
   const deadline = performance.now() + timeoutMs;
   do {

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { documents, type ManualDocument } from '@models/manuals/Document';
 import {
   addDocument,
@@ -5,9 +6,14 @@ import {
   replaceDocument,
 } from '@models/manuals/DocumentOperations';
 import { sourceIdOf } from '@models/manuals/Source';
+import { indexJobs } from '@server/manuals/library/indexing/jobs';
+import { runJob } from '@server/manuals/library/indexing/runJob';
 import { storeFile } from '@server/media/attachments';
+import type { Server } from '@server/server';
 import { manualPdf, type PagePart } from '../../dev/sample/manualPdf';
 import type { Workshop } from './workshop';
+
+const POLL_INTERVAL_MS = 100;
 
 type Library = Pick<Workshop, 'server' | 'admin' | 'modelId'>;
 
@@ -26,17 +32,16 @@ export const uploadPdf = async (
   });
 
 /** The document, once its newest file is indexed or has failed. */
-export const settled = ({ server }: Library, documentId: string) =>
-  new Promise<ManualDocument>((resolve, reject) => {
-    const stop = server.db
-      .doc(`${documents.name}/${documentId}`)
-      .onSnapshot(snapshot => {
-        if (snapshot.get('indexState') !== 'pending') {
-          stop();
-          resolve(snapshot.data() as ManualDocument);
-        }
-      }, reject);
-  });
+export async function settled({ server }: Library, documentId: string) {
+  const reference = server.db.doc(`${documents.name}/${documentId}`);
+  // Polls, because a gRPC listener on the emulator can stall during concurrent writes.
+  let snapshot = await reference.get();
+  while (snapshot.get('indexState') === 'pending') {
+    await setTimeout(POLL_INTERVAL_MS);
+    snapshot = await reference.get();
+  }
+  return snapshot.data() as ManualDocument;
+}
 
 async function outcomeOf(workshop: Library, documentId: string) {
   const document = await settled(workshop, documentId);
@@ -62,6 +67,12 @@ export async function submitManual(
     ...fields,
   });
   return documentId;
+}
+
+/** Runs the queued jobs in a database without triggers. */
+export async function runIndexJobs(server: Server) {
+  const { docs } = await server.db.collection(indexJobs.name).get();
+  await Promise.all(docs.map(({ id }) => runJob(server, id)));
 }
 
 /** Adds a manual and waits until the real trigger has indexed it. */

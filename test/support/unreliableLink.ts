@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 import { LOOPBACK } from '../../dev/stack/addresses';
-import { stack } from './stack';
+import { getClientAddresses } from './stack';
 
 /** The stack's Firestore and Functions behind a connection that a test can cut. */
 export async function unreliableLink() {
@@ -24,9 +24,10 @@ export async function unreliableLink() {
     return { relay, port: (relay.address() as AddressInfo).port };
   }
 
-  const functionsUrl = new URL(stack().functionsUrl);
+  const addresses = getClientAddresses();
+  const functionsUrl = new URL(addresses.functionsUrl);
   const [firestore, functions] = await Promise.all(
-    [stack().firestore.port, Number(functionsUrl.port)].map(relayTo),
+    [addresses.firestore.port, Number(functionsUrl.port)].map(relayTo),
   );
   functionsUrl.port = String(functions.port);
 
@@ -36,7 +37,7 @@ export async function unreliableLink() {
   }
   return {
     addresses: {
-      ...stack(),
+      ...addresses,
       firestore: { host: LOOPBACK, port: firestore.port },
       functionsUrl: functionsUrl.href,
     },

@@ -17,6 +17,8 @@ const createAlert = (id, at) => ({
   at,
   orgId: 'org',
   userId: OPERATOR.id,
+  customerId: OPERATOR.customerId,
+  audience: 'everyone',
   machineId: 'press',
   refId: 'ticket',
   kind: 'message.sent',

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { CodeCamera } from '@components/device/CodeCamera';
+import { setAppState } from '../support/appState';
 import { phoneCamera, VisionCamera } from '../support/fakeCamera';
 
 const owner = {
@@ -16,16 +16,8 @@ async function show() {
   await act(async () => undefined);
 }
 
-function moveAppTo(state) {
-  AppState.currentState = state;
-  act(() =>
-    AppState.addEventListener.mock.calls.forEach(([, tell]) => tell(state)),
-  );
-}
-
 beforeEach(() => {
   jest.clearAllMocks();
-  AppState.currentState = 'active';
 });
 
 test('asks for permission, starts, and reads codes only while active', async () => {
@@ -57,7 +49,7 @@ test.each(['denied', 'not-determined'])(
     expect(states()).toEqual(['starting', 'denied']);
 
     phoneCamera.permission = 'authorized';
-    moveAppTo('active');
+    await setAppState('active');
     fireEvent(camera(), 'started');
     expect(owner.onState).toHaveBeenLastCalledWith('ready');
     expect(VisionCamera.requestCameraPermission).toHaveBeenCalledTimes(1);
@@ -97,8 +89,8 @@ test.each([
 
 test('releases the camera in the background', async () => {
   await show();
-  moveAppTo('background');
+  await setAppState('background');
   expect(camera()).toHaveProp('isActive', false);
-  moveAppTo('active');
+  await setAppState('active');
   expect(camera()).toHaveProp('isActive', true);
 });

@@ -30,6 +30,25 @@ describe('mediaPicker', () => {
     ]);
   });
 
+  test.each([
+    'rn_image_picker_lib_temp_0b6e1f0c-5a52-4d0e-9d7b-2f1c3a4b5c6d.jpg',
+    '0B6E1F0C-5A52-4D0E-9D7B-2F1C3A4B5C6D.jpg',
+  ])('replaces the generated name %s with a timestamp', async fileName => {
+    launchCamera.mockResolvedValueOnce({
+      assets: [{ uri: 'file:///a', fileName, type: 'image/jpeg', fileSize: 9 }],
+    });
+    const [{ name }] = await mediaPicker.takePhoto();
+    expect(name).toMatch(/^\d{4}-\d\d-\d\d_\d\d-\d\d-\d\d_1\.jpg$/);
+  });
+
+  test('pickOne asks the gallery for a single file of the media type', async () => {
+    launchImageLibrary.mockResolvedValueOnce({ didCancel: true });
+    await mediaPicker.pickOne('video');
+    expect(launchImageLibrary).toHaveBeenCalledWith(
+      expect.objectContaining({ mediaType: 'video', selectionLimit: 1 }),
+    );
+  });
+
   test('asks for the camera, then for a scaled photo; cancelling gives nothing', async () => {
     phoneCamera.permission = 'not-determined';
     expect(await mediaPicker.takePhoto()).toEqual([]);

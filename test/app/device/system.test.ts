@@ -4,9 +4,11 @@ import { getVersion } from 'react-native-device-info';
 import FileShare from 'react-native-share';
 import { appInfo } from '@services/device/appInfo';
 import { connectivity } from '@services/device/connectivity';
+import { openDialer } from '@services/device/dialer';
 import { fileSharing } from '@services/device/fileSharing';
 import { systemSettings } from '@services/device/systemSettings';
 import { textSharing } from '@services/device/textSharing';
+import { setAppState } from '../support/appState';
 import { disk } from '../support/fakeFileSystem';
 
 test('connectivity reports each change once, and unknown as online', () => {
@@ -18,6 +20,14 @@ test('connectivity reports each change once, and unknown as online', () => {
   }
   expect(heard).toEqual([true, false, true]);
   expect(NetInfo.addEventListener).toHaveLastReturnedWith(stop);
+});
+
+test('connectivity is read again on return from the background', async () => {
+  await setAppState('background');
+  expect(NetInfo.refresh).not.toHaveBeenCalled();
+
+  await setAppState('active');
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 test('connectivity probes no host', () => {
@@ -56,6 +66,11 @@ test.each([
 test('opens the settings of this app', async () => {
   await systemSettings.open();
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('the dialer opens with a tel: link', async () => {
+  await openDialer('+4930123456');
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+4930123456');
 });
 
 test('gives the installed version', () => {

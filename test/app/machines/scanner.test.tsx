@@ -22,6 +22,8 @@ const machine = (id, fields = {}) => ({
   orgId: 'org',
   serial: 'SN-001',
   site: `Site of ${id}`,
+  lat: null,
+  lng: null,
   state: 'active',
   ...fields,
 });
@@ -57,6 +59,7 @@ async function openScanner(known = []) {
     identity: { subscribe: tell => soon(() => tell(AGENT.id)) },
     connectivity: { subscribe: () => stop },
     onForeground: () => stop,
+    onBackground: () => stop,
     database: {
       count: async () => 0,
       listenToRecord: (collection, _id, observer) =>

@@ -1,6 +1,12 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { launchImageLibrary, launchCamera } from 'react-native-image-picker';
+import { setAppState } from '../support/appState';
 import { OPERATOR, renderApp } from '../support/renderApp';
 
 jest.useFakeTimers();
@@ -79,6 +85,15 @@ test('on a full disk the form says so, and keeps what was entered', async () => 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Ram stops');
   expect(findPaths(disk.bytesAt, 'unsent/')).toHaveLength(1);
   expect(commands()).toEqual([]);
+});
+
+test('a draft is saved as the app goes to the background, before any timer fires', async () => {
+  const { disk } = await openForm();
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Ram stops');
+
+  await setAppState('background');
+
+  expect([...disk.textAt.values()].join()).toContain('Ram stops');
 });
 
 test('a photo that is removed leaves the disk', async () => {

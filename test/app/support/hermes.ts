@@ -1,17 +1,44 @@
-// Node has more of Intl than Hermes. Taking it away makes code that relies on it fail here too.
+// Node has more built-ins than Hermes. Removing them makes code that relies on one fail here too.
 const MISSING_FROM_HERMES = [
-  'DisplayNames',
-  'DurationFormat',
-  'ListFormat',
-  'Locale',
-  'PluralRules',
-  'RelativeTimeFormat',
-  'Segmenter',
-  'supportedValuesOf',
+  [
+    Intl,
+    [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ],
+  ],
+  // Missing on iOS only.
+  [Intl.NumberFormat.prototype, ['formatToParts']],
+  [Intl.DateTimeFormat.prototype, ['formatRange']],
+  [Array.prototype, ['toSorted']],
+  [Array, ['fromAsync']],
+  [Object, ['groupBy']],
+  [Map, ['groupBy']],
+  [
+    globalThis,
+    [
+      'FinalizationRegistry',
+      'ReadableStream',
+      'structuredClone',
+      'TextDecoder',
+    ],
+  ],
 ];
 
-for (const name of MISSING_FROM_HERMES) {
-  Reflect.deleteProperty(Intl, name);
+for (const [owner, names] of MISSING_FROM_HERMES) {
+  names.forEach(name => Reflect.deleteProperty(owner, name));
 }
+
+// React Native's own URL parses only part of what Node's does.
+const { URL, URLSearchParams } = jest.requireActual(
+  'react-native/Libraries/Blob/URL',
+);
+Object.assign(globalThis, { URL, URLSearchParams });
 
 jest.requireActual('@services/device/polyfills');

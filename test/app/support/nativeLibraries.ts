@@ -1,4 +1,5 @@
 import { setUpTests } from 'react-native-reanimated';
+import './appState';
 
 // The libraries' own mocks.
 setUpTests();
@@ -28,6 +29,21 @@ jest.mock('react-native-vision-camera', () =>
 jest.mock('react-native-vision-camera-barcode-scanner', () =>
   jest.requireActual('./fakeCamera'),
 );
+jest.mock('react-native-webrtc', () => jest.requireActual('./fakeWebRtc'));
+jest.mock('react-native-incall-manager', () => ({
+  start: jest.fn(),
+  stop: jest.fn(),
+  startRingtone: jest.fn(),
+  stopRingtone: jest.fn(),
+}));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+jest.mock('react-native-audio-api', () =>
+  jest.requireActual('./fakeMicrophone'),
+);
+jest.mock(
+  '@services/device/call/NativeMicrophoneTap',
+  () => jest.requireActual('./fakeMicrophone').nativeMicrophoneTap,
+);
 jest.mock('react-native-webview', () => jest.requireActual('./fakeWebView'));
 jest.mock('react-native-keychain', () => jest.requireActual('./fakeKeychain'));
 jest.mock('react-native-image-picker', () => ({
@@ -35,6 +51,16 @@ jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(async () => ({ didCancel: true })),
 }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/geolocation', () => ({
+  getCurrentPosition: jest.fn(),
+}));
+jest.mock('@sentry/react-native', () => ({
+  init: jest.fn(),
+  setUser: jest.fn(),
+  setTag: jest.fn(),
+  captureException: jest.fn(),
+}));
+jest.mock('react-native-app-auth', () => ({ authorize: jest.fn() }));
 jest.mock('react-native-share', () => ({
   open: jest.fn(async () => ({ success: true, message: '' })),
 }));

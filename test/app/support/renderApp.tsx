@@ -5,10 +5,13 @@ import type { Stored } from '@models/common/Collection';
 import type { Envelope } from '@models/common/Operation';
 import { matching } from '@models/common/QueryMatch';
 import { Refusal } from '@models/common/Refusal';
+import { getPrefetchBundle } from '@models/prefetch/PrefetchOperations';
+import { onBackground, onForeground } from '@services/device/foreground';
 import { Api } from '@services/server/api';
 import type { Observer } from '@services/server/backend';
 import { ServerClock } from '@services/server/serverClock';
 import { createApp } from '../../../App';
+import { loopbackArTransport } from '../../../dev/app/loopbackArTransport';
 import { memoryDisk } from '../../support/memoryStorage';
 
 export const OPERATOR: User = {
@@ -25,6 +28,8 @@ export const OPERATOR: User = {
   createdAt: 0,
 };
 
+export const ADMIN: User = { ...OPERATOR, role: 'admin', customerId: null };
+
 /** For the requests that Home sends under every screen. */
 const DEFAULT_RESULTS: Record<string, unknown> = {
   'onCall.getStatus': { shifts: [], validUntil: Number.MAX_SAFE_INTEGER },
@@ -33,11 +38,14 @@ const DEFAULT_RESULTS: Record<string, unknown> = {
 interface Setup {
   /** The link that opens the app, such as `new-ticket?machineId=press`. */
   path?: string;
-  user?: User;
+  /** Null starts the app signed out. */
+  user?: User | null;
   /** What the server holds, by collection name. No access rules apply. */
   records?: Record<string, Stored[]>;
   /** The server's result for a command or request. It may throw a Refusal. */
   answer?(envelope: Envelope): unknown;
+  /** The disk that an earlier run of the app left. */
+  disk?: ReturnType<typeof memoryDisk>;
 }
 
 /** The whole app, signed in, on a disk and a server that live in memory. Use it with fake timers. */
@@ -46,9 +54,9 @@ export async function renderApp({
   user = OPERATOR,
   records = {},
   answer = () => null,
+  disk = memoryDisk(),
 }: Setup = {}) {
-  const tables = { [users.name]: [user], ...records };
-  const disk = memoryDisk();
+  const tables = { [users.name]: user ? [user] : [], ...records };
   const clock = new ServerClock(disk.texts);
   // By id and by key, since the server takes a repeat of either as the same one.
   const commands = new Map<string, Envelope>();
@@ -82,7 +90,11 @@ export async function renderApp({
           if (endpoint === 'command') {
             commands.set(envelope.id, envelope);
           }
-          const result = answer(envelope) ?? DEFAULT_RESULTS[envelope.type];
+          // No bundle is needed: each listener gives all of its records at once.
+          const result =
+            envelope.type === getPrefetchBundle.type
+              ? null
+              : answer(envelope) ?? DEFAULT_RESULTS[envelope.type];
           return { result: result ?? null, serverTime: Date.now() };
         }),
       clock,
@@ -100,8 +112,8 @@ export async function renderApp({
       reconnect: async () => undefined,
     },
     identity: {
-      subscribe: listener => watch(() => listener(user.id)),
-      userId: async () => user.id,
+      subscribe: listener => watch(() => listener(user?.id ?? null)),
+      userId: async () => user?.id ?? null,
       signIn: jest.fn(),
       signOut: jest.fn(),
     },
@@ -113,8 +125,10 @@ export async function renderApp({
       getUrl: key => overNetwork(() => `https://media.example/${key}`),
       remove: jest.fn(),
     },
+    arTransport: loopbackArTransport,
     connectivity: { subscribe: listener => watch(() => listener(online)) },
-    onForeground: () => jest.fn(),
+    onForeground,
+    onBackground,
   });
 
   jest

@@ -18,7 +18,7 @@ test.beforeAll(async () => {
 });
 
 test.beforeEach(async ({ page }) => {
-  await signIn(page, workshop.operator, '/account');
+  await signIn(page, workshop.operator, '/settings');
   await expectStored(page).toContain('North Plant');
 });
 

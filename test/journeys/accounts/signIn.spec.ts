@@ -51,7 +51,7 @@ test('a new user signs in by mailed code and creates an organisation', async ({
   await button(page, t('accounts:welcome.create.action')).click();
   await expect(page.getByText('Example Presses')).toBeVisible();
 
-  await page.goto('/account');
+  await page.goto('/settings');
   await expect(page.getByText(t('role.admin'), { exact: true })).toBeVisible();
   await expect(page.getByText(email)).toBeVisible();
 });
@@ -85,7 +85,7 @@ test('an admin invites an operator, who joins with the code', async ({
     await field(phone, t('accounts:inviteCode')).fill(typed);
     await button(phone, t('accounts:welcome.join.action')).click();
   };
-  await signIn(phone, person('Night Operator'), '/account');
+  await signIn(phone, person('Night Operator'), '/settings');
   await field(phone, t('accounts:yourName')).fill('Night Operator');
   await joinWith(revoked);
   await expect(phone.getByRole('alert')).toContainText(
@@ -103,13 +103,16 @@ test('a member changes name and language, and is shut out on deactivation', asyn
   page,
 }) => {
   const { agent } = await openWorkshop();
-  await signIn(page, agent, '/account');
-  await button(page, t('accounts:account.changeName')).click();
+  await signIn(page, agent, '/settings');
+  await button(page, t('settings:changeName')).click();
   await field(page, t('accounts:yourName')).fill('  Senior Technician ');
   await button(page, t('save')).click();
+  await button(page, t('settings:language')).click();
   await page.getByRole('radio', { name: 'Deutsch' }).click();
 
-  await expect(page.getByRole('heading', { name: 'Konto' })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'Einstellungen' }),
+  ).toBeVisible();
   const displayName = 'Senior Technician';
   await expect
     .poll(() => stored(users, agent.id))

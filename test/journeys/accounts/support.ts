@@ -26,7 +26,7 @@ export async function reloadWithoutBackend(page: Page) {
 export const everythingStored = async (page: Page) =>
   JSON.stringify(await page.context().storageState({ indexedDB: true }));
 
-const writeText = ({ path, text }: { path: string; text: string }) =>
+export const writeText = ({ path, text }: { path: string; text: string }) =>
   new Promise<void>(resolve => {
     const opening = indexedDB.open('serialwright-texts');
     opening.onsuccess = () => {

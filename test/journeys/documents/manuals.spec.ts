@@ -144,10 +144,11 @@ test('a large manual shows the cited passage before it is downloaded, and can be
 
   await signIn(page, workshop.operator, await pathToPassage(manual, '45 Nm'));
   await expectPage(page, 202, 204);
+  // The notice moves the viewer, so it must appear before any position is measured.
+  await expect(page.getByText(t('documents:viewer.notKept'))).toBeVisible();
   const mark = sheets(page).locator('mark').last();
   const marked = await expectHighlightOn(page, '45 Nm');
   expect(await sheets(page).locator('canvas').count()).toBeLessThan(10);
-  await expect(page.getByText(t('documents:viewer.notKept'))).toBeVisible();
   bytesLeft = Infinity;
 
   const enlargement = async () =>

@@ -3,6 +3,7 @@ import type { ManualDocument } from '@models/manuals/Document';
 import { viewerParamsOf } from '@models/manuals/DocumentPlace';
 import { savedPassages } from '@server/manuals/library/indexing/chunks';
 import { openServer } from '@server/openServer';
+import { answerFileChooser } from '../support/fileChooser';
 import { button } from '../support/signIn';
 import { t } from '../support/strings';
 
@@ -12,17 +13,8 @@ export const SLOW = { timeout: 90_000 };
 export const picker = (page: Page, label: string) =>
   page.getByRole('button', { name: new RegExp(`^${label}:`) });
 
-export async function chooseFile(
-  opener: Locator,
-  name: string,
-  buffer: Buffer,
-) {
-  const [chooser] = await Promise.all([
-    opener.page().waitForEvent('filechooser'),
-    opener.click(),
-  ]);
-  await chooser.setFiles({ name, mimeType: 'application/pdf', buffer });
-}
+export const chooseFile = (opener: Locator, name: string, buffer: Buffer) =>
+  answerFileChooser(opener, { name, mimeType: 'application/pdf', buffer });
 
 export const chooseManual = (page: Page, name: string, buffer: Buffer) =>
   chooseFile(picker(page, t('documents:form.file')), name, buffer);

@@ -45,6 +45,8 @@ test('a published article is cited, found and read offline until it is unpublish
     await selectModel(page, 'Press P200');
     await submitArticle(page, 'publish');
   });
+  // The browser leaves the editor's history entry asynchronously.
+  await expect(page).not.toHaveURL(/\/articles\/editor/);
   const articleId = new URL(page.url()).pathname.replace('/articles/', '');
 
   await test.step("the agent's list shows it on returning", async () => {

@@ -33,7 +33,8 @@ test('an admin connects the mailbox, triages a mail and continues by mail', asyn
   const from = `night-${orgId}@plant.example`.toLowerCase();
   const cc = `lead-${orgId}@plant.example`.toLowerCase();
   await signIn(page, admin);
-  await button(page, t('home:shortcut.Mailbox')).click();
+  await button(page, t('settings:title')).click();
+  await button(page, t('mail:title')).click();
   await fillMailboxForm(page);
   await toggleImap(page);
   await button(page, t('mail:test.run')).click();

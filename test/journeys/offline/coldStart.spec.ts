@@ -3,6 +3,7 @@ import { openWorkshop } from '../../support/workshop';
 import { everythingStored } from '../accounts/support';
 import { machineCards } from '../machines/steps';
 import { card, shown } from '../queues/support';
+import { restartOffline } from '../support/restartOffline';
 import { button, signIn } from '../support/signIn';
 import { t } from '../support/strings';
 import { expect, test } from '../support/test';
@@ -11,7 +12,6 @@ test.use({ serviceWorkers: 'allow' });
 
 test('the browser app starts without a network and shows cached records', async ({
   page,
-  context,
 }) => {
   const { operator, machineId } = await openWorkshop();
   await raise(operator, machineId, {
@@ -20,17 +20,9 @@ test('the browser app starts without a network and shows cached records', async 
   });
   await signIn(page, operator);
   await expect.poll(() => everythingStored(page)).toContain('Oil leak');
-  await page.waitForFunction(
-    () => navigator.serviceWorker.controller !== null,
-    null,
-    { timeout: 90_000 },
-  );
-  await page.close();
+  await expect.poll(() => everythingStored(page)).toContain('machines.json');
 
-  await context.setOffline(true);
-  // setOffline() does not apply to the service worker's own requests.
-  await context.route('**/*', route => route.abort('internetdisconnected'));
-  const offlinePage = await context.newPage();
+  const offlinePage = await restartOffline(page);
   await offlinePage.goto('/');
 
   await expect(machineCards(offlinePage)).toHaveText([/SN-001/]);

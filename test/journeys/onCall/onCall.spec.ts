@@ -111,7 +111,7 @@ test('a critical ticket reaches the agent on call by notification, mail and SMS'
   await recordNotifications(page);
 
   await test.step('the agent chooses channels and verifies a number', async () => {
-    await signIn(page, agent, '/account');
+    await signIn(page, agent, '/settings');
     await shown(page, t('notifications:title')).click();
     await button(page, t('notifications:permission.allow')).click();
     await findChannelChip(page, 'tickets', 'device').click();

@@ -1,35 +1,11 @@
 import { readFileSync } from 'node:fs';
-import type { Page } from '@playwright/test';
 import { redact } from '@models/tickets/TicketOperations';
 import { raise, upload } from '../../support/tickets';
 import { openWorkshop } from '../../support/workshop';
+import { recordVideo } from '../support/recordVideo';
 import { button, signIn } from '../support/signIn';
 import { expect, test } from '../support/test';
 import { cards, platePhoto } from './support';
-
-async function recordVideo(page: Page) {
-  const bytes = await page.evaluate(async () => {
-    const canvas = document.body.appendChild(document.createElement('canvas'));
-    const canvasContext = canvas.getContext('2d')!;
-    const recorder = new MediaRecorder(canvas.captureStream(), {
-      mimeType: 'video/webm',
-    });
-    const chunks: Blob[] = [];
-    recorder.ondataavailable = ({ data }) => chunks.push(data);
-    recorder.start(50);
-    for (let frame = 0; new Blob(chunks).size < 2000; frame++) {
-      canvasContext.fillStyle = `hsl(${frame * 40} 80% 50%)`;
-      canvasContext.fillRect(frame % 200, 0, 100, 100);
-      await new Promise(requestAnimationFrame);
-    }
-    await new Promise(resolve => {
-      recorder.onstop = resolve;
-      recorder.stop();
-    });
-    return [...new Uint8Array(await new Blob(chunks).arrayBuffer())];
-  });
-  return Buffer.from(bytes);
-}
 
 test('a video plays, a file downloads, and a photo stays for offline use until it is redacted', async ({
   page,

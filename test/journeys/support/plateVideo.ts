@@ -1,7 +1,12 @@
 import { writeFile } from 'node:fs/promises';
 import bwipjs from 'bwip-js/node';
 
-export type Symbology = 'qrcode' | 'datamatrix' | 'code128' | 'code39';
+export type Symbology =
+  | 'qrcode'
+  | 'datamatrix'
+  | 'code128'
+  | 'code39'
+  | 'gs1datamatrix';
 
 const WIDTH = 1280;
 const HEIGHT = 720;
@@ -40,15 +45,17 @@ function drawCentred(rows: number[][]): Buffer {
   return picture;
 }
 
-/** Writes a still .y4m video of a plate that carries `text`. */
+/** Writes a still .y4m video of a plate: a code that carries the text, or rows of pixels, 1 for dark. */
 export async function writePlateVideo(
   file: string,
-  text: string,
+  plate: string | number[][],
   symbology: Symbology = 'qrcode',
 ): Promise<void> {
   await writeFile(file, [
     `YUV4MPEG2 W${WIDTH} H${HEIGHT} F10:1 Ip A1:1 C420jpeg\nFRAME\n`,
-    drawCentred(modulesOf(text, symbology)),
+    drawCentred(
+      typeof plate === 'string' ? modulesOf(plate, symbology) : plate,
+    ),
     Buffer.alloc((WIDTH * HEIGHT) / 2, NO_COLOUR),
   ]);
 }

@@ -1,7 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { mailboxLimits } from '@server/accounts/signInCodes';
+import { requestSignInCode } from '@models/signIn/SignInOperations';
 import { openServer } from '@server/openServer';
 import { rateWindowOf } from '@server/pipeline/rateLimit';
+import { listAddressLimits } from '@server/signIn/codeChannels';
 import { mailsTo } from '../../support/mailbox';
 import { t } from './strings';
 
@@ -17,7 +18,7 @@ export const field = (within: Page | Locator, name: string): Locator =>
 async function forgetEarlierCodes(email: string): Promise<void> {
   const server = openServer();
   await Promise.all(
-    mailboxLimits(server, email).map(limit => {
+    listAddressLimits(server, { email }).map(limit => {
       const [collection, id] = rateWindowOf(limit, server.now());
       return server.db.doc(`${collection.name}/${id}`).delete();
     }),
@@ -33,7 +34,9 @@ export async function codeSentBy(
     send
       .page()
       .waitForRequest(
-        sent => sent.method() === 'POST' && sent.url().endsWith('/signIn'),
+        sent =>
+          sent.url().endsWith('/signIn') &&
+          sent.postDataJSON()?.data.type === requestSignInCode.type,
       ),
     send.click(),
   ]);
@@ -49,11 +52,10 @@ export async function codeSentBy(
 }
 
 /** Works the sign-in screen that the page is showing. */
-export async function signInHere(
+export async function signInWithMailedCode(
   page: Page,
   { email }: { email: string },
 ): Promise<void> {
-  await forgetEarlierCodes(email);
   await field(page, t('accounts:email')).fill(email, FIRST_LOAD);
   const code = await codeSentBy(
     button(page, t('accounts:signIn.sendCode')),
@@ -65,6 +67,15 @@ export async function signInHere(
   await expect(
     page.getByRole('heading', { name: t('productName'), exact: true }),
   ).toBeHidden(FIRST_LOAD);
+}
+
+/** Like `signInWithMailedCode`, for an address that may have reached its rate limit. */
+export async function signInHere(
+  page: Page,
+  person: { email: string },
+): Promise<void> {
+  await forgetEarlierCodes(person.email);
+  await signInWithMailedCode(page, person);
 }
 
 /** Opens `path` and signs in. It returns once the launch screen has gone. */

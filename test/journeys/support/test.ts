@@ -16,7 +16,11 @@ interface Fixtures {
   /** Another person's phone, with storage and a sign-in of its own. */
   openPhone: (options?: BrowserContextOptions) => Promise<Page>;
   /** Allows the camera and holds a plate before it. Call it before scanning. */
-  showPlate: (page: Page, text: string, symbology?: Symbology) => Promise<void>;
+  showPlate: (
+    page: Page,
+    plate: string | number[][],
+    symbology?: Symbology,
+  ) => Promise<void>;
 }
 
 function cameraFile({ project, parallelIndex }: WorkerInfo): string {
@@ -30,13 +34,34 @@ function failOnPageErrors(context: BrowserContext): void {
   );
 }
 
+/**
+ * Gives the mouse the implicit pointer capture of a touch. Playwright checks a click's target only at
+ * `pointerdown`, so the click would be lost if arriving data moved the target before `pointerup`.
+ */
+const enablePointerCapture = (context: BrowserContext) =>
+  context.addInitScript(() =>
+    document.addEventListener(
+      'pointerdown',
+      ({ target, pointerId, pointerType }) => {
+        if (pointerType === 'mouse') {
+          (target as Element).setPointerCapture(pointerId);
+        }
+      },
+      { capture: true },
+    ),
+  );
+
 export const test = base.extend<Fixtures>({
   launchOptions: [
     async ({ launchOptions }, provide, worker) =>
       provide({
         ...launchOptions,
         executablePath: process.env.CHROMIUM_PATH,
-        args: [...LOOPBACK_ONLY_ARGS, ...fakeCameraArgs(cameraFile(worker))],
+        args: [
+          ...LOOPBACK_ONLY_ARGS,
+          '--allow-loopback-in-peer-connection',
+          ...fakeCameraArgs(cameraFile(worker)),
+        ],
       }),
     { scope: 'worker' },
   ],
@@ -45,6 +70,7 @@ export const test = base.extend<Fixtures>({
 
   context: async ({ context }, provide) => {
     failOnPageErrors(context);
+    await enablePointerCapture(context);
     await provide(context);
   },
 
@@ -54,14 +80,15 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext(options);
       contexts.push(context);
       failOnPageErrors(context);
+      await enablePointerCapture(context);
       return context.newPage();
     });
     await Promise.all(contexts.map(context => context.close()));
   },
 
   showPlate: ({ baseURL }, provide, testInfo) =>
-    provide(async (page, text, symbology) => {
-      await writePlateVideo(cameraFile(testInfo), text, symbology);
+    provide(async (page, plate, symbology) => {
+      await writePlateVideo(cameraFile(testInfo), plate, symbology);
       await page.context().grantPermissions(['camera'], { origin: baseURL });
     }),
 });

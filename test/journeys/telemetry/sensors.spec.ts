@@ -29,7 +29,8 @@ test('a gateway with a new key raises an alarm that becomes a ticket, until the 
 
   const token = await test.step('the admin creates a key', async () => {
     await signIn(page, admin);
-    await button(page, t('home:shortcut.ApiKeys')).click();
+    await button(page, t('settings:title')).click();
+    await button(page, t('api:title')).click();
     await button(page, t('api:add')).first().click();
     await field(page, t('api:form.name')).fill('Hall gateway');
     await tick(page, t('api:scope.readings.write'));
@@ -77,6 +78,8 @@ test('a gateway with a new key raises an alarm that becomes a ticket, until the 
     await answer(phone, t('telemetry:alarm.confirmTicket'));
     await expect(phone).toHaveURL(/tickets\//);
     await expect(shown(phone, 'read 78.5 °C')).toBeVisible();
+    await phone.getByRole('button', { name: alarmTitle }).click();
+    await expect(phone).toHaveURL(/alarms\//);
   });
 
   await test.step('the history names the key and opens the work order', async () => {
@@ -86,7 +89,9 @@ test('a gateway with a new key raises an alarm that becomes a ticket, until the 
       'Hall gateway',
     );
     await events.getByText('Work order created').click();
+    await page.getByRole('button', { name: t('workOrders:checklist') }).click();
     await expect(shown(page, 'Clean the cooler')).toBeVisible();
+    await page.goBack();
     await button(page, t('workOrders:link.ticket')).click();
     await expect(page).toHaveURL(/tickets\//);
     await expect(shown(page, alarmTitle)).toBeVisible();

@@ -3,6 +3,7 @@ import { ticketMessages } from '@models/tickets/TicketMessage';
 import { assignTicket } from '@models/tickets/TicketOperations';
 import { raise, reply, threadOf, ticketOf } from '../../support/tickets';
 import { openWorkshop, stored } from '../../support/workshop';
+import { everythingStored } from '../accounts/support';
 import { button, field, signIn } from '../support/signIn';
 import { expect, test } from '../support/test';
 import {
@@ -75,6 +76,7 @@ test("fault 15: a reply and a note stay apart, and survive a colleague's edit, l
   await button(page, 'Back').click();
   await page.getByTestId('ticket-card').click();
   await expectBothDrafts();
+  await expect.poll(() => everythingStored(page)).toContain('We are on it');
   await page.reload();
   await expectBothDrafts();
 });
@@ -153,4 +155,14 @@ test('a thread of 400 opens at its newest message and pages back to its first', 
     await page.setViewportSize({ width: 390, height: 500 });
     await expect(message(page, 'One more.')).toBeInViewport();
   });
+});
+
+test('a ticket without messages opens at its description', async ({ page }) => {
+  const { agent, operator, machineId } = await openWorkshop();
+  const description = 'The panel shows E14.';
+  const ticketId = await raise(operator, machineId, { description });
+
+  await signIn(page, agent, `/tickets/${ticketId}`);
+
+  await expect(page.getByText(description)).toBeInViewport();
 });

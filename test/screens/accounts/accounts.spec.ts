@@ -51,17 +51,17 @@ test('sign-in', async ({ page }) => {
   await pictureWith(page, t('refusals.unreachable'), 'sign-in-offline');
   await page.unrouteAll();
   await button(page, t('retry')).click();
-  await pictureWith(page, t('accounts:code.title'), 'code');
+  await pictureWith(page, t('signIn:code.title.email'), 'code');
   const code = await codeSentBy(
     button(page, t('accounts:code.sendAgain')),
     email,
   );
-  await page.getByText(t('accounts:code.sentAgain')).waitFor();
+  await page.getByText(t('signIn:code.sentAgain')).waitFor();
   await field(page, t('accounts:code.label')).fill(
     code === '481516' ? '234200' : '481516',
   );
   await pictureWith(page, t('accounts:refusals.wrongSignInCode'), 'code-wrong');
-  await button(page, t('accounts:code.changeAddress')).click();
+  await button(page, t('signIn:code.change.email')).click();
   await expect(field(page, t('accounts:email'))).toHaveValue(email);
 });
 
@@ -101,9 +101,9 @@ test('before joining', async ({ page }) => {
 });
 
 test('account', async ({ page }) => {
-  await signIn(page, workshop.operator, '/account');
+  await signIn(page, workshop.operator, '/settings');
   await pictureWith(page, 'North Plant', 'account');
-  await button(page, t('accounts:account.changeName')).click();
+  await button(page, t('settings:changeName')).click();
   await picture(page, 'accounts/account-name');
   await button(page, t('cancel')).click();
   await askToSignOut(page);
@@ -114,7 +114,8 @@ test('account', async ({ page }) => {
   await leaveUnsentTicket(page, workshop, 'Guard door rattles');
   await reloadWithoutBackend(page);
   await button(page, t('ui:reconnecting.retry')).waitFor();
-  await page.getByRole('radio', { checked: false }).click();
+  await button(page, t('settings:language')).click();
+  await page.getByRole('radio', { checked: false }).first().click();
   await pictureWith(page, t('refusals.unreachable'), 'account-offline');
   const { discard } = await askToSignOut(page);
   await picture(page, 'accounts/sign-out-unsent');
@@ -125,7 +126,7 @@ test('account', async ({ page }) => {
 test('invitations', async ({ page }) => {
   const { admin } = workshop;
   const create = button(page, t('accounts:invites.create'));
-  await signIn(page, admin, '/account');
+  await signIn(page, admin, '/settings');
   await expect.poll(() => everythingStored(page)).toContain('Example Machines');
   await page.route(FIRESTORE, () => {});
   await page.goto('/invites');

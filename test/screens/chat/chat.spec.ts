@@ -25,12 +25,12 @@ import { torqueManual } from '../../support/pdfs/torqueManual';
 import { openWorkshop, overwrite, storedAll } from '../../support/workshop';
 
 const QUESTIONS_BY_PICTURE = {
-  'chat-value': TORQUE_QUESTION,
-  'chat-row': 'e22',
-  'chat-steps': 'How do I change the return filter?',
-  'chat-variants': 'What is the weight?',
-  'chat-corrected': 'How much hydralic oil does the tank hold?',
-  'chat-no-answer': UNCOVERED_QUESTION,
+  'chat/value': TORQUE_QUESTION,
+  'chat/row': 'e22',
+  'chat/steps': 'How do I change the return filter?',
+  'chat/variants': 'What is the weight?',
+  'chat/corrected': 'How much hydralic oil does the tank hold?',
+  'chat/no-answer': UNCOVERED_QUESTION,
 };
 
 test('a conversation', async ({ page, context }) => {
@@ -38,7 +38,7 @@ test('a conversation', async ({ page, context }) => {
   await giveManual(workshop, PRESS_MANUAL);
   await signIn(page, workshop.operator, '/ask');
   await getGroupButtons(page, t('chat:start.try')).first().waitFor(SLOW);
-  await picture(page, 'chat-start');
+  await picture(page, 'chat/start');
 
   for (const [name, question] of Object.entries(QUESTIONS_BY_PICTURE)) {
     await askQuestion(page, question);
@@ -50,18 +50,18 @@ test('a conversation', async ({ page, context }) => {
     .getByRole('radio', { name: t('chat:rating.unhelpful') })
     .click();
   await button(firstAnswer, t('chat:openTicket')).scrollIntoViewIfNeeded(SLOW);
-  await picture(page, 'chat-unhelpful');
+  await picture(page, 'chat/unhelpful');
 
   await button(page, t('chat:newConversation')).click();
   await page.getByTestId('conversation').scrollIntoViewIfNeeded();
-  await picture(page, 'chat-saved');
+  await picture(page, 'chat/saved');
   await page.getByRole('button', { name: t('delete') }).click();
-  await picture(page, 'chat-delete');
+  await picture(page, 'chat/delete');
   await button(page, t('cancel')).click();
 
   await context.setOffline(true);
   await expect(page.getByText(t('chat:offline'))).toBeVisible();
-  await picture(page, 'chat-offline');
+  await picture(page, 'chat/offline');
 });
 
 test('a pending and a failed question', async ({ page }) => {
@@ -71,12 +71,12 @@ test('a pending and a failed question', async ({ page }) => {
   await getGroupButtons(page, t('chat:start.try')).first().waitFor(SLOW);
 
   await page.route('**/request', async route => {
-    await picture(page, 'chat-searching');
+    await picture(page, 'chat/searching');
     await route.abort();
   });
   await submitQuestion(page, TORQUE_QUESTION);
   await expect(page.getByRole('alert')).toBeVisible(SLOW);
-  await picture(page, 'chat-error');
+  await picture(page, 'chat/error');
 });
 
 test('answers from a scan, a pin and the model server', async ({ page }) => {
@@ -106,7 +106,7 @@ test('answers from a scan, a pin and the model server', async ({ page }) => {
       answer: { ...turn.answer, ...overrides[name] },
     });
     await expect(page.getByText(t(`chat:answer.${name}`))).toBeVisible();
-    await picture(page, `chat-${name}`);
+    await picture(page, `chat/${name}`);
   }
 });
 
@@ -120,27 +120,27 @@ test('answers whose source has changed', async ({ page }) => {
   await reviseManual(workshop, documentId, torqueManual(60));
   await page.reload();
   await page.getByText(t('chat:lapse.superseded.message')).waitFor(SLOW);
-  await picture(page, 'chat-superseded');
+  await picture(page, 'chat/superseded');
 
   await admin.run(deleteDocument, { documentId });
   await page.reload();
   await page.getByText(t('chat:lapse.withdrawn.message')).waitFor(SLOW);
-  await picture(page, 'chat-withdrawn');
+  await picture(page, 'chat/withdrawn');
 });
 
 test('machines at which a customer cannot ask', async ({ page }) => {
   const { admin, operator, machineId } = await openWorkshop();
   await signIn(page, operator, `/ask?machineId=${machineId}`);
   await page.getByText(t('chat:noManuals.title')).waitFor(SLOW);
-  await picture(page, 'chat-no-manuals');
+  await picture(page, 'chat/no-manuals');
 
   await admin.run(setModuleFree, { module: 'manuals', free: false });
   await page.getByText(t('chat:barred.notInPlan.title')).waitFor();
-  await picture(page, 'chat-not-in-plan');
+  await picture(page, 'chat/not-in-plan');
 
   await overwrite(machines, machineId, { state: 'claimed' });
   await page.getByText(t('chat:barred.claimUnconfirmed.title')).waitFor();
-  await picture(page, 'chat-unconfirmed');
+  await picture(page, 'chat/unconfirmed');
 });
 
 test('staff choose a machine or model', async ({ page }) => {
@@ -150,5 +150,5 @@ test('staff choose a machine or model', async ({ page }) => {
   await askQuestion(page, TORQUE_QUESTION);
   await page.goto('/ask');
   await expect(page.getByTestId('conversation')).toContainText('SN-001', SLOW);
-  await picture(page, 'chat-choose');
+  await picture(page, 'chat/choose');
 });

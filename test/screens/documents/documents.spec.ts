@@ -24,7 +24,7 @@ test('uploading', async ({ page }) => {
   const { admin, modelId } = await openWorkshop();
   await signIn(page, admin, `/documents?modelId=${modelId}`);
   await expect(button(page, t('documents:upload'))).toBeVisible();
-  await picture(page, 'documents-empty');
+  await picture(page, 'documents/empty');
 
   await button(page, t('documents:upload')).click();
   await page
@@ -32,7 +32,7 @@ test('uploading', async ({ page }) => {
     .click();
   await button(page, t('documents:form.submit')).click();
   await expect(page.getByText(t('documents:form.noFile'))).toBeVisible();
-  await picture(page, 'document-form-errors');
+  await picture(page, 'documents/form-errors');
 
   await page
     .getByRole('radio', { name: t('documents:audience.everyone') })
@@ -45,7 +45,7 @@ test('uploading', async ({ page }) => {
   await page.route('**/media/*/*/*/4', route => route.abort());
   await button(page, t('documents:form.submit')).click();
   await button(page, t('documents:form.resume')).scrollIntoViewIfNeeded(SLOW);
-  await picture(page, 'document-form-cut-off');
+  await picture(page, 'documents/form-cut-off');
 });
 
 test('documents in every state', async ({ page, context }) => {
@@ -91,7 +91,7 @@ test('documents in every state', async ({ page, context }) => {
 
   await signIn(page, admin, '/documents');
   await expect(page.getByText('Press P200, Press P400')).toBeVisible();
-  await picture(page, 'documents');
+  await picture(page, 'documents/list');
 
   for (const [title, name] of [
     ['Hydraulic unit', 'indexing'],
@@ -101,7 +101,7 @@ test('documents in every state', async ({ page, context }) => {
   ]) {
     await page.getByRole('button', { name: title }).click();
     await expect(page.getByRole('heading', { name: title })).toBeVisible();
-    await picture(page, `document-${name}`);
+    await picture(page, `documents/${name}`);
     await page.goBack();
   }
 
@@ -112,16 +112,16 @@ test('documents in every state', async ({ page, context }) => {
     await manualPdf(torqueManual(60)),
   );
   await expect(button(page, t('documents:form.submit'))).toBeVisible();
-  await picture(page, 'document-replace');
+  await picture(page, 'documents/replace');
   await button(page, t('cancel')).click();
   await button(page, t('documents:remove.action')).click();
-  await picture(page, 'document-delete');
+  await picture(page, 'documents/delete');
   await button(page, t('cancel')).click();
 
   await page.goBack();
   await context.setOffline(true);
   await expect(page.getByText(t('showingSaved')).last()).toBeVisible();
-  await picture(page, 'documents-offline');
+  await picture(page, 'documents/offline');
 });
 
 test('the viewer', async ({ page, context }) => {
@@ -140,38 +140,38 @@ test('the viewer', async ({ page, context }) => {
   });
   await signIn(page, workshop.operator, await pathToPassage(manual, '45 Nm'));
   const cutOff = await asked;
-  await picture(page, 'viewer-loading');
+  await picture(page, 'documents/viewer-loading');
   await cutOff();
   await expect(button(page, t('retry'))).toBeVisible();
-  await picture(page, 'viewer-error');
+  await picture(page, 'documents/viewer-error');
   await context.setOffline(true);
   await expect(page.getByText(t('documents:viewer.offline'))).toBeVisible();
-  await picture(page, 'viewer-offline');
+  await picture(page, 'documents/viewer-offline');
   await context.setOffline(false);
 
   await expectPage(page, 2, 3);
-  await picture(page, 'viewer');
+  await picture(page, 'documents/viewer');
   await position(page, 2, 3).click();
-  await picture(page, 'viewer-page-jump');
+  await picture(page, 'documents/viewer-page-jump');
   await button(page, t('cancel')).click();
   await button(page, t('documents:viewer.search')).click();
   await page.getByRole('searchbox').fill('flange');
   await expect(sheets(page).locator('.highlight.selected')).toBeVisible();
-  await picture(page, 'viewer-search');
+  await picture(page, 'documents/viewer-search');
   await button(page, t('documents:viewer.endSearch')).click();
 
   await reviseManual(workshop, manual.documentId, edition(60));
   await page.reload();
   await expectPage(page, 2, 3);
   await expect(button(page, t('documents:viewer.openNewest'))).toBeVisible();
-  await picture(page, 'viewer-superseded');
+  await picture(page, 'documents/viewer-superseded');
   await button(page, t('documents:viewer.openNewest')).click();
   await expect(sheets(page).getByText('60 Nm')).toBeAttached(SLOW);
-  await picture(page, 'viewer-cited-earlier');
+  await picture(page, 'documents/viewer-cited-earlier');
 
   await page.goto('/manuals/withdrawn');
   await expect(page.getByText(t('documents:viewer.unavailable'))).toBeVisible(
     SLOW,
   );
-  await picture(page, 'viewer-unavailable');
+  await picture(page, 'documents/viewer-unavailable');
 });

@@ -9,6 +9,7 @@ test('Home on first launch', async ({ page }) => {
   await signIn(page, await firstAdmin());
   await expect(button(page, t('machines:add'))).toBeVisible();
   await expect(button(page, `0 ${t('home:figure.open')}`)).toBeVisible();
+  await expect(button(page, t('home:setup.step.machines'))).toBeVisible();
   await picture(page, 'home/empty');
 });
 

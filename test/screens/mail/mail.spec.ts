@@ -12,7 +12,7 @@ import {
   toggleImap,
 } from '../../journeys/mail/support';
 import { minutesAgo, shown } from '../../journeys/queues/support';
-import { picture } from '../../journeys/support/picture';
+import { PHONE_ONLY, picture } from '../../journeys/support/picture';
 import { button, field, signIn } from '../../journeys/support/signIn';
 import { t } from '../../journeys/support/strings';
 import { expect, test } from '../../journeys/support/test';
@@ -37,11 +37,11 @@ import { openWorkshop, overwrite } from '../../support/workshop';
 const openSharedWorkshop = () =>
   openMailWorkshop(createMailboxFields(), openServer());
 
-async function captureAt(page: Page, name: string, text: string) {
+async function captureAt(page: Page, name: string, text: string, options = {}) {
   const element = shown(page, text).last();
   await expect(element).toBeVisible();
   await element.scrollIntoViewIfNeeded();
-  await picture(page, `mail/${name}`);
+  await picture(page, `mail/${name}`, options);
 }
 
 test('the service mailbox', async ({ page }) => {
@@ -154,7 +154,7 @@ test('mail in a ticket', async ({ page }) => {
     t('contacts:cc.proposalCount', { count: 1 }),
   );
   await openRecipients(page);
-  await captureAt(page, 'ticket-recipients', 'North Operator');
+  await captureAt(page, 'ticket-recipients', 'North Operator', PHONE_ONLY);
   await page.keyboard.press('Escape');
 
   await reply(agent, ticketId, 'What is the pressure?');
@@ -219,15 +219,13 @@ test('contacts', async ({ page }) => {
 test('offline', async ({ page, context }) => {
   const { admin } = await openWorkshop();
   await signIn(page, admin);
-  await expect(button(page, t('home:shortcut.Mailbox'))).toBeVisible();
+  const contactsLink = button(page, t('home:shortcut.Contacts'));
+  await expect(contactsLink).toBeVisible();
   await context.setOffline(true);
-  for (const screen of ['Contacts', 'Mailbox'] as const) {
-    await button(page, t(`home:shortcut.${screen}`)).click();
-    await captureAt(
-      page,
-      `${screen.toLowerCase()}-offline`,
-      t('ui:offline.title'),
-    );
-    await page.goBack();
-  }
+  await contactsLink.click();
+  await captureAt(page, 'contacts-offline', t('ui:offline.title'));
+  await page.goBack();
+  await button(page, t('settings:title')).click();
+  await button(page, t('mail:title')).click();
+  await captureAt(page, 'mailbox-offline', t('ui:offline.title'));
 });

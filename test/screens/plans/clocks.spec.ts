@@ -2,6 +2,7 @@ import { DateTime } from 'luxon';
 import { DAY, MINUTE } from '@models/common/Time';
 import { assignPlan } from '@models/plans/PlanOperations';
 import { officeCalendar } from '@models/plans/PolicyDraft';
+import { PHONE_ONLY } from '../../journeys/support/picture';
 import { signIn } from '../../journeys/support/signIn';
 import { t } from '../../journeys/support/strings';
 import { expect, test } from '../../journeys/support/test';
@@ -44,11 +45,11 @@ test('why this deadline', async ({ page }) => {
   await expect(page.getByTestId('stretch-counted')).toContainText(
     t('duration.hours', { count: 48 }),
   );
-  await pictureAt(page, t('sla:why.title'), 'why');
-  await pictureAt(page, t('sla:timeZone'), 'why-terms');
+  await pictureAt(page, t('sla:why.title'), 'why', PHONE_ONLY);
+  await pictureAt(page, t('sla:timeZone'), 'why-terms', PHONE_ONLY);
 
   await page.goto(`/tickets/${atRiskTicketId}`);
   await pictureAt(page, t('sla:why.short'), 'clocks-at-risk');
   await page.getByTestId('clock-response').click();
-  await pictureAt(page, t('sla:why.title'), 'why-around-the-clock');
+  await pictureAt(page, t('sla:why.title'), 'why-around-the-clock', PHONE_ONLY);
 });

@@ -63,7 +63,7 @@ test('ticket list', async ({ page, context }) => {
   const workshop = await openWorkshop();
   const captureList = async (name: string, text: string) => {
     await expect(shown(page, text).first()).toBeVisible();
-    await picture(page, `tickets-${name}`);
+    await picture(page, `queues/tickets-${name}`);
   };
   await signIn(page, workshop.agent, '/tickets');
   await captureList('empty', t('tickets:empty.open.title'));
@@ -121,7 +121,7 @@ test('new ticket, as an operator', async ({ page, context }) => {
   const sendButton = button(page, t('tickets:form.send'));
   await newTicketButton.click();
   await expect(shown(page, t('tickets:form.alreadyOpenHint'))).toBeVisible();
-  await picture(page, 'new-ticket');
+  await picture(page, 'queues/new-ticket');
 
   await field(page, t('tickets:form.title')).fill('Ram stops halfway');
   await field(page, t('tickets:form.description')).fill(
@@ -134,24 +134,24 @@ test('new ticket, as an operator', async ({ page, context }) => {
   ]);
   await expect(page.getByRole('alert')).toBeVisible();
   await page.getByRole('alert').scrollIntoViewIfNeeded();
-  await picture(page, 'new-ticket-attachments');
+  await picture(page, 'queues/new-ticket-attachments');
   await button(page, t('media:open', { name: 'plate.png' })).click();
   await expect(button(page, t('media:zoomIn'))).toBeVisible();
-  await picture(page, 'attachment-photo');
+  await picture(page, 'queues/attachment-photo');
   await button(page, t('media:zoomIn')).click();
-  await picture(page, 'attachment-photo-zoomed');
+  await picture(page, 'queues/attachment-photo-zoomed');
   await button(page, t('close')).click();
 
   await button(page, t('ui:back')).click();
   await context.setOffline(true);
   await newTicketButton.click();
   await expect(shown(page, t('tickets:form.draftRestored'))).toBeVisible();
-  await picture(page, 'new-ticket-draft-offline');
+  await picture(page, 'queues/new-ticket-draft-offline');
   await sendButton.click();
   await expect(sendButton).toBeHidden();
   await button(page, t('ui:back')).click();
   await expect(cards(page)).toHaveCount(2);
-  await picture(page, 'tickets-unsent');
+  await picture(page, 'queues/tickets-unsent');
 });
 
 test('new ticket, as staff', async ({ page }) => {
@@ -162,22 +162,22 @@ test('new ticket, as staff', async ({ page }) => {
   const sendButton = button(page, t('tickets:form.send'));
   await sendButton.click();
   await expect(shown(page, t('tickets:form.chooseMachine'))).toBeVisible();
-  await picture(page, 'new-ticket-errors');
+  await picture(page, 'queues/new-ticket-errors');
 
   await choose(page, t('tickets:filter.machineId'), 'SN-001');
   await field(page, t('tickets:form.title')).fill('Two-hand control sticks');
   await choose(page, t('tickets:form.requester'), 'North Operator');
-  await picture(page, 'new-ticket-staff');
+  await picture(page, 'queues/new-ticket-staff');
   await admin.run(deleteMachine, { machineId });
   await sendButton.click();
   await expect(sendButton).toBeHidden();
   await button(page, t('ui:back')).click();
   await expect(button(page, t('tickets:outbox.sendAgain'))).toBeVisible();
-  await picture(page, 'tickets-refused');
+  await picture(page, 'queues/tickets-refused');
   await button(page, t('discard')).click();
-  await picture(page, 'tickets-refused-discard');
+  await picture(page, 'queues/tickets-refused-discard');
   await button(page, t('cancel')).click();
   await button(page, t('edit')).click();
   await expect(sendButton).toBeVisible();
-  await picture(page, 'new-ticket-refused');
+  await picture(page, 'queues/new-ticket-refused');
 });

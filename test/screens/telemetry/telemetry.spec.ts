@@ -97,7 +97,7 @@ test('sensor panel, alarm and work order', async ({ page }) => {
   await takePicture(page, t('telemetry:alarm.ticketHint'), 'alarm-ticket');
   await answer(page, t('cancel'));
   await button(page, t('workOrders:title')).click();
-  await takePicture(page, 'Check the oil level', 'work-order');
+  await takePicture(page, t('workOrders:checklist'), 'work-order');
 
   await page.goto(`/machines/${machineId}/history`);
   await takePicture(page, 'Plant gateway', 'history');

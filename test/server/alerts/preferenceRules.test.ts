@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { DEFAULT_CHANNEL_SETTINGS } from '@models/alerts/AlertPreferences';
-import { isAllowed, openRulesWorld } from '../rules/rulesWorld';
+import { isAllowed } from '../../support/isAllowed';
+import { openRulesWorld } from '../rules/rulesWorld';
 
 let world;
 beforeAll(async () => {

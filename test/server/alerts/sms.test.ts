@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { SIGN_IN_CODE } from '@models/accounts/AccountOperations';
+import { SIGN_IN_CODE } from '@models/signIn/SignInMethod';
 import { smsNumbers } from '@models/sms/SmsNumber';
 import {
   getSmsAvailability,

@@ -7,6 +7,7 @@ import { range } from 'es-toolkit';
 import { beforeAll, expect, test } from 'vitest';
 import { MAX_BODY_BYTES } from '@server/api/parseRequest';
 import { type ApiClient, getApiUrl, openApiWorkshop } from '../../support/api';
+import { assignTestPlan, FILTER, placeOrder } from '../../support/orders';
 import {
   createPack,
   createReadings,
@@ -62,7 +63,8 @@ test('the document is valid OpenAPI 3.1', async () => {
 });
 
 test('a real request and response of every operation match the document', async () => {
-  const { api, modelId, machineId } = await openMonitoredWorkshop();
+  const workshop = await openMonitoredWorkshop();
+  const { api, modelId, machineId } = workshop;
   const calledIds = new Set<string>();
   async function callOperation(
     id: string,
@@ -119,6 +121,23 @@ test('a real request and response of every operation match the document', async 
   await callOperation('listReadings', { query: `${query}&sensor=temperature` });
   await callOperation('listSensors', { query });
   await callOperation('listAlarms', { query });
+  const customer = { name: 'North Plant', erpRef: 'D-1' };
+  await callOperation('upsertCustomer', { body: customer });
+  await callOperation('replaceCustomer', {
+    pathId: customerId,
+    body: customer,
+  });
+  await assignTestPlan(workshop, [machineId]);
+  await callOperation('listPlanFees');
+  const { items } = await callOperation('upsertParts', { body: [FILTER] });
+  await callOperation('listParts');
+  const orderId = await placeOrder({ ...workshop, partId: items[0].id }, 1);
+  await callOperation('updateOrder', {
+    pathId: orderId,
+    body: { erpRef: 'SO-1' },
+  });
+  await callOperation('getOrder', { pathId: orderId });
+  await callOperation('listOrders');
 
   expect(calledIds).toEqual(
     new Set(listOperations().map(({ operationId }) => operationId)),
@@ -129,7 +148,7 @@ const SENML_HEADERS = { 'Content-Type': 'application/senml+json' };
 
 test.each([
   ['no key', '/tickets', { headers: { Authorization: '' } }, 401, 'Bearer'],
-  ['an unknown path', '/orders', {}, 404, 'openapi.json'],
+  ['an unknown path', '/invoices', {}, 404, 'openapi.json'],
   ['another method', '/tickets', { method: 'DELETE' }, 405, 'GET, POST'],
   ['a page size of 101', '/tickets?limit=101', {}, 400, 'query.limit'],
   ['a made-up cursor', '/tickets?cursor=abc', {}, 400, 'query.cursor'],

@@ -1,4 +1,8 @@
 import { expect, test } from 'vitest';
+import {
+  changeMemberRole,
+  setMemberActive,
+} from '@models/accounts/MemberOperations';
 import { API_SCOPES, apiKeys } from '@models/api/ApiKey';
 import { createApiKey, revokeApiKey } from '@models/api/ApiKeyOperations';
 import { MINUTE, SECOND } from '@models/common/Time';
@@ -6,13 +10,19 @@ import { getRateLimit, REQUESTS_PER_MINUTE } from '@server/api/authenticate';
 import { routes } from '@server/api/routes';
 import { openServer } from '@server/openServer';
 import { rateWindowOf } from '@server/pipeline/rateLimit';
+import { bringIn } from '../../../dev/sample/actors';
 import {
   createApiClient,
   createProblem,
   openApiWorkshop,
 } from '../../support/api';
 import { isolatedDatabase } from '../../support/isolatedDatabase';
-import { openWorkshop, refusalOf, stored } from '../../support/workshop';
+import {
+  openWorkshop,
+  person,
+  refusalOf,
+  stored,
+} from '../../support/workshop';
 
 const MINUTE_START = Date.UTC(2026, 0, 5);
 
@@ -123,3 +133,33 @@ test('the rate limit counts refused requests and lasts until the next minute', a
     { status: 200 },
   ]);
 });
+
+test.each([
+  ['deactivated', setMemberActive, { active: false }],
+  ['demoted', changeMemberRole, { role: 'agent', customerId: null }],
+])(
+  'only the keys of an admin who is %s stop working',
+  async (_, command, change) => {
+    const workshop = await openApiWorkshop(
+      openServer({ db: isolatedDatabase() }),
+    );
+    const { server, admin, api } = workshop;
+    const successor = await bringIn(
+      server,
+      admin,
+      person('Successor'),
+      'admin',
+    );
+    const successorApi = await createApiClient({
+      ...workshop,
+      admin: successor,
+    });
+
+    await successor.run(command, { ...change, userId: admin.id });
+
+    expect(await api.get('/machines')).toMatchObject(
+      createProblem(401, 'revokedKey'),
+    );
+    expect((await successorApi.get('/machines')).status).toBe(200);
+  },
+);

@@ -1,6 +1,10 @@
 import { expect, test } from 'vitest';
 import { DAY, MINUTE } from '@models/common/Time';
-import { deleteMachine } from '@models/machines/MachineOperations';
+import {
+  addMachine,
+  deleteMachine,
+  editMachine,
+} from '@models/machines/MachineOperations';
 import {
   createApiClient,
   createProblem,
@@ -223,4 +227,25 @@ test('paging returns each matching ticket once, also when their times are equal'
   const tickets = await fetchAllPages(api, '/tickets?serial=SN-001&limit=1');
 
   expect(tickets.map(({ number }) => number).sort()).toEqual([1, 2, 4]);
+});
+
+test('a serial that has moved to another machine opens the ticket there', async () => {
+  const { api, admin, machineId, modelId, customerId } =
+    await openApiWorkshop();
+  await api.post('/tickets', NEW_TICKET);
+  await admin.run(editMachine, {
+    machineId,
+    modelId,
+    customerId,
+    serial: 'SN-009',
+  });
+  const successor = await admin.run(addMachine, {
+    modelId,
+    customerId,
+    serial: NEW_TICKET.serial,
+  });
+
+  const { body } = await api.post('/tickets', NEW_TICKET);
+
+  expect((await ticketOf(body.id)).machineId).toBe(successor.machineId);
 });

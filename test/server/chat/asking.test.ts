@@ -146,7 +146,11 @@ test('a warm answer takes one round of reads and no query, with pins and a gloss
   const getAllSpy = vi.spyOn(server.db, 'getAll');
   const querySpy = vi.spyOn(server.db, 'collection');
   onTestFinished(() => [getAllSpy, querySpy].forEach(spy => spy.mockRestore()));
-  await startConversation(operator, workshop)(TORQUE_QUESTION, { orgId });
+  // A fixed `at` prevents a second read, of the next minute's rate window.
+  await startConversation(operator, workshop)(TORQUE_QUESTION, {
+    orgId,
+    at: Date.now(),
+  });
 
   expect(getAllSpy.mock.calls.map(refs => refs.length)).toEqual([12]);
   expect(querySpy).not.toHaveBeenCalled();
@@ -159,7 +163,10 @@ test('a question that starts a review group takes one round of reads too', async
   const getAllSpy = vi.spyOn(server.db, 'getAll');
   onTestFinished(() => getAllSpy.mockRestore());
 
-  const { groupId } = await ask('Is the canteen open?', { orgId });
+  const { groupId } = await ask('Is the canteen open?', {
+    orgId,
+    at: Date.now(),
+  });
 
   expect(groupId).not.toBeNull();
   expect(getAllSpy).toHaveBeenCalledOnce();

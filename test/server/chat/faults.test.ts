@@ -11,6 +11,7 @@ import {
 } from '../../support/chat';
 import { giveManual, reviseManual, submitManual } from '../../support/manuals';
 import { manualPdf } from '../../../dev/sample/manualPdf';
+import { TRIGGER_TIMEOUT } from '../../support/stack';
 import { openWorkshop, type Workshop } from '../../support/workshop';
 import { holdings, NOTHING } from '../documents/support';
 
@@ -72,7 +73,9 @@ test('fault 19: a replaced or deleted manual answers no more, and saved answers 
   await admin.run(deleteDocument, {
     documentId: await submitManual(isolatedWorkshop, torqueManual(75)),
   });
-  await expect.poll(() => holdings(isolatedWorkshop)).toEqual(NOTHING);
+  await expect
+    .poll(() => holdings(isolatedWorkshop), TRIGGER_TIMEOUT)
+    .toEqual(NOTHING);
   expect(await ask(TORQUE_QUESTION)).toMatchObject({
     answered: false,
     citations: [],

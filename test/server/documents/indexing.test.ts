@@ -1,9 +1,11 @@
-import { createHash } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
 import { retryIndexing } from '@models/manuals/DocumentOperations';
 import { chunksByPage } from '@server/manuals/library/indexing/chunks';
 import { ask } from '../../support/askManuals';
-import { torqueManual } from '../../support/pdfs/torqueManual';
+import {
+  createNoisePages,
+  torqueManual,
+} from '../../support/pdfs/torqueManual';
 import { giveManual, reviseManual, settled } from '../../support/manuals';
 import { manualPdf } from '../../../dev/sample/manualPdf';
 import { photoPage } from '../../support/pdfs/photoPage';
@@ -53,16 +55,8 @@ test('an indexed manual has one chunk for each page with text', async () => {
 
 test('an index too large for one record is stored in parts, and answers', async () => {
   const workshop = await openWorkshop();
-  const noise = (page: number) =>
-    createHash('shake128', { outputLength: 1200 })
-      .update(String(page))
-      .digest('hex')
-      .replace(/.{8}/g, '$& ');
 
-  await giveManual(workshop, [
-    ...Array.from({ length: 300 }, (_, page) => noise(page)),
-    ...torqueManual(45),
-  ]);
+  await giveManual(workshop, [...createNoisePages(), ...torqueManual(45)]);
 
   expect((await holdings(workshop)).indexParts).toBeGreaterThan(1);
   expect((await ask(workshop.operator, workshop)).citations[0].page).toBe(302);

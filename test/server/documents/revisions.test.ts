@@ -17,6 +17,7 @@ import {
   submitManual,
   uploadPdf,
 } from '../../support/manuals';
+import { TRIGGER_TIMEOUT } from '../../support/stack';
 import { openWorkshop, refusalOf, stored } from '../../support/workshop';
 import { holdings, NOTHING } from './support';
 
@@ -60,7 +61,7 @@ test('fault 19: a replaced manual never answers again', async () => {
     await refusalOf(operator.run(linkToMedia, { key: document.fileKey })),
   ).toBe('notFound');
   await expect
-    .poll(() => holdings(workshop))
+    .poll(() => holdings(workshop), TRIGGER_TIMEOUT)
     .toMatchObject({
       indexParts: 1,
       uploads: 1,
@@ -73,13 +74,18 @@ test('fault 19: deleting a manual while it is being indexed leaves nothing', asy
   const documentId = await submitManual(workshop, longManual(45));
   const { fileKey, runId } = (await stored(documents, documentId))!;
   await expect
-    .poll(async () => (await stored(documents, documentId))?.pagesRead)
+    .poll(
+      async () => (await stored(documents, documentId))?.pagesRead,
+      TRIGGER_TIMEOUT,
+    )
     .toBeGreaterThan(0);
 
   await admin.run(deleteDocument, { documentId });
 
   const jobs = server.db.collection('indexJobs').where('runId', '==', runId);
-  await expect.poll(async () => (await jobs.get()).size).toBe(0);
+  await expect
+    .poll(async () => (await jobs.get()).size, TRIGGER_TIMEOUT)
+    .toBe(0);
   expect(await holdings(workshop)).toEqual(NOTHING);
   expect(await stored(uploadParts, `${fileKey}_0`)).toBeNull();
   expect(await ask(operator, { machineId })).toMatchObject({
@@ -100,7 +106,7 @@ test('fault 19: a deleted manual stops answering at once, although its index is 
   expect(await refusalOf(operator.run(findEdition, { documentId }))).toBe(
     'notFound',
   );
-  await expect.poll(() => holdings(workshop)).toEqual(NOTHING);
+  await expect.poll(() => holdings(workshop), TRIGGER_TIMEOUT).toEqual(NOTHING);
 });
 
 test('a failed replacement leaves the old revision, and can be dropped', async () => {
@@ -125,7 +131,9 @@ test('a failed replacement leaves the old revision, and can be dropped', async (
 
   await admin.run(dropReplacement, { documentId });
   expect(await stored(documents, documentId)).toEqual(original);
-  await expect.poll(() => holdings(workshop)).toEqual(ONE_MANUAL);
+  await expect
+    .poll(() => holdings(workshop), TRIGGER_TIMEOUT)
+    .toEqual(ONE_MANUAL);
   expect(await refusalOf(admin.run(dropReplacement, { documentId }))).toBe(
     'indexStateChanged',
   );
@@ -145,6 +153,8 @@ test('of two replacements in quick succession, the later one is published', asyn
   }
 
   await settled(workshop, documentId);
-  await expect.poll(() => holdings(workshop)).toEqual(ONE_MANUAL);
+  await expect
+    .poll(() => holdings(workshop), TRIGGER_TIMEOUT)
+    .toEqual(ONE_MANUAL);
   expect((await ask(operator, { machineId })).text).toContain('60 Nm');
 });

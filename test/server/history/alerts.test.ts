@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { alerts } from '@models/alerts/Alert';
 import { markAllAlertsRead } from '@models/alerts/AlertOperations';
+import { DAY } from '@models/common/Time';
 import { MARK_READ_BATCH_SIZE } from '@server/alerts/markAllRead';
 import { atomically } from '@server/pipeline/atomically';
 import type { Actor } from '../../../dev/sample/actors';
@@ -10,6 +11,13 @@ import { createTicketHistory } from './support';
 
 const getReadFlags = async (actor: Actor) =>
   (await alertsOf(actor)).map(({ read }) => read);
+
+test('an alert expires 90 days after its event, also once it is read', async () => {
+  const { operator } = await createTicketHistory();
+  await operator.run(markAllAlertsRead, { until: Date.now() });
+  const [{ at, expireAt }] = await alertsOf(operator);
+  expect(expireAt.toMillis()).toBe(at + 90 * DAY);
+});
 
 test('marking all as read skips alerts raised after `until`', async () => {
   const { agent, operator, ticketId } = await createTicketHistory();

@@ -3,7 +3,7 @@ import { machines } from '@models/machines/Machine';
 import {
   claimMachine,
   editMachine,
-  type MachineFields,
+  type MachineFormFields,
 } from '@models/machines/MachineOperations';
 import { entitlementId, entitlements } from '@models/plans/Entitlement';
 import type { Actor } from '../../../dev/sample/actors';
@@ -15,7 +15,7 @@ export const claim = async (operator: Actor, serial: string, modelId: string) =>
 export const edit = async (
   actor: Actor,
   machineId: string,
-  fields: Partial<MachineFields>,
+  fields: Partial<MachineFormFields>,
 ) =>
   actor.run(editMachine, {
     ...(await stored(machines, machineId))!,

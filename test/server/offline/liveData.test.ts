@@ -7,13 +7,14 @@ import { machines } from '@models/machines/Machine';
 import { addMachine } from '@models/machines/MachineOperations';
 import { machinesBySerial } from '@models/machines/MachineQueries';
 import { readPage } from '@server/pipeline/runQuery';
-import { listKey } from '@services/live/liveData';
+import { listKey, recordKey } from '@services/live/liveData';
 import { valueKept } from '@store/keptSlice';
 import {
   selectIsOnline,
   selectMember,
   selectStage,
   selectTable,
+  selectUser,
 } from '@store/selectors';
 import { connectDevice, until } from '../../support/headlessApp';
 import { isolatedDatabase } from '../../support/isolatedDatabase';
@@ -165,6 +166,45 @@ test('nothing cached as an agent stays after becoming a customer, or after deact
   await expect
     .poll(() => [selectStage(store.getState()), cachedSerials(store)])
     .toEqual(['deactivated', []]);
+});
+
+test("the next user of a device is not shown the previous user's records", async () => {
+  const { agent, operator, other } = await openWorkshop();
+  const { device, store, sessions } = await launchFor(agent);
+  const machineKey = recordKey(machines.name, other.machineId);
+  const readMachine = async () => {
+    sessions.latest.live.followRecord(machines.name, other.machineId);
+    await until(store, state => state.records.watches[machineKey]);
+  };
+  await readMachine();
+  expect(cachedSerials(store)).toEqual(['SN-002']);
+  await sessions.signOut({ discardUnsent: false });
+  await device.signIn(operator);
+  await until(store, state => selectMember(state)?.id === operator.id);
+  const shownSerials = [];
+  store.subscribe(() => shownSerials.push(...cachedSerials(store)));
+
+  await readMachine();
+
+  expect(shownSerials).toEqual([]);
+});
+
+test("a user's own write is shown while offline", async () => {
+  const { operator } = await openWorkshop();
+  const link = await unreliableLink();
+  onTestFinished(link.close);
+  const { device, store, sessions } = await launchFor(operator, {
+    addresses: link.addresses,
+  });
+  link.cut();
+  sessions.latest.reconnect();
+  await until(store, state => !selectIsOnline(state));
+
+  void device.database.writeOwn([
+    { collection: users.name, id: operator.id, fields: { language: 'it' } },
+  ]);
+
+  await expect.poll(() => selectUser(store.getState()).language).toBe('it');
 });
 
 test.each([

@@ -1,22 +1,32 @@
 import { beforeAll, expect, test } from 'vitest';
-import { UnitOfWork } from '@server/pipeline/unitOfWork';
-import { handlerFor } from '@server/subjects';
 import type { Actor } from '../../../dev/sample/actors';
-import { openWorkshop, refusalOf, type Workshop } from '../../support/workshop';
+import { getAdmissionRefusal } from '../../support/moduleAccess';
+import { openWorkshop, type Workshop } from '../../support/workshop';
 
 const STAFF_COMMAND_TYPES = [
   'contact.save',
+  'customer.edit',
   'knowledge.save',
   'limit.delete',
   'limit.save',
+  'model.rename',
   'sensor.remove',
   'ticket.reviewProposedCc',
   'triage.acknowledge',
 ];
 const ADMIN_COMMAND_TYPES = [
+  'customer.delete',
+  'invite.send',
+  'machine.transfer',
   'mailbox.delete',
   'mailbox.disableIntake',
   'mailbox.rotateIntakeSecret',
+  'member.changeRole',
+  'member.setActive',
+  'model.delete',
+  'organization.hideSetup',
+  'organization.rename',
+  'organization.setModuleEnabled',
 ];
 
 let workshop: Workshop;
@@ -25,17 +35,8 @@ beforeAll(async () => {
   workshop = await openWorkshop();
 });
 
-/** Calls the handler with no payload, because the role check precedes any use of it. */
-function getRefusalCode(actor: Actor, commandType: string) {
-  const { server } = workshop;
-  const attempt = {
-    server,
-    work: new UnitOfWork(server.db),
-    now: server.now(),
-  };
-  const sender = { type: 'user', id: actor.id } as const;
-  return refusalOf(handlerFor(commandType)!.run(attempt, sender, null));
-}
+const getRefusalCode = (actor: Actor, type: string) =>
+  getAdmissionRefusal(workshop, actor, { type });
 
 test.each([...STAFF_COMMAND_TYPES, ...ADMIN_COMMAND_TYPES])(
   '%s is forbidden for a customer',

@@ -246,7 +246,6 @@ describe('refusals', () => {
         ...(await onOurRecords()),
         [setModuleFree, { module: 'manuals', free: true }],
         [listCalendarChoices, {}],
-        [listCurrencies, {}],
         [listHolidays, { place: 'DE' }],
       ];
       for (const [operation, payload] of attempts) {
@@ -257,6 +256,12 @@ describe('refusals', () => {
       }
     },
   );
+
+  test('a customer may not list currencies', async () => {
+    expect(await refusalOf(shop.operator.run(listCurrencies, {}))).toBe(
+      'forbidden',
+    );
+  });
 
   test("another organisation's admin finds none of our records", async () => {
     for (const [operation, payload] of await onOurRecords()) {
@@ -273,7 +278,7 @@ describe('refusals', () => {
     { monthlyFee: '1,200' },
     { currency: 'ABC' },
     { currency: '€' },
-    { coveredModules: ['academy'] },
+    { coveredModules: ['tickets'] },
   ])('a plan with %j is invalid', async fields => {
     expect(await refusalOf(addPlan(shop.admin, fields))).toBe('invalid');
   });

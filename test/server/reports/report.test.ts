@@ -20,12 +20,13 @@ import { openWorkshop } from '../../support/workshop';
 
 const toDay = instant => new Date(instant).toISOString().slice(0, 10);
 
-const requestReport = (actor, filters = {}) =>
+const requestReport = (actor, filters = {}, fields = {}) =>
   actor.run(getReport, {
     from: toDay(Date.now() - 7 * DAY),
     to: toDay(Date.now() + DAY),
     timeZone: 'UTC',
     filters,
+    ...fields,
   });
 
 test('an overdue ticket counts as missed before any sweep', async () => {
@@ -132,4 +133,18 @@ test("only a customer's answered question that is not rated unhelpful counts as 
     count: 1,
     total: 3,
   });
+});
+
+test('groups beyond namedGroupCount keep their figures but have no name', async () => {
+  const { admin, operator, machineId, other } = await openWorkshop();
+  await raise(operator, machineId);
+  await raise(operator, machineId);
+  await raise(other.operator, other.machineId);
+
+  const { groups } = await requestReport(admin, {}, { namedGroupCount: 1 });
+
+  expect(groups.customerId).toMatchObject([
+    { name: 'North Plant', metrics: { openedCount: 2 } },
+    { name: null, metrics: { openedCount: 1 } },
+  ]);
 });

@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { readCatalogue } from '../../../scripts/firestore/catalogue';
+import { isAllowed } from '../../support/isAllowed';
 import { ACCESS, PEOPLE } from './accessTable';
-import { isAllowed, openRulesWorld, OWNERS_FIELDS, WORLD } from './rulesWorld';
+import { openRulesWorld, OWNERS_FIELDS, WORLD } from './rulesWorld';
 
 let world;
 beforeAll(async () => {

@@ -6,7 +6,8 @@ import {
   expect,
   test,
 } from 'vitest';
-import { isAllowed, openRulesWorld, OWNERS_FIELDS } from './rulesWorld';
+import { isAllowed } from '../../support/isAllowed';
+import { openRulesWorld, OWNERS_FIELDS } from './rulesWorld';
 
 let world;
 beforeAll(async () => {

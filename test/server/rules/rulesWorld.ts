@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { setLogLevel } from 'firebase/firestore';
+import { setLogLevel } from 'firebase/app';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { MODULES } from '@models/accounts/Organization';
@@ -28,7 +28,9 @@ export const OWNERS_FIELDS = {
   module: 'manuals',
   modelId: 'press',
   machineId: 'machine',
+  partId: 'part',
   reader: 'everyone',
+  sessionId: 'call',
 };
 
 export const WORLD = {
@@ -56,15 +58,16 @@ export const WORLD = {
     state: 'active',
     subscriptionId: null,
   },
+  'parts/part': { orgId: 'maker' },
+  'arSessions/call': {
+    orgId: 'maker',
+    customerId: 'north',
+    machineId: 'machine',
+    status: 'active',
+    userIds: ['owner', 'agent'],
+  },
   'tickets/ticket': { orgId: 'maker', customerId: 'north' },
 };
-
-export const isAllowed = (attempt: Promise<unknown>) =>
-  attempt.then(
-    () => true,
-    error =>
-      error.code === 'permission-denied' ? false : Promise.reject(error),
-  );
 
 /** The real rules in a project of their own, where no trigger fires. */
 export async function openRulesWorld() {

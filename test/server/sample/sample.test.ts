@@ -37,6 +37,24 @@ test('the sample has tickets in four statuses', async () => {
   ]);
 });
 
+test.each([
+  'alarms',
+  'arSessions',
+  'catalogues',
+  'contacts',
+  'enrolments',
+  'kbArticles',
+  'mapRuns',
+  'onCallShifts',
+  'orders',
+  'questionGroups',
+  'subscriptions',
+  'triageItems',
+  'workOrders',
+])('the sample has %s', async name => {
+  expect(await listRecords({ name })).not.toEqual([]);
+});
+
 test('the sample manual answers the question from the README', async () => {
   await expect
     .poll(async () => (await listRecords(documents))[0].indexState, {
@@ -56,6 +74,9 @@ test('the sample manual answers the question from the README', async () => {
 
 test('adding the sample twice creates no duplicates', async () => {
   await addSample(server);
-  expect(await listRecords(machines)).toHaveLength(3);
+  // Two of the machines are added by the sample import's trigger.
+  await expect
+    .poll(() => listRecords(machines), { timeout: 90_000 })
+    .toHaveLength(5);
   expect(await listRecords(tickets)).toHaveLength(5);
 });

@@ -12,6 +12,7 @@ import {
 } from '@models/telemetry/TelemetryOperations';
 import type { Actor } from '../../../dev/sample/actors';
 import { createApiClient, createProblem } from '../../support/api';
+import { isAllowed } from '../../support/isAllowed';
 import {
   listAlarms,
   openMonitoredWorkshop,
@@ -26,7 +27,7 @@ import {
   refusalOf,
 } from '../../support/workshop';
 import { addPlan } from '../plans/support';
-import { isAllowed, openRulesWorld } from '../rules/rulesWorld';
+import { openRulesWorld } from '../rules/rulesWorld';
 
 const switchModuleOff = (orgId: string, module: Module) =>
   overwrite(organizations, orgId, {

@@ -113,6 +113,7 @@ test('pages hold every match once, newest first, and nothing of another organisa
     [
       number % 2 ? 'odd' : 'even',
       number % 3 ? '' : 'third',
+      number % 150 ? '' : 'rare',
       number % 190 ? 'hydraulic' : 'hydraulik',
     ].join(' ');
   await atomically(server.db, async work => {
@@ -128,6 +129,8 @@ test('pages hold every match once, newest first, and nothing of another organisa
     numbers.filter(number => number % 6 === 0),
   );
   expect(await numbersFound(agent, 'hydraulik')).toEqual([380, 190]);
+  expect(await numbersFound(agent, 'even hydraulik')).toEqual([380, 190]);
+  expect(await numbersFound(agent, 'hyd rare')).toEqual([300, 150]);
   expect(await numbersFound(agent, 'od odd ev eve even hy hyd')).toEqual([]);
   expect(await numbersFound(agent, 'gasket')).toEqual([]);
 });

@@ -1,5 +1,4 @@
 import { beforeEach, expect, test } from 'vitest';
-import { machines } from '@models/machines/Machine';
 import { deleteMachine } from '@models/machines/MachineOperations';
 import { convertTriageItem } from '@models/triage/TriageOperations';
 import { createMessageId } from '../../support/mailSamples';
@@ -12,6 +11,7 @@ import {
   receiveMail,
 } from '../../support/serviceMailbox';
 import { raise, reply, resolve } from '../../support/tickets';
+import { sendTransfer } from '../../support/transfer';
 import { refusalOf } from '../../support/workshop';
 import { anotherMachine, at, DAY } from '../tickets/support';
 
@@ -29,10 +29,7 @@ const archiveMachine = () =>
     { at: at(8 * DAY) },
   );
 
-const transferMachine = () =>
-  workshop.server.db
-    .doc(`${machines.name}/${workshop.machineId}`)
-    .update({ customerId: workshop.other.customerId });
+const transferMachine = () => sendTransfer(workshop, LATE);
 
 async function openResolvedTicket() {
   const inReplyTo = createMessageId();
@@ -61,6 +58,29 @@ test.each([
     { ...expected, text: 'By mail.', audience: 'staff' },
   ]);
   expect(await listMessages(workshop)).toEqual([]);
+});
+
+test("the seller's mail about a resold machine is not filed under their only other machine", async () => {
+  await anotherMachine(workshop, 'SN-003');
+  await transferMachine();
+  await receiveMail(workshop, { text: 'SN-001 stops at 120 mm.' });
+
+  expect(await listTickets(workshop)).toEqual([]);
+  expect(await listTriageItems(workshop)).toMatchObject([
+    { reason: 'machineUnavailable' },
+  ]);
+});
+
+test('mail about a machine that has returned to its seller becomes a ticket', async () => {
+  const { machineId, customerId, other } = workshop;
+  await sendTransfer(workshop);
+  await sendTransfer(workshop, {
+    fromCustomerId: other.customerId,
+    toCustomerId: customerId,
+  });
+  await receiveMail(workshop, { text: 'SN-001 stops at 120 mm.' });
+
+  expect(await listTickets(workshop)).toMatchObject([{ machineId }]);
 });
 
 test('a queued ticket and its queued reply wait in triage', async () => {

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import type { PagePart } from '../../../dev/sample/manualPdf';
 
 export const torqueManual = (newtonMetres: number): PagePart[][] => [
@@ -14,3 +15,12 @@ export const torqueManual = (newtonMetres: number): PagePart[][] => [
     'Wipe the guides with a dry cloth after each shift.',
   ],
 ];
+
+/** Enough distinct words for an index of more than one part. */
+export const createNoisePages = () =>
+  Array.from({ length: 300 }, (_, page) =>
+    createHash('shake128', { outputLength: 1200 })
+      .update(String(page))
+      .digest('hex')
+      .replace(/.{8}/g, '$& '),
+  );

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { readCatalogue } from '../../../scripts/firestore/catalogue';
 import { indexesFor } from '../../../scripts/firestore/indexes';
 
-test('firestore.indexes.json covers every query (npm run indexes rewrites it)', async () => {
+test('firestore.indexes.json is up to date (npm run indexes rewrites it)', async () => {
   const derived = indexesFor(await readCatalogue());
 
   expect(JSON.parse(readFileSync('firestore.indexes.json', 'utf8'))).toEqual(

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { createAnonymizer } from '@server/knowledge/fromTicket/anonymizer';
 
 const IDENTIFIERS = {
-  personNames: ['Max Müller', "Anne-Marie O'Neil", '王伟'],
+  personNames: ['Max Müller', "Anne-Marie O'Neil", '王伟', 'Juan de la Cruz'],
   customerName: 'Hartwell Foods GmbH & Co. KG',
   site: 'Hall 3 (East)',
   serials: ['SN-001/A'],
@@ -26,6 +26,15 @@ test.each([
   ['Tel. 12 34 56', 'Tel. [phone]'],
   ['Ship to 12 Mill Road, Leeds today', 'Ship to [address] today'],
   ['An Industriestraße 5, 70565 Stuttgart senden', 'An [address] senden'],
+  ['Lo vio la Sra. Ortega', 'Lo vio la [name]'],
+  ['Lo vio Cruz', 'Lo vio [name]'],
+  ['Vu par M. Lefèvre', 'Vu par [name]'],
+  ['Visto dal sig. Bianchi', 'Visto dal [name]'],
+  ['Móvil: 612 345 678', 'Móvil: [phone]'],
+  ['Appelez le 01.99.00.12.34 demain', 'Appelez le [phone] demain'],
+  ['Enviar a calle de la Industria, 5, 28013 Madrid', 'Enviar a [address]'],
+  ['Livrer au 12 rue de l’Usine, 69007 Lyon', 'Livrer au [address]'],
+  ['Spedire in Via Enrico Fermi 12, 20121 Milano', 'Spedire in [address]'],
 ])('replaces the identifier in %j', (message, expected) => {
   expect(anonymizeText(message)).toBe(expected);
 });
@@ -34,6 +43,9 @@ test.each([
   'Dear Mr Jones,\nReplace the seal.\nKind regards,\nPat Lee\nService desk',
   'Hallo Herr Weber,\n\nReplace the seal.\n\nMit freundlichen Grüßen\nPat Lee',
   'Hi Sam, Replace the seal.\r\nCheers, Pat\r\n',
+  'Buenos días a todos:\nReplace the seal.\nUn saludo,\nPat Lee',
+  'Bonjour Mme Lefèvre,\nReplace the seal.\nBien cordialement,\nPat Lee',
+  'Gentile Sig. Bianchi,\nReplace the seal.\nCordiali saluti\nPat Lee',
 ])('strips the greeting and signature of %j', message => {
   expect(anonymizeText(message)).toBe('Replace the seal.');
 });
@@ -44,6 +56,7 @@ test.each([
   'Fault E-04 appears at 1450 rpm since 2026-03-01.',
   'Use 0.05 mm shims and M12 x 1.5 bolts.',
   'Regards the valve: replace it.\nThen bleed the line.',
+  'La bomba pierde aceite. De momento funciona.',
 ])('keeps the technical text %j', message => {
   expect(anonymizeText(message)).toBe(message);
 });

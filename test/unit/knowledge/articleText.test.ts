@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { LANGUAGES } from '@models/common/Language';
 import {
   buildPreview,
   findSectionIndex,
   parseSections,
 } from '@models/knowledge/ArticleText';
+import { HEADINGS } from '@server/knowledge/fromTicket/strings';
 import { buildPassages } from '@server/knowledge/passages';
 import { MAX_PASSAGE } from '@server/manuals/reading/passages/sizing';
 
@@ -92,6 +94,16 @@ describe('buildPassages', () => {
       { text: 'Oil', headings: ['Title', 'Noise', 'Lösung'] },
     ]);
   });
+
+  test.each(LANGUAGES)(
+    'pairs the headings of a ticket draft in "%s"',
+    language => {
+      const { problem, solution } = HEADINGS[language];
+      expect(splitBody(`${problem}\nLeak\n${solution}\nSeal`)).toMatchObject([
+        { text: 'Seal', headings: expect.arrayContaining(['Leak']) },
+      ]);
+    },
+  );
 
   test('keeps a problem that has no solution as a passage', () => {
     expect(splitBody('# Problem\nLeak')).toMatchObject([{ text: 'Leak' }]);

@@ -1,53 +1,75 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import { ZXING_WASM_VERSION } from 'barcode-detector/ponyfill';
-import { XMLParser, XMLValidator } from 'fast-xml-parser';
-import plist from 'plist';
+import { XMLValidator } from 'fast-xml-parser';
 import { describe, expect, test } from 'vitest';
 import { LANGUAGES } from '@models/common/Language';
-import { name as appName } from '../../../app.json';
-import { dependencies, version } from '../../../package.json';
-import { projectPath } from '../../../scripts/projectPath';
-
-const read = file => readFileSync(projectPath(file), 'utf8');
-const filesIn = (folder, ending) =>
-  readdirSync(projectPath(folder), { recursive: true }).filter(file =>
-    file.endsWith(ending),
-  );
+import { displayName, name as appName } from '../../../app.json';
+import { devDependencies, version } from '../../../package.json';
+import {
+  ANDROID_MAIN,
+  infoPlist,
+  IOS_APP,
+  listFiles,
+  listXcodeValues,
+  manifest,
+  readPlist,
+  readText,
+  readXml,
+  xcodeProject,
+} from './projectFiles';
 
 describe('the Android project', () => {
-  const MAIN = 'android/app/src/main';
-  const gradle = read('android/app/build.gradle');
-  const parse = file =>
-    new XMLParser({
-      ignoreAttributes: false,
-      attributeNamePrefix: '',
-      removeNSPrefix: true,
-    }).parse(read(`${MAIN}/${file}`));
-  const { manifest } = parse('AndroidManifest.xml');
+  const gradle = readText('android/app/build.gradle');
+  const parse = file => readXml(`${ANDROID_MAIN}/${file}`);
   const { application } = manifest;
 
   test('starts the app under its own name', () => {
     expect(gradle).toContain('applicationId "com.serialwright.app"');
-    expect(read(`${MAIN}/java/com/serialwright/app/MainActivity.kt`)).toContain(
-      `getMainComponentName(): String = "${appName}"`,
-    );
+    expect(
+      readText(`${ANDROID_MAIN}/java/com/serialwright/app/MainActivity.kt`),
+    ).toContain(`getMainComponentName(): String = "${appName}"`);
   });
 
-  test('asks only for the network, vibration and an optional camera', () => {
+  test("shows the product's name and version", () => {
+    const { string } = parse('res/values/strings.xml').resources;
+    expect(string).toEqual({ name: 'app_name', '#text': displayName });
+    expect(gradle).toContain('versionName packageJson.version');
+  });
+
+  test('draws edge to edge on every version, as the frames assume', () => {
+    expect(readText('android/gradle.properties')).toMatch(
+      /^edgeToEdgeEnabled=true$/m,
+    );
+    expect(application.activity.windowSoftInputMode).toBe('adjustResize');
+  });
+
+  test('asks only for the listed permissions, with an optional camera', () => {
     const asked = manifest['uses-permission']
       .filter(({ node }) => node !== 'remove')
       .map(({ name }) => name.replace('android.permission.', ''));
     expect(asked).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
       'ACCESS_NETWORK_STATE',
       'CAMERA',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_MICROPHONE',
       'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
       'POST_NOTIFICATIONS',
+      'RECORD_AUDIO',
       'VIBRATE',
+      'WAKE_LOCK',
     ]);
     expect(manifest['uses-feature']).toContainEqual({
       name: 'android.hardware.camera',
       required: 'false',
     });
+  });
+
+  test("offers each language in the system's app settings", () => {
+    const { locale } = parse('res/xml/locales_config.xml')['locale-config'];
+    expect(application.localeConfig).toBe('@xml/locales_config');
+    expect(locale.map(({ name }) => name)).toEqual(LANGUAGES);
   });
 
   test('opens serialwright:// links in the running app', () => {
@@ -84,10 +106,12 @@ describe('the Android project', () => {
   });
 
   test('has well-formed XML that names only resources which exist', () => {
-    const texts = filesIn(MAIN, '.xml').map(file => read(`${MAIN}/${file}`));
+    const texts = listFiles(ANDROID_MAIN, '.xml').map(file =>
+      readText(`${ANDROID_MAIN}/${file}`),
+    );
     const all = texts.join('\n');
     const defined = [
-      ...filesIn(MAIN, '')
+      ...listFiles(ANDROID_MAIN, '')
         .join('\n')
         .matchAll(/res\/([a-z]+).*\/(\w+)\./g),
       ...all.matchAll(/<(color|string|style) name="(\w+)"/g),
@@ -103,77 +127,99 @@ describe('the Android project', () => {
 });
 
 describe('the iOS project', () => {
-  const APP = 'ios/Serialwright';
-  const info = plist.parse(read(`${APP}/Info.plist`));
-  const project = read(`${APP}.xcodeproj/project.pbxproj`);
-  const setting = name => [
-    ...new Set(project.match(new RegExp(`(?<=${name} = "?)[^";]+`, 'g'))),
-  ];
-  const purposes = Object.keys(info).filter(key =>
+  const purposes = Object.keys(infoPlist).filter(key =>
     key.endsWith('UsageDescription'),
   );
 
   test('starts the app under its own name and version', () => {
-    expect(setting('PRODUCT_BUNDLE_IDENTIFIER')).toEqual([
+    expect(listXcodeValues('PRODUCT_BUNDLE_IDENTIFIER')).toEqual([
       'com.serialwright.app',
     ]);
-    expect(setting('MARKETING_VERSION')).toEqual([version]);
-    expect(read(`${APP}/AppDelegate.swift`)).toContain(
+    expect(infoPlist.CFBundleDisplayName).toBe(displayName);
+    expect(listXcodeValues('MARKETING_VERSION')).toEqual([version]);
+    expect(readText(`${IOS_APP}/AppDelegate.swift`)).toContain(
       `withModuleName: "${appName}"`,
     );
   });
 
-  test('targets the iOS version that the scanner needs', () => {
-    const [, needed] = read(
-      'node_modules/react-native-vision-camera-barcode-scanner/VisionCameraBarcodeScanner.podspec',
-    ).match(/:ios => ([\d.]+)/);
-    expect(setting('IPHONEOS_DEPLOYMENT_TARGET')).toEqual([needed]);
-    expect(read('ios/Podfile')).toContain(`platform :ios, '${needed}'`);
+  test('gives every pod the deployment target, without which Xcode 27 fails', () => {
+    expect(readText('ios/Podfile')).toMatch(
+      /pods_project\.targets.*\['IPHONEOS_DEPLOYMENT_TARGET'\] = deployment_target/s,
+    );
   });
 
-  test('asks only for the camera, microphone and photos', () => {
+  test('has a scene, without which iOS 27 does not launch it', () => {
+    const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
+    expect(
+      UISceneConfigurations.UIWindowSceneSessionRoleApplication,
+    ).toMatchObject([
+      { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' },
+    ]);
+    expect(readText(`${IOS_APP}/SceneDelegate.swift`)).toContain(
+      'UIWindow(windowScene:',
+    );
+  });
+
+  test('compiles every Swift file', () => {
+    expect(xcodeProject.match(/\S+\.swift(?= in Sources \*\/,)/g)).toEqual(
+      listFiles(IOS_APP, '.swift').sort(),
+    );
+  });
+
+  test("runs in the background only for a call's audio", () => {
+    expect(infoPlist.UIBackgroundModes).toEqual(['audio']);
+  });
+
+  test('asks only for the camera, local network, location, microphone and photos', () => {
     expect(purposes).toEqual([
       'NSCameraUsageDescription',
+      'NSLocalNetworkUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
       'NSMicrophoneUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
   });
 
   test.each(LANGUAGES)('explains each permission in "%s"', language => {
-    const strings = read(`${APP}/${language}.lproj/InfoPlist.strings`);
+    const strings = readText(`${IOS_APP}/${language}.lproj/InfoPlist.strings`);
     expect(strings.match(/\w+(?=" = "[^"]+";$)/gm)).toEqual(purposes);
-    expect(project).toContain(`${language}.lproj/InfoPlist.strings`);
-    expect(info.CFBundleLocalizations).toContain(language);
+    expect(xcodeProject).toContain(`${language}.lproj/InfoPlist.strings`);
+    expect(infoPlist.CFBundleLocalizations).toContain(language);
   });
 
   test('opens serialwright:// links', () => {
-    expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual([
+    expect(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual([
       'serialwright',
     ]);
-    expect(read(`${APP}/AppDelegate.swift`)).toContain('RCTLinkingManager');
+    expect(readText(`${IOS_APP}/SceneDelegate.swift`)).toContain(
+      'openURLContexts',
+    );
   });
 
   test('allows no cleartext, and stays light', () => {
-    expect(info.NSAppTransportSecurity).toEqual({
+    expect(infoPlist.NSAppTransportSecurity).toEqual({
       NSAllowsArbitraryLoads: false,
       NSAllowsLocalNetworking: false,
     });
-    expect(info.UIUserInterfaceStyle).toBe('Light');
+    expect(infoPlist.UIUserInterfaceStyle).toBe('Light');
   });
 
   test('bundles and registers every font', () => {
-    const fonts = filesIn('src/assets/fonts', '.ttf').sort();
-    expect(info.UIAppFonts).toEqual([...fonts, 'MaterialDesignIcons.ttf']);
-    expect(project.match(/\S+\.ttf(?= in Resources \*\/,)/g)).toEqual(fonts);
+    const fonts = listFiles('src/assets/fonts', '.ttf').sort();
+    expect(infoPlist.UIAppFonts).toEqual([...fonts, 'MaterialDesignIcons.ttf']);
+    expect(xcodeProject.match(/\S+\.ttf(?= in Resources \*\/,)/g)).toEqual(
+      fonts,
+    );
   });
 
   test('bundles a privacy manifest that declares no tracking', () => {
-    const privacy = plist.parse(read(`${APP}/PrivacyInfo.xcprivacy`));
+    const privacy = readPlist(`${IOS_APP}/PrivacyInfo.xcprivacy`);
     expect(privacy.NSPrivacyTracking).toBe(false);
-    expect(project).toContain('PrivacyInfo.xcprivacy in Resources */,');
+    expect(xcodeProject).toContain('PrivacyInfo.xcprivacy in Resources */,');
   });
 });
 
 test("the browser scanner's WebAssembly is the version its library was built for", () => {
-  expect(dependencies['zxing-wasm']).toBe(ZXING_WASM_VERSION);
+  expect(devDependencies['zxing-wasm']).toBe(ZXING_WASM_VERSION);
 });

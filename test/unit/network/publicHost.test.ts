@@ -3,6 +3,7 @@ import {
   checkHost,
   classifyAddress,
   resolvePublicHost,
+  resolvePublicUrl,
 } from '@server/network/publicHost';
 
 // These tests only classify addresses; none opens a connection.
@@ -68,4 +69,21 @@ test('development allows loopback without TLS', async () => {
     servername: undefined,
     requiresTls: false,
   });
+});
+
+test('a public URL needs https, also in development', async () => {
+  await expect(
+    resolvePublicUrl(new URL(`http://${PUBLIC_ADDRESS}/`), DEVELOPMENT),
+  ).rejects.toThrow('httpsRequired');
+});
+
+test.each([
+  'https://[::1]/',
+  'https://2130706433/',
+  'https://0x7f.1/',
+  'https://10.1.2.3/',
+])('the URL %s is refused in production', async url => {
+  await expect(resolvePublicUrl(new URL(url), PRODUCTION)).rejects.toThrow(
+    'hostNotPublic',
+  );
 });

@@ -1,9 +1,25 @@
-import { expect, onTestFinished, test, vi } from 'vitest';
+import {
+  afterEach,
+  beforeEach,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
+import { SECOND } from '@models/common/Time';
 import { RetryingListener } from '@services/live/retryingListener';
 import type { Observer } from '@services/server/backend';
 
 const CACHED = { records: [{ id: 'a' }], confirmed: false };
 const CONFIRMED = { ...CACHED, confirmed: true };
+
+beforeEach(() => {
+  vi.useFakeTimers();
+});
+afterEach(() => {
+  vi.useRealTimers();
+  vi.restoreAllMocks();
+});
 
 function createListener() {
   const listen = vi.fn((_observer: Observer) => vi.fn());
@@ -14,11 +30,22 @@ function createListener() {
   return { source, next };
 }
 
-test('after a denial, cached snapshots are dropped until the server confirms one', () => {
-  const { source, next } = createListener();
+test.each([
+  ['a cached snapshot does not reset', CACHED, 2 * SECOND],
+  ['a confirmed snapshot resets', CONFIRMED, SECOND],
+])('%s the backoff', (_name, snapshot, expectedDelay) => {
+  // Removes the jitter.
+  vi.spyOn(Math, 'random').mockReturnValue(1);
+  const { source } = createListener();
   source.fail('denied');
-  [CACHED, CONFIRMED, CACHED].forEach(snapshot => source.next(snapshot));
-  expect(next.mock.calls).toEqual([[CONFIRMED], [CACHED]]);
+  vi.advanceTimersToNextTimer();
+
+  source.next(snapshot);
+  source.fail('denied');
+  const failedAt = Date.now();
+  vi.advanceTimersToNextTimer();
+
+  expect(Date.now() - failedAt).toBe(expectedDelay);
 });
 
 test('after a transient failure, cached snapshots are delivered', () => {

@@ -77,3 +77,23 @@ test.each(['redaction', 'sign-out'])(
     expect(onDisk()).toEqual([]);
   },
 );
+
+test('a copy that is marked as damaged is downloaded again, once', async () => {
+  const { copies, media } = openDevice();
+  await copies.fetch(PLATE);
+  for (let errorCount = 0; errorCount < 3; errorCount++) {
+    copies.markDamaged(PLATE);
+    await copies.fetch(PLATE);
+  }
+
+  expect(media.getUrl).toHaveBeenCalledTimes(2);
+});
+
+test('a copy that is marked as damaged stays until it can be replaced', async () => {
+  const { copies, media } = openDevice();
+  const uri = await copies.fetch(PLATE);
+  copies.markDamaged(PLATE);
+  media.getUrl.mockRejectedValue(new Error('offline'));
+
+  expect(await copies.fetch(PLATE)).toBe(uri);
+});

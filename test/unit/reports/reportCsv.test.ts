@@ -38,10 +38,13 @@ test('the file starts with a byte order mark', () => {
   expect(createCsv('en')[0]).toBe('\uFEFF');
 });
 
-test('German uses semicolons and decimal commas', () => {
-  expect(
-    parseCsv(createCsv('de'), ';')[0]['Erste Antwort, Median (Minuten)'],
-  ).toBe('1,5');
+test.each([
+  ['de', 'Erste Antwort, Median (Minuten)'],
+  ['es', 'Primera respuesta, mediana (minutos)'],
+  ['fr', 'Première réponse, médiane (minutes)'],
+  ['it', 'Prima risposta, mediana (minuti)'],
+])('"%s" uses semicolons and decimal commas', (language, heading) => {
+  expect(parseCsv(createCsv(language), ';')[0][heading]).toBe('1,5');
 });
 
 test.each(['=1+1', '+49 Works', '-2', '@SUM(A1)', '\t=1', '007', '1-2', '3E5'])(

@@ -24,6 +24,8 @@ const createSender = SMS_GATEWAY_URL =>
 
 test.each([
   ['Ticket #1, SN-001 - Frist gefährdet (Lösung)', '0'],
+  ['Urgent : Ticket #1, SN-001 - Échéance à risque (Première réponse)', '0'],
+  ['Ticket #1, SN-001 - Plazo en riesgo (Resolución)', '2'],
   ['Ticket #1, ПРЕСС-7 - Deadline missed', '2'],
 ])('%j is sent with coding %s', async (text, coding) => {
   await createSender(gateway.sendUrl).send({ to: PHONE, text });

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import type { Language } from '@models/common/Language';
 import {
   createLimitFormSchema,
   type LimitFormValues,
@@ -12,9 +11,9 @@ const SELECTION = {
   sensor: 'pressure',
 } as const;
 
-const parseForm = (language: Language, values: Partial<LimitFormValues>) =>
-  createLimitFormSchema(language).safeParse({
-    ...toLimitFormValues(SELECTION, null, language),
+const parseForm = (locale: string, values: Partial<LimitFormValues>) =>
+  createLimitFormSchema(locale).safeParse({
+    ...toLimitFormValues(SELECTION, null, locale),
     ...values,
   });
 
@@ -22,22 +21,22 @@ test.each([
   ['en', '-2.5', -2.5],
   ['de', '-2,5', -2.5],
   ['de', '2.5', 2.5],
+  ['es', '1,500', 1.5],
   ['en', '1.500', 1.5],
   ['en', '0', 0],
-] as const)('in %s the threshold %s is %d', (language, lower, expected) => {
-  expect(parseForm(language, { lower }).data?.lower).toBe(expected);
+] as const)('in %s the threshold %s is %d', (locale, lower, expected) => {
+  expect(parseForm(locale, { lower }).data?.lower).toBe(expected);
 });
 
 test.each([
   ['en', { upper: '1,500' }, 'invalidNumber'],
   ['de', { upper: '1.500' }, 'invalidNumber'],
+  ['es-MX', { upper: '1,500' }, 'invalidNumber'],
   ['en', {}, 'thresholdRequired'],
   ['en', { lower: '5', upper: '4' }, 'upperBelowLower'],
   ['en', { lower: '5', checklist: 'x'.repeat(201) }, 'invalidChecklist'],
-] as const)('in %s the form %j gives %s', (language, values, message) => {
-  expect(parseForm(language, values).error?.issues).toMatchObject([
-    { message },
-  ]);
+] as const)('in %s the form %j gives %s', (locale, values, message) => {
+  expect(parseForm(locale, values).error?.issues).toMatchObject([{ message }]);
 });
 
 test('a saved limit is unchanged by a round trip through the form', () => {

@@ -14,5 +14,10 @@ test.each([
   ['ticket.followed', 'ticket', 'Title: Actor'],
   ['ticket.rated', 'ticket', null],
 ] as const)('%s (topic %s) is summarized as %j', (kind, topic, expected) => {
-  expect(summarizeEvent({ kind, topic }, telling)).toBe(expected);
+  expect(summarizeEvent({ kind, topic }, telling, 'en')).toBe(expected);
+});
+
+test('a French summary has a no-break space before its colon', () => {
+  const event = { kind: 'ticket.followed', topic: 'ticket' } as const;
+  expect(summarizeEvent(event, telling, 'fr')).toBe('Title\u00a0: Actor');
 });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { askedWords, indexedWords, keysOf } from '@server/tickets/search/words';
+import { askedWords, indexedWords, keysOf } from '@models/common/SearchWords';
 
 const finds = (asked: string, text: string) =>
   askedWords(asked).every(wanted =>

@@ -1,0 +1,5 @@
+import { ensureChromium } from '../../journeys/support/chromium';
+
+export default function setUpInstallTests() {
+  process.env.CHROMIUM_PATH = ensureChromium();
+}

@@ -1,0 +1,3 @@
+import { testInterruptedUploads } from '../../support/interruptedUploads';
+
+testInterruptedUploads('firestore');
