@@ -22,7 +22,7 @@ type FlowPurpose =
 interface Flow {
   id: string;
   purpose: FlowPurpose;
-  /** The user who is registering a passkey, or whose account is to be recovered. */
+  /** The user who is adding a method, or whose account is to be recovered. */
   userId: string | null;
   /** The admin who created a recovery code. */
   createdBy?: string;
@@ -87,13 +87,23 @@ export async function takeFlow(
   return flow;
 }
 
-/** Deletes the flow in a commit of its own, so that a failed verification also ends it. */
-export const consumeFlow = (
+/**
+ * Deletes the flow in a commit of its own, so that a failed verification also ends it.
+ * `userId` must be the user who started it, or null if a visitor did.
+ */
+export async function consumeFlow(
   server: Server,
   purpose: FlowPurpose,
   flowId: string,
-): Promise<Flow> =>
-  commitSeparately(server, attempt => takeFlow(attempt, purpose, flowId));
+  userId: string | null,
+): Promise<void> {
+  const flow = await commitSeparately(server, attempt =>
+    takeFlow(attempt, purpose, flowId),
+  );
+  if (flow.userId !== userId) {
+    throw new Refusal('signInFlowExpired');
+  }
+}
 
 /**
  * A conflict in the handler's own unit of work would run the handler again, after its single-use

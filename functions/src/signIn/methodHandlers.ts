@@ -9,6 +9,7 @@ import {
   removeSignInMethod,
   signOutOtherDevices,
   startPasskeyRegistration,
+  startProviderLink,
 } from '@models/signIn/MethodOperations';
 import {
   findRemainingMethod,
@@ -76,11 +77,23 @@ export const methodHandlers = [
     },
   }),
 
+  handle(startProviderLink, {
+    async apply(context, { platform }) {
+      requireRecentSignIn(context);
+      const { createAuthorizationRequest } = await import('./openId');
+      const flowId = startFlow(context, 'authorization', {
+        userId: context.caller.id,
+      });
+      return createAuthorizationRequest(context.server, flowId, platform);
+    },
+  }),
+
   handle(linkProvider, {
     async apply(context, grant) {
       requireRecentSignIn(context);
       const { verifyGrant } = await import('./openId');
-      return linkToCaller(context, await verifyGrant(context.server, grant));
+      const proof = await verifyGrant(context.server, grant, context.caller.id);
+      return linkToCaller(context, proof);
     },
   }),
 

@@ -154,9 +154,10 @@ async function exchangeCode(
 export async function verifyGrant(
   server: Server,
   grant: AuthorizationGrant,
+  linkingUserId: string | null,
 ): Promise<Proof> {
   const registration = getRegistration(server.settings, grant.platform);
-  await consumeFlow(server, 'authorization', grant.flowId);
+  await consumeFlow(server, 'authorization', grant.flowId, linkingUserId);
   const { iss, sub, email } = await exchangeCode(
     server,
     await discoverProvider(registration),

@@ -85,10 +85,7 @@ export async function verifyAttestation(
   { flowId, attestation, platform }: PayloadOf<typeof linkPasskey>,
 ): Promise<Proof> {
   const expectations = getExpectations(server, flowId);
-  const flow = await consumeFlow(server, 'passkeyRegistration', flowId);
-  if (flow.userId !== userId) {
-    throw new Refusal('signInFlowExpired');
-  }
+  await consumeFlow(server, 'passkeyRegistration', flowId, userId);
   const { registrationInfo } = await verifyRegistrationResponse({
     ...expectations,
     response: { ...CREDENTIAL_DEFAULTS, ...attestation, rawId: attestation.id },
@@ -136,7 +133,7 @@ export async function verifyAssertion(
   const id = getIdentityId('passkey', assertion.id);
   const [identity] = await Promise.all([
     work.get(identities, id),
-    consumeFlow(server, 'passkeySignIn', flowId),
+    consumeFlow(server, 'passkeySignIn', flowId, null),
   ]);
   const passkey = identity?.passkey ?? rejectPasskey('Unknown credential id.');
   const { verified, authenticationInfo } = await verifyAuthenticationResponse({

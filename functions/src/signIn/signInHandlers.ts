@@ -95,7 +95,7 @@ export const signInHandlers = [
     async apply(attempt, { expectedUserId, language, ...grant }) {
       const { server } = attempt;
       const { verifyGrant } = await import('./openId');
-      const proof = await verifyGrant(server, grant);
+      const proof = await verifyGrant(server, grant, null);
       if (expectedUserId) {
         return reauthenticateUser(server, proof, expectedUserId);
       }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { ROLES } from '@models/accounts/User';
 import { idSchema } from '@models/common/Fields';
 import { defineCommand, defineRequest } from '@models/common/Operation';
-import { authorizationGrantSchema } from './OpenId';
+import { authorizationGrantSchema, authorizationRequestSchema } from './OpenId';
 import {
   platformSchema,
   signInMethodSchema,
@@ -35,6 +35,15 @@ export const linkAddress = defineRequest({
   result: z.null(),
 });
 
+export const startProviderLink = defineRequest({
+  type: 'signInMethod.startProvider',
+  roles: ROLES,
+  perMinute: REQUESTS_PER_MINUTE,
+  payload: z.object({ platform: platformSchema }),
+  result: authorizationRequestSchema,
+});
+
+/** Accepts only the grant of the caller's own `startProviderLink`. */
 export const linkProvider = defineRequest({
   type: 'signInMethod.linkProvider',
   roles: ROLES,

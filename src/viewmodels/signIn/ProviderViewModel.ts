@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@context/ServicesContext';
 import { supportedLanguage } from '@models/common/Language';
+import { startProviderLink } from '@models/signIn/MethodOperations';
 import type { AuthorizationGrant } from '@models/signIn/OpenId';
 import {
   finishProviderSignIn,
@@ -36,9 +37,8 @@ export function useProviderAuthorization(
   }, [intent, run]);
 
   async function requestGrant(): Promise<AuthorizationGrant | null> {
-    const request = await api.call(startProviderSignIn, {
-      platform: APP_PLATFORM,
-    });
+    const start = intent === 'link' ? startProviderLink : startProviderSignIn;
+    const request = await api.call(start, { platform: APP_PLATFORM });
     return providerAuthorization.authorize(request, intent);
   }
 

@@ -7,6 +7,7 @@ import {
   linkProvider,
   removeSignInMethod,
   startPasskeyRegistration,
+  startProviderLink,
 } from '@models/signIn/MethodOperations';
 import {
   MAX_METHODS_PER_USER,
@@ -180,6 +181,7 @@ describe('reauthentication', () => {
 
   test.each([
     [linkAddress, { challengeId: 'challenge', code: '123456' }],
+    [startProviderLink, { platform: 'web' }],
     [linkProvider, grant],
     [startPasskeyRegistration, {}],
     [removeSignInMethod, { methodId: 'method' }],

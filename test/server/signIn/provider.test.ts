@@ -1,7 +1,10 @@
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { users } from '@models/accounts/User';
 import { MINUTE } from '@models/common/Time';
-import { linkProvider } from '@models/signIn/MethodOperations';
+import {
+  linkProvider,
+  startProviderLink,
+} from '@models/signIn/MethodOperations';
 import {
   finishProviderSignIn,
   signUpWithProvider,
@@ -28,6 +31,12 @@ async function obtainGrant({ email = EMAIL, platform = 'web', nonce } = {}) {
   const request = await startSignIn(platform);
   request.parameters.nonce = nonce ?? request.parameters.nonce;
   return { ...(await authorizeAtProvider(request, email)), platform };
+}
+
+async function obtainLinkGrant(member) {
+  const platform = 'web';
+  const request = await member.run(startProviderLink, { platform });
+  return { ...(await authorizeAtProvider(request, EMAIL)), platform };
 }
 
 const finishSignIn = grant =>
@@ -114,9 +123,33 @@ describe('linking', () => {
 
   test('a signed-in member links the provider', async () => {
     const member = await fixture.createMember();
-    await member.run(linkProvider, await obtainGrant());
+    await member.run(linkProvider, await obtainLinkGrant(member));
 
     expect(await signInAs()).toBe(member.id);
+  });
+
+  test('a link that another member started is refused', async () => {
+    const grant = await obtainLinkGrant(await fixture.createMember());
+    const member = await fixture.createMember();
+
+    expect(await refusalOf(member.run(linkProvider, grant))).toBe(
+      'signInFlowExpired',
+    );
+  });
+
+  test("a visitor's sign-in cannot be finished as a link", async () => {
+    const member = await fixture.createMember();
+    const grant = await obtainGrant();
+
+    expect(await refusalOf(member.run(linkProvider, grant))).toBe(
+      'signInFlowExpired',
+    );
+  });
+
+  test('a link cannot be finished as a sign-in', async () => {
+    const grant = await obtainLinkGrant(await fixture.createMember());
+
+    expect(await refusalOf(finishSignIn(grant))).toBe('signInFlowExpired');
   });
 
   test('the same subject at another issuer is another account', async () => {
