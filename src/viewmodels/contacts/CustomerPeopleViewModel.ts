@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { profilesByName } from '@models/accounts/AccountQueries';
 import { contactsByName } from '@models/contacts/Contact';
-import { useList } from '@viewmodels/common/LiveViewModel';
+import { useList, useWholeList } from '@viewmodels/common/LiveViewModel';
 import { useMember } from '@viewmodels/common/SessionViewModel';
 
 export interface PersonOption {
@@ -10,22 +10,26 @@ export interface PersonOption {
   detail: string;
 }
 
-const MAX_CONTACT_OPTIONS = 200;
+const CONTACT_PAGE_SIZE = 200;
 
 /** For staff: the customer's active users and contacts, sorted by name. */
 export function useCustomerPeople(customerId: string | null): PersonOption[] {
   const { t } = useTranslation('contacts');
   const { orgId } = useMember();
-  const userList = useList(
-    customerId ? profilesByName({ orgId, customerId, active: true }) : null,
+  const userList = useWholeList(
+    useList(
+      customerId ? profilesByName({ orgId, customerId, active: true }) : null,
+    ),
   );
-  const contactList = useList(
-    customerId
-      ? {
-          ...contactsByName({ orgId, customerId }),
-          pageSize: MAX_CONTACT_OPTIONS,
-        }
-      : null,
+  const contactList = useWholeList(
+    useList(
+      customerId
+        ? {
+            ...contactsByName({ orgId, customerId }),
+            pageSize: CONTACT_PAGE_SIZE,
+          }
+        : null,
+    ),
   );
   return [
     ...userList.items.map(({ id, displayName }) => ({

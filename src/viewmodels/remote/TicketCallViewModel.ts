@@ -7,7 +7,7 @@ import { startCall } from '@models/remote/RemoteOperations';
 import type { Ticket } from '@models/tickets/Ticket';
 import { isFinished } from '@models/tickets/TicketStatus';
 import { useNavigator } from '@navigation/hooks';
-import { useList } from '@viewmodels/common/LiveViewModel';
+import { useList, useWholeList } from '@viewmodels/common/LiveViewModel';
 import { useOperation } from '@viewmodels/common/OperationViewModel';
 import { useIsOnline, useMember } from '@viewmodels/common/SessionViewModel';
 import type { PersonChoice } from '@viewmodels/tickets/PeopleViewModel';
@@ -53,8 +53,10 @@ export function useCallStart(ticket: Ticket, onStarted: () => void): CallStart {
   const [language] = useSpokenLanguage();
   const [selectedId, selectCallee] = useState<string>();
   const { run, busy, error } = useOperation(startCall);
-  const people = useList(
-    needsCallee ? profilesByName({ orgId, customerId, active: true }) : null,
+  const people = useWholeList(
+    useList(
+      needsCallee ? profilesByName({ orgId, customerId, active: true }) : null,
+    ),
   );
   const callees = sortBy(people.items, [({ id }) => id !== requester?.id]).map(
     ({ id, displayName }) => ({ value: id, label: displayName }),
