@@ -7,11 +7,13 @@ import {
 } from 'node:http';
 import { buffer, text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
-import { noop } from 'es-toolkit';
+import { noop, omit } from 'es-toolkit';
 import getPort from 'get-port';
 import { LOOPBACK, loopbackUrl } from './addresses';
 import { close, listen } from './listen';
+import { backdateSnapshot, type ListenResponse } from './listenMessages';
 import { ListenSession } from './listenSession';
+import { mapMessages } from './webChannelFrames';
 
 const USUAL_PORT = 8086;
 const LISTEN_PATH = '/google.firestore.v1.Firestore/Listen/channel';
@@ -19,25 +21,49 @@ const LISTEN_PATH = '/google.firestore.v1.Firestore/Listen/channel';
 const TIMEOUT_AFTER_POLL_MS = 60_000;
 const TIMEOUT_AFTER_DISCONNECT_MS = 3_000;
 
+interface ProxyOptions {
+  preferUsualPort: boolean;
+  checksListeners: boolean;
+}
+
 interface TrackedSession {
   listeners: ListenSession;
-  openPollCount: number;
+  openPolls: Set<ServerResponse>;
   expiry?: NodeJS.Timeout;
 }
 
+function forwardPoll(
+  answer: IncomingMessage,
+  response: ServerResponse,
+  transform: (message: ListenResponse) => ListenResponse,
+): Promise<void> {
+  response
+    .writeHead(200, omit(answer.headers, ['content-length']))
+    .flushHeaders();
+  return pipeline(
+    answer.setEncoding('utf8'),
+    chunks => mapMessages(chunks, transform),
+    response,
+  );
+}
+
 /**
- * Forwards the apps' HTTP requests to the Firestore emulator, and removes the listeners of clients that have gone.
- * The emulator keeps those for ever and reruns their queries at each write, so every reload would slow it down.
+ * Forwards the apps' HTTP requests to the Firestore emulator, and makes its listeners behave as Firestore's do.
+ * - It removes the listeners of clients that have gone, which the emulator would rerun at each write for ever.
+ * - It makes a client listen again if the emulator has lost a write; see `ListenTarget`.
+ * - It keeps the SDK from discarding a change that is sent late; see `backdateSnapshot`.
  */
 export async function startFirestoreProxy(
   emulatorPort: number,
-  preferUsualPort: boolean,
+  { preferUsualPort, checksListeners }: ProxyOptions,
 ): Promise<{ port: number; stop: () => void }> {
   const sessions = new Map<string, TrackedSession>();
 
   function endSession(sessionId: string): void {
     const session = sessions.get(sessionId);
     sessions.delete(sessionId);
+    // A connected client polls again at once, and learns that the session has ended.
+    session?.openPolls.forEach(poll => poll.end());
     // Fails only when the emulator has stopped.
     session?.listeners.removeTargets(sessionId).catch(noop);
   }
@@ -48,10 +74,10 @@ export async function startFirestoreProxy(
     response: ServerResponse,
   ): void {
     clearTimeout(session.expiry);
-    session.openPollCount += 1;
+    session.openPolls.add(response);
     response.once('close', () => {
-      session.openPollCount -= 1;
-      if (session.openPollCount === 0) {
+      session.openPolls.delete(response);
+      if (session.openPolls.size === 0) {
         session.expiry = setTimeout(
           () => endSession(sessionId),
           response.writableFinished
@@ -73,6 +99,7 @@ export async function startFirestoreProxy(
     const body = await buffer(request);
     const form = new URLSearchParams(isListen ? body.toString() : '');
 
+    let polledSession: TrackedSession | undefined;
     if (sessionId) {
       if (url.searchParams.get('TYPE') === 'terminate') {
         endSession(sessionId);
@@ -89,6 +116,7 @@ export async function startFirestoreProxy(
       }
       if (method === 'GET') {
         trackPoll(sessionId, session, response);
+        polledSession = session;
       } else {
         session.listeners.recordRequest(url, form);
       }
@@ -101,6 +129,15 @@ export async function startFirestoreProxy(
     const [answer] = (await once(upstream, 'response')) as [IncomingMessage];
     // From here on, `answer` reports any error that cuts it short.
     upstream.on('error', noop);
+    if (polledSession && answer.statusCode === 200) {
+      const { listeners } = polledSession;
+      return forwardPoll(answer, response, message => {
+        if (checksListeners) {
+          listeners.recordResponse(message);
+        }
+        return backdateSnapshot(message);
+      });
+    }
     response.writeHead(answer.statusCode ?? 502, answer.headers).flushHeaders();
     if (!isListen || sessionId) {
       return pipeline(answer, response);
@@ -109,9 +146,9 @@ export async function startFirestoreProxy(
     const handshake = await text(answer);
     const [, newSessionId] = handshake.match(/\["c","([^"]+)"/) ?? [];
     if (newSessionId) {
-      const listeners = new ListenSession();
+      const listeners = new ListenSession(() => endSession(newSessionId));
       listeners.recordRequest(url, form);
-      sessions.set(newSessionId, { listeners, openPollCount: 0 });
+      sessions.set(newSessionId, { listeners, openPolls: new Set() });
     }
     response.end(handshake);
   }

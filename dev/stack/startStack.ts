@@ -40,6 +40,8 @@ export interface StackOptions extends FunctionsCodeOptions {
   logFile?: string;
   /** Take the ports in firebase.json where they are free. */
   preferUsualPorts?: boolean;
+  /** Whether the Firestore proxy reads each listener's first result again. True by default. */
+  checksListeners?: boolean;
 }
 
 export interface Stack {
@@ -79,6 +81,7 @@ async function startParts(
     mailFolder = path.join(folder, 'mail'),
     logFile = projectPath('.cache/emulators.log'),
     preferUsualPorts = false,
+    checksListeners = true,
     importFrom,
   } = options;
 
@@ -122,7 +125,10 @@ async function startParts(
   });
   onStop(emulators.stop);
   await emulators.ready;
-  const proxy = await startFirestoreProxy(ports.firestore, preferUsualPorts);
+  const proxy = await startFirestoreProxy(ports.firestore, {
+    preferUsualPort: preferUsualPorts,
+    checksListeners,
+  });
   onStop(proxy.stop);
 
   const functions = await listFunctions(loopbackUrl(ports.functions));

@@ -33,7 +33,7 @@ export interface AlertPreferences extends ChannelSettings {
 export const alertPreferences =
   defineCollection<AlertPreferences>('alertPreferences');
 
-/** A query, because on the emulator a listener on a missing document can miss its creation. */
+/** A query, because the rules deny a listener on a missing document. */
 export const preferencesOfUser = defineQuery(alertPreferences, {
   where: ['userId'],
   pageSize: 1,

@@ -12,7 +12,7 @@ export interface SmsNumber {
 
 export const smsNumbers = defineCollection<SmsNumber>('smsNumbers');
 
-/** A query, because on the emulator a listener on a missing document can miss its creation. */
+/** A query, because the rules deny a listener on a missing document. */
 export const smsNumberOfUser = defineQuery(smsNumbers, {
   where: ['userId'],
   pageSize: 1,

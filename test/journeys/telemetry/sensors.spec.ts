@@ -47,8 +47,6 @@ test('a gateway with a new key raises an alarm that becomes a ticket, until the 
     const statusRow = page.getByTestId('machine-telemetry');
     await expect(statusRow).toContainText(t('telemetry:sensors.empty'));
     expect(await sendTemperature(token, 55)).toBe(200);
-    // The emulator can miss the creation of a listened-to document. The next step covers live updates.
-    await page.reload();
     await expect(statusRow).toContainText(
       t('telemetry:status.live', { count: 2 }),
     );
