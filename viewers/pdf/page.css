@@ -19,6 +19,11 @@ body {
   scrollbar-color: #64748b #000;
 }
 
+/* A zoom replaces the canvas, and a touch that began on a removed element no longer reaches #pages. */
+.canvasWrapper {
+  pointer-events: none;
+}
+
 .cited {
   position: absolute;
   border-radius: 2px;

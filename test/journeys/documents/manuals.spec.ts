@@ -17,6 +17,7 @@ import {
   position,
   sheets,
   SLOW,
+  startPinch,
 } from './support';
 
 const ballast = (megabytes: number): PagePart[] => [
@@ -44,27 +45,6 @@ const keptFiles = (page: Page) =>
         };
       }),
   );
-
-async function pinchOpen(page: Page) {
-  const browser = await page.context().newCDPSession(page);
-  const touch = (type: 'touchStart' | 'touchMove', apart: number) =>
-    browser.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: [195 - apart, 195 + apart].map((x, id) => ({
-        id,
-        x,
-        y: 400,
-      })),
-    });
-  await touch('touchStart', 30);
-  for (const apart of [60, 90, 120, 150]) {
-    await touch('touchMove', apart);
-  }
-  await browser.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-  });
-}
 
 test('an upload that is cut off resumes, and the manual opens once it is indexed', async ({
   page,
@@ -155,7 +135,8 @@ test('a large manual shows the cited passage before it is downloaded, and can be
     ((await mark.boundingBox())?.width ?? 0) / marked.width;
   await button(page, t('documents:viewer.zoomIn')).click();
   await expect.poll(enlargement).toBeCloseTo(1.4, 1);
-  await pinchOpen(page);
+  const finishPinch = await startPinch(page);
+  await finishPinch();
   await expect.poll(enlargement).toBeGreaterThan(1.6);
 
   await position(page, 202, 204).click();

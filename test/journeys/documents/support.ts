@@ -33,12 +33,39 @@ const MAX_HIGHLIGHT_OFFSET_PX = 5;
 export async function expectHighlightOn(page: Page, text: string) {
   const highlight = sheets(page).locator('mark').last();
   await expect(highlight).toBeInViewport({ ratio: 1 });
-  const highlightBox = (await highlight.boundingBox())!;
-  const textBox = (await sheets(page).getByText(text).boundingBox())!;
-  expect(
-    Math.hypot(highlightBox.x - textBox.x, highlightBox.y - textBox.y),
-  ).toBeLessThan(MAX_HIGHLIGHT_OFFSET_PX);
+  let highlightBox;
+  // A redraw or scroll can fall between the two measurements.
+  await expect
+    .poll(async () => {
+      const textBox = await sheets(page).getByText(text).boundingBox();
+      highlightBox = await highlight.boundingBox();
+      return highlightBox && textBox
+        ? Math.hypot(highlightBox.x - textBox.x, highlightBox.y - textBox.y)
+        : Infinity;
+    })
+    .toBeLessThan(MAX_HIGHLIGHT_OFFSET_PX);
   return highlightBox;
+}
+
+/** Puts two fingers on the page. The returned function spreads and lifts them. */
+export async function startPinch(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, offsets: number[]) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: offsets.map((offset, id) => ({
+        id,
+        x: 195 + offset,
+        y: 400,
+      })),
+    });
+  await dispatchTouch('touchStart', [-30, 30]);
+  return async () => {
+    for (const offset of [60, 90, 120, 150]) {
+      await dispatchTouch('touchMove', [-offset, offset]);
+    }
+    await dispatchTouch('touchEnd', []);
+  };
 }
 
 /** The link that a citation of the passage with these words opens. */

@@ -11,6 +11,7 @@ import {
   pathToPassage,
   sheets,
   SLOW,
+  startPinch,
 } from './support';
 
 const createRotatedPage = (angle: number): PagePart[] => [
@@ -50,4 +51,31 @@ test('search works where ReadableStream is not async iterable, as on iOS', async
   await page.getByRole('searchbox').fill('dry cloth');
 
   await expect(sheets(page).locator('.highlight.selected')).toBeInViewport();
+});
+
+test('a pinch continues after the page under the fingers is redrawn', async ({
+  page,
+}) => {
+  const workshop = await openWorkshop();
+  const manual = await giveManual(workshop, torqueManual(45));
+  await signIn(page, workshop.operator, await pathToPassage(manual, '45 Nm'));
+  await expectPage(page, 2, 3);
+  const { width: initialWidth } = await expectHighlightOn(page, '45 Nm');
+  const getZoomFactor = async () =>
+    (await sheets(page).locator('mark').last().boundingBox())?.width /
+    initialWidth;
+  const canvas = await sheets(page)
+    .locator('[data-page-number="2"] canvas')
+    .elementHandle();
+
+  // pdf.js does the same for a moment after each zoom, which exposes the canvas.
+  await sheets(page)
+    .locator('[data-page-number="2"] .textLayer')
+    .evaluate((layer: HTMLElement) => (layer.hidden = true));
+  const finishPinch = await startPinch(page);
+  await button(page, t('documents:viewer.zoomIn')).press('Enter');
+  await canvas.waitForElementState('hidden');
+  await finishPinch();
+
+  await expect.poll(getZoomFactor).toBeGreaterThan(1.6);
 });

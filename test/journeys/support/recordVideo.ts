@@ -10,8 +10,10 @@ export async function recordVideo(page: Page, minDurationMs = 0) {
     });
     const chunks: Blob[] = [];
     recorder.ondataavailable = ({ data }) => chunks.push(data);
+    let endAt = Infinity;
+    // The recording starts with the first encoded frame, which a busy machine delays.
+    recorder.onstart = () => (endAt = performance.now() + durationMs);
     recorder.start(50);
-    const endAt = performance.now() + durationMs;
     for (
       let frame = 0;
       new Blob(chunks).size < 2000 || performance.now() < endAt;
